@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#16181B</color>
+</resources>
