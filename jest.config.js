@@ -1,0 +1,21 @@
+// These packages publish ES modules, JSX or Flow. Each entry is a package name prefix.
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'iconsax-react-nativejs',
+  'nativewind',
+  'react-native',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
+  // React Native loads its modules lazily, so the first test of a file also pays for Babel.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,49 @@
+require('@shopify/flash-list/jestSetup');
+require('react-native-gesture-handler/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock('./global.css', () => ({}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+
+  /** Renders its content only while presented. The library's mock always renders it. */
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    state = {isPresented: false};
+
+    componentDidUpdate(_previousProps, previousState) {
+      if (previousState.isPresented && !this.state.isPresented) {
+        this.props.onDismiss?.();
+      }
+    }
+
+    present(data) {
+      super.present(data);
+      this.setState({isPresented: true});
+    }
+
+    dismiss() {
+      this.setState({isPresented: false});
+    }
+
+    close() {
+      this.dismiss();
+    }
+
+    render() {
+      return this.state.isPresented ? super.render() : null;
+    }
+  }
+
+  return {...libraryMock, __esModule: true, BottomSheetModal};
+});

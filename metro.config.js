@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
+
+const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
+
+/** Returns a pattern for every path below `directory`, which is relative to the project root. */
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`);
+}
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_URL, so a cached transform is valid for one value only.
+  cacheVersion: `API_URL=${process.env.API_URL}`,
+  resolver: {blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern)},
+});
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

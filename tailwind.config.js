@@ -1,0 +1,4 @@
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+};
