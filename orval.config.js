@@ -5,10 +5,12 @@ module.exports = defineConfig({
     input: './server/openapi.json',
     output: {
       target: './src/services/generated/api.ts',
+      schemas: {path: './src/services/generated/models.ts', mode: 'single', type: 'typescript'},
       mode: 'tags',
       client: 'react-query',
       httpClient: 'axios',
       headers: true,
+      urlEncodeParameters: true,
       clean: true,
       formatter: 'prettier',
       override: {
