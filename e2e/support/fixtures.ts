@@ -1,0 +1,73 @@
+import {type APIRequestContext, expect, test as baseTest} from '@playwright/test';
+
+import {runWithApiServer, STARTUP_TIMEOUT_MS} from './apiServer';
+import {writeScreenshot} from './screenshot';
+
+export interface TestOptions {
+  /** Whether the database holds the demo data when the test starts. */
+  demoData: boolean;
+  /** The language of the screenshot project. */
+  language: 'en' | 'ar';
+}
+
+interface TestFixtures {
+  /** Sends requests to this worker's API server. */
+  api: APIRequestContext;
+  /** Writes screenshots/<name>.<project>.png. */
+  saveScreenshot: (name: string) => Promise<void>;
+  resetServer: void;
+}
+
+interface WorkerFixtures {
+  /** The address of this worker's API server. */
+  apiUrl: string;
+}
+
+export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
+  demoData: [false, {option: true}],
+  language: ['en', {option: true}],
+
+  apiUrl: [({}, use) => runWithApiServer(use), {scope: 'worker', timeout: 2 * STARTUP_TIMEOUT_MS}],
+
+  baseURL: ({}, use) => use(process.env.PREVIEW_URL),
+
+  api: async ({apiUrl, playwright}, use) => {
+    const api = await playwright.request.newContext({baseURL: apiUrl});
+    await use(api);
+    await api.dispose();
+  },
+
+  resetServer: [
+    async ({api, demoData}, use) => {
+      await expect(await api.post('/dev/reset', {data: {demoData}})).toBeOK();
+      await use();
+    },
+    {auto: true},
+  ],
+
+  context: async ({apiUrl, baseURL, context}, use) => {
+    await context.addInitScript(
+      addresses => {
+        // The script also runs in blank pages and in the payment gateway's frame.
+        if (location.origin === addresses.baseURL) {
+          localStorage.setItem('dev.apiUrl', addresses.apiUrl);
+        }
+      },
+      {apiUrl, baseURL},
+    );
+    const pageErrors: string[] = [];
+    context.on('weberror', webError => {
+      const error = webError.error();
+      pageErrors.push(error.stack || error.message);
+    });
+
+    await use(context);
+
+    expect(pageErrors, 'Uncaught errors in the page').toEqual([]);
+  },
+
+  saveScreenshot: ({page}, use, testInfo) =>
+    use(name => writeScreenshot(page, `${name}.${testInfo.project.name}.png`)),
+});
+
+export {expect};
