@@ -67,8 +67,9 @@ module.exports = {
       'process.env.API_URL': JSON.stringify(process.env.API_URL),
     }),
   ],
-  stats: 'minimal',
-  infrastructureLogging: {level: 'warn'},
+  // react-native-svg requires this optional module only with an older react-native-web.
+  ignoreWarnings: [{module: /react-native-svg/, message: /@react-native\/assets-registry/}],
+  stats: 'errors-warnings',
   devServer: {
     host: '127.0.0.1',
     port: 3000,
