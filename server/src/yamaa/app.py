@@ -1,0 +1,79 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+from sqlalchemy import exc
+from starlette.types import Lifespan
+
+from yamaa.adapters import Adapters
+from yamaa.auth.router import router as auth_router
+from yamaa.bookings.router import router as bookings_router
+from yamaa.catalog.router import router as catalog_router
+from yamaa.checkout.router import router as checkout_router
+from yamaa.core import error_responses
+from yamaa.core.errors import ApiError
+from yamaa.core.server_time import ServerTimeMiddleware
+from yamaa.core.settings import Settings
+from yamaa.health.router import router as health_router
+from yamaa.media.files import MEDIA_PATH, MediaFiles
+from yamaa.payments.router import router as payments_router
+from yamaa.realtime.hub import open_hub
+from yamaa.realtime.router import message_docs_router
+from yamaa.realtime.router import router as realtime_router
+from yamaa.runtime import open_app_context
+
+MAX_BODY_BYTES = 256 * 1024
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    catalog_router,
+    checkout_router,
+    bookings_router,
+    payments_router,
+    realtime_router,
+)
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Return an application with the routes alone, which is enough to describe them in OpenAPI."""
+    api = FastAPI(
+        title="Yamaa API",
+        version=version("yamaa"),
+        lifespan=lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"4XX": {"model": error_responses.Refusal}},
+        exception_handlers={
+            ApiError: error_responses.handle_api_error,
+            RequestValidationError: error_responses.handle_validation_error,
+            exc.OperationalError: error_responses.handle_database_outage,
+            exc.TimeoutError: error_responses.handle_database_outage,
+        },
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    api.webhooks.include_router(message_docs_router, responses=api.router.responses)
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    @asynccontextmanager
+    async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+        settings.media_directory.mkdir(parents=True, exist_ok=True)
+        async with open_app_context(settings, adapters) as context, open_hub(context) as hub:
+            app.state.context = context
+            app.state.hub = hub
+            yield
+
+    app = create_api(open_resources)
+    app.mount(MEDIA_PATH, MediaFiles(directory=settings.media_directory, check_dir=False))
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(ServerTimeMiddleware, get_time=adapters.clock.get_time)
+    return app

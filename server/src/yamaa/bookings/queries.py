@@ -1,0 +1,70 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from yamaa.bookings.schemas import BookingListQuery, BookingTab
+from yamaa.core.errors import NotFoundError
+from yamaa.core.pagination import fetch_page
+from yamaa.models.bookings import ACTIVE_STATUSES, Booking, CancellationReason
+from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.users import User
+
+SELECT_BOOKINGS_WITH_ACTIVITY = (
+    select(Booking)
+    .join(Booking.session)
+    .options(
+        contains_eager(Booking.session)
+        .joinedload(ActivitySession.activity)
+        .joinedload(Activity.area)
+    )
+)
+
+
+def build_tab_condition(tab: BookingTab, current_time: datetime) -> ColumnElement[bool]:
+    is_active = Booking.status.in_(ACTIVE_STATUSES)
+    match tab:
+        case BookingTab.UPCOMING:
+            return is_active & (ActivitySession.ends_at >= current_time)
+        case BookingTab.PAST:
+            return is_active & (ActivitySession.ends_at < current_time)
+        case BookingTab.CANCELLED:
+            # To the user, a replaced hold and its replacement are one booking.
+            return ~is_active & (Booking.cancellation_reason != CancellationReason.HOLD_REPLACED)
+
+
+async def list_user_bookings(
+    db_session: AsyncSession, user: User, query: BookingListQuery, current_time: datetime
+) -> tuple[Sequence[Booking], str | None]:
+    return await fetch_page(
+        db_session,
+        SELECT_BOOKINGS_WITH_ACTIVITY.where(
+            Booking.user_id == user.id, build_tab_condition(query.tab, current_time)
+        ),
+        query,
+        sort_columns=(ActivitySession.starts_at, Booking.id),
+        get_sort_key=lambda booking: (booking.session.starts_at, booking.id),
+        descending=query.tab is not BookingTab.UPCOMING,
+    )
+
+
+async def get_user_booking(db_session: AsyncSession, user: User, booking_id: UUID) -> Booking:
+    booking = await db_session.scalar(
+        SELECT_BOOKINGS_WITH_ACTIVITY.where(Booking.id == booking_id, Booking.user_id == user.id)
+    )
+    if booking is None:
+        raise NotFoundError(f"Booking {booking_id} does not exist")
+    return booking
+
+
+async def find_booking_by_idempotency_key(
+    db_session: AsyncSession, user: User, idempotency_key: str
+) -> Booking | None:
+    return await db_session.scalar(
+        SELECT_BOOKINGS_WITH_ACTIVITY.where(
+            Booking.user_id == user.id, Booking.idempotency_key == idempotency_key
+        )
+    )

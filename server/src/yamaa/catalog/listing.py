@@ -1,0 +1,107 @@
+"""The filtered list of activities, each represented by one of its sessions."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import ColumnElement, exists, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, contains_eager
+
+from yamaa.catalog.schemas import ActivityFilters, ActivityListQuery, Period
+from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date, get_weekend
+from yamaa.core.pagination import fetch_page
+from yamaa.models.catalog import Activity, ActivitySession, Audience, SessionStatus
+
+OtherSession = aliased(ActivitySession)
+
+# A session with room outranks a full one; among equals, the earlier one ranks first.
+OTHER_SESSION_RANKS_FIRST = (OtherSession.activity_id == ActivitySession.activity_id) & (
+    tuple_(OtherSession.spots_left == 0, OtherSession.starts_at, OtherSession.id)
+    < tuple_(ActivitySession.spots_left == 0, ActivitySession.starts_at, ActivitySession.id)
+)
+SELECT_SESSIONS_WITH_ACTIVITY = (
+    select(ActivitySession)
+    .join(ActivitySession.activity)
+    .options(contains_eager(ActivitySession.activity).joinedload(Activity.area))
+)
+
+
+def get_period_days(period: Period, today: date) -> tuple[date, date]:
+    """Return the first and last day of period."""
+    match period:
+        case Period.TODAY:
+            return today, today
+        case Period.TOMORROW:
+            tomorrow = today + timedelta(days=1)
+            return tomorrow, tomorrow
+        case Period.WEEKEND:
+            return get_weekend(today)
+
+
+def build_activity_conditions(filters: ActivityFilters) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = [Activity.published.is_(True)]
+    if filters.category:
+        conditions.append(Activity.category == filters.category)
+    if filters.audience is not Audience.ALL:
+        conditions.append(Activity.audience == filters.audience)
+    if filters.area_ids:
+        conditions.append(Activity.area_id.in_(filters.area_ids))
+    if filters.featured_only:
+        conditions.append(Activity.featured.is_(True))
+    if filters.activity_ids:
+        conditions.append(Activity.id.in_(filters.activity_ids))
+    return conditions
+
+
+def build_session_conditions(
+    session: type[ActivitySession], filters: ActivityFilters, current_time: datetime
+) -> list[ColumnElement[bool]]:
+    conditions = [session.status == SessionStatus.SCHEDULED, session.starts_at > current_time]
+    if filters.period:
+        first_day, last_day = get_period_days(filters.period, get_kuwait_date(current_time))
+        conditions.append(
+            session.starts_at.between(get_day_start(first_day), get_day_end(last_day))
+        )
+    if filters.day:
+        conditions.append(
+            session.starts_at.between(get_day_start(filters.day), get_day_end(filters.day))
+        )
+    if filters.max_price_fils is not None:
+        conditions.append(session.price_fils <= filters.max_price_fils)
+    return conditions
+
+
+async def list_card_sessions(
+    db_session: AsyncSession, query: ActivityListQuery, current_time: datetime
+) -> tuple[Sequence[ActivitySession], str | None]:
+    """Return a page with the best matching session of each matching activity, soonest first."""
+    has_better_match = exists().where(
+        OTHER_SESSION_RANKS_FIRST, *build_session_conditions(OtherSession, query, current_time)
+    )
+    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(
+        *build_activity_conditions(query),
+        *build_session_conditions(ActivitySession, query, current_time),
+        ~has_better_match,
+    )
+    return await fetch_page(
+        db_session,
+        statement,
+        query,
+        sort_columns=(ActivitySession.starts_at, ActivitySession.id),
+        get_sort_key=lambda session: (session.starts_at, session.id),
+    )
+
+
+async def count_activities(
+    db_session: AsyncSession, filters: ActivityFilters, current_time: datetime
+) -> int:
+    has_matching_session = exists().where(
+        ActivitySession.activity_id == Activity.id,
+        *build_session_conditions(ActivitySession, filters, current_time),
+    )
+    result = await db_session.execute(
+        select(func.count(Activity.id)).where(
+            *build_activity_conditions(filters), has_matching_session
+        )
+    )
+    return result.scalar_one()

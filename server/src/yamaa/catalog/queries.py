@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from yamaa.catalog.eligibility import find_restriction
+from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
+from yamaa.catalog.schemas import ActivityDetail, ActivitySearchEntry, SearchIndex, SessionOption
+from yamaa.core.error_responses import Refusal
+from yamaa.core.errors import NotFoundError
+from yamaa.models.bookings import BOOKED_STATUSES, Booking
+from yamaa.models.catalog import Activity, ActivitySession, Area, Coach, SessionStatus
+from yamaa.models.users import User
+
+MAX_DETAIL_SESSION_COUNT = 200
+
+
+async def has_booked_activity(db_session: AsyncSession, user: User, activity_id: UUID) -> bool:
+    has_booking = exists().where(
+        Booking.user_id == user.id,
+        Booking.status.in_(BOOKED_STATUSES),
+        Booking.session.has(activity_id=activity_id),
+    )
+    return bool(await db_session.scalar(select(has_booking)))
+
+
+def build_session_option(
+    session: ActivitySession, activity: Activity, user: User | None
+) -> SessionOption:
+    option = SessionOption.model_validate(session)
+    if user and (restriction := find_restriction(user, activity, session.starts_at)):
+        option.restriction = Refusal.from_error(restriction)
+    return option
+
+
+async def get_activity_detail(
+    db_session: AsyncSession, activity_id: UUID, user: User | None, current_time: datetime
+) -> ActivityDetail:
+    """Return an activity with its sessions on sale. Only its bookers see an unpublished one."""
+    activity = await db_session.get(
+        Activity, activity_id, options=[joinedload(Activity.area), joinedload(Activity.coach)]
+    )
+    if activity and activity.published:
+        sessions = await list_upcoming_sessions(db_session, activity_id, current_time)
+        detail = ActivityDetail.model_validate(activity)
+        detail.sessions = [build_session_option(session, activity, user) for session in sessions]
+        return detail
+    if activity and user and await has_booked_activity(db_session, user, activity_id):
+        return ActivityDetail.model_validate(activity)
+    raise NotFoundError(f"Activity {activity_id} does not exist")
+
+
+async def list_upcoming_sessions(
+    db_session: AsyncSession, activity_id: UUID, current_time: datetime
+) -> Sequence[ActivitySession]:
+    sessions = await db_session.scalars(
+        select(ActivitySession)
+        .where(
+            ActivitySession.activity_id == activity_id,
+            ActivitySession.status == SessionStatus.SCHEDULED,
+            ActivitySession.starts_at > current_time,
+        )
+        .order_by(ActivitySession.starts_at, ActivitySession.id)
+        .limit(MAX_DETAIL_SESSION_COUNT)
+    )
+    return sessions.all()
+
+
+async def get_published_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
+    session = await db_session.scalar(
+        SELECT_SESSIONS_WITH_ACTIVITY.where(ActivitySession.id == session_id, Activity.published)
+    )
+    if session is None:
+        raise NotFoundError(f"ActivitySession {session_id} does not exist")
+    return session
+
+
+async def list_areas(db_session: AsyncSession) -> Sequence[Area]:
+    areas = await db_session.scalars(select(Area).order_by(Area.governorate_en, Area.name_en))
+    return areas.all()
+
+
+async def build_search_index(db_session: AsyncSession) -> SearchIndex:
+    columns = [getattr(Activity, field) for field in ActivitySearchEntry.model_fields]
+    activities = await db_session.execute(
+        select(*columns).where(Activity.published).order_by(Activity.id)
+    )
+    coaches = await db_session.scalars(select(Coach).order_by(Coach.name_en))
+    return SearchIndex.model_validate({"activities": activities.all(), "coaches": coaches.all()})

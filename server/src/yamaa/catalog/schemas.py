@@ -1,0 +1,138 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from yamaa.core.error_responses import Refusal
+from yamaa.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
+from yamaa.core.schemas import ApiModel
+from yamaa.media.schemas import ImageResponse
+from yamaa.models.catalog import Audience, Category, Specialty, Sport
+
+MAX_PRICE_FILS = 10_000_000
+
+AreaId = Annotated[str, StringConstraints(pattern=r"^[a-z-]{1,40}$")]
+
+
+class Period(StrEnum):
+    TODAY = auto()
+    TOMORROW = auto()
+    WEEKEND = auto()
+
+
+class ActivityFilters(ApiModel):
+    category: Category | None = None
+    audience: Audience = Field(default=Audience.ALL, description="`all` applies no filter.")
+    area_ids: list[AreaId] = Field(default=[], max_length=MAX_PAGE_SIZE)
+    period: Period | None = None
+    day: date | None = Field(default=None, description="A calendar day in Kuwait.")
+    max_price_fils: int | None = Field(default=None, ge=0, le=MAX_PRICE_FILS)
+    featured_only: bool = False
+    activity_ids: list[UUID] = Field(default=[], max_length=MAX_PAGE_SIZE)
+
+
+class ActivityListQuery(ActivityFilters, PageQuery):
+    pass
+
+
+class AreaSummary(ApiModel):
+    id: str
+    name_en: str
+    name_ar: str
+
+
+class AreaResponse(AreaSummary):
+    governorate_en: str
+    governorate_ar: str
+    aliases: list[str]
+    lat: float
+    lng: float
+
+
+class CoachSummary(ApiModel):
+    id: UUID
+    name_en: str
+    name_ar: str
+    specialties: list[Specialty]
+    photo: ImageResponse | None
+
+
+class SessionSummary(ApiModel):
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    duration_min: int
+
+
+class SessionOffer(SessionSummary):
+    price_fils: int
+    capacity: int
+    spots_left: int
+
+
+class SessionOption(SessionOffer):
+    restriction: Refusal | None = Field(
+        default=None, description="The audience or age rule that excludes the caller."
+    )
+
+
+class ActivitySummary(ApiModel):
+    id: UUID
+    title_en: str
+    title_ar: str
+    category: Category
+    sport: Sport | None
+    audience: Audience
+    area: AreaSummary
+    images: list[ImageResponse]
+
+
+class ActivityWithVenue(ActivitySummary):
+    area: AreaResponse
+    venue_name_en: str
+    venue_name_ar: str
+    venue_address_en: str
+    venue_address_ar: str
+    lat: float | None
+    lng: float | None
+
+
+class ActivityDetail(ActivityWithVenue):
+    desc_en: str
+    desc_ar: str
+    age_min: int | None
+    coach: CoachSummary | None
+    sessions: list[SessionOption] = Field(default=[])
+
+
+class ActivityListing(SessionOffer):
+    """An activity with the one session that its card shows."""
+
+    activity: ActivitySummary
+
+
+class ActivityListingPage(Page[ActivityListing]):
+    pass
+
+
+class ActivityCount(ApiModel):
+    count: int
+
+
+class ActivitySearchEntry(ApiModel):
+    id: UUID
+    title_en: str
+    title_ar: str
+    venue_name_en: str
+    venue_name_ar: str
+    category: Category
+    sport: Sport | None
+    area_id: str
+    coach_id: UUID | None
+
+
+class SearchIndex(ApiModel):
+    activities: list[ActivitySearchEntry]
+    coaches: list[CoachSummary]

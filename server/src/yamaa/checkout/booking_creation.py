@@ -1,0 +1,54 @@
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.bookings import holds, lifecycle
+from yamaa.bookings.queries import find_booking_by_idempotency_key
+from yamaa.catalog.capacity import lock_session
+from yamaa.checkout import quotes
+from yamaa.checkout.errors import PriceChangedError
+from yamaa.checkout.schemas import BookingRequest
+from yamaa.core.database import lock_row
+from yamaa.core.idempotency import check_same_request, hash_request
+from yamaa.dependencies import AppContext
+from yamaa.models.bookings import Booking
+from yamaa.models.users import User
+
+
+async def create_booking(
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    request: BookingRequest,
+    idempotency_key: str,
+    current_time: datetime,
+) -> Booking:
+    """Hold the requested places for user, and confirm them at once if nothing is due."""
+    # The user lock serialises the idempotency check and the per-user limits.
+    await lock_row(db_session, User, user.id)
+    if existing_booking := await find_booking_by_idempotency_key(db_session, user, idempotency_key):
+        check_same_request(existing_booking.request_hash, request)
+        return existing_booking
+
+    session = await lock_session(db_session, request.session_id)
+    quote = await quotes.create_quote(db_session, user, session, request.qty, current_time)
+    if refusal := quotes.find_quote_refusal(quote, context.adapters, current_time):
+        raise refusal
+    if quote.total_fils != request.expected_total_fils:
+        raise PriceChangedError(f"expectedTotalFils differs from the total, {quote.total_fils}")
+
+    booking = Booking(
+        id=uuid4(),
+        user_id=user.id,
+        session=session,
+        qty=quote.qty,
+        amount_fils=quote.total_fils,
+        idempotency_key=idempotency_key,
+        request_hash=hash_request(request),
+        created_at=current_time,
+    )
+    await holds.place_hold(db_session, booking, replaced_hold=quote.usage.session_hold)
+    if booking.amount_fils == 0:
+        await lifecycle.confirm_booking(db_session, user, booking, context.settings.ticket_keys)
+    return booking

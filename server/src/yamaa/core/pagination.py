@@ -1,0 +1,66 @@
+"""Cursor pagination over rows that are ordered by a timestamp and an id."""
+
+import base64
+from collections.abc import Callable, Sequence
+from datetime import datetime
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.core.errors import ValidationFailedError
+from yamaa.core.schemas import ApiModel
+
+ItemT = TypeVar("ItemT")
+SortKey = tuple[datetime, UUID]
+
+MAX_PAGE_SIZE = 100
+
+sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[AwareDatetime, UUID])
+
+
+class PageQuery(ApiModel):
+    cursor: str | None = Field(default=None, max_length=200)
+    limit: int = Field(default=20, ge=1, le=MAX_PAGE_SIZE)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+def encode_cursor(sort_key: SortKey) -> str:
+    return base64.urlsafe_b64encode(sort_key_adapter.dump_json(sort_key)).decode()
+
+
+def decode_cursor(cursor: str) -> SortKey:
+    try:
+        return sort_key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise ValidationFailedError("cursor is not the nextCursor of an earlier page") from error
+
+
+async def fetch_page(
+    db_session: AsyncSession,
+    statement: Select[ItemT],
+    query: PageQuery,
+    *,
+    sort_columns: tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]],
+    get_sort_key: Callable[[ItemT], SortKey],
+    descending: bool = False,
+) -> tuple[Sequence[ItemT], str | None]:
+    """Return the rows of statement after query.cursor, and the cursor of the next page.
+
+    get_sort_key reads the values of sort_columns from a returned row.
+    """
+    if query.cursor:
+        columns, last_key = tuple_(*sort_columns), decode_cursor(query.cursor)
+        statement = statement.where(columns < last_key if descending else columns > last_key)
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    rows = (await db_session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
+
+    items = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return items, encode_cursor(get_sort_key(items[-1])) if has_next_page else None

@@ -1,0 +1,42 @@
+"""The resources of a running process, and the FastAPI dependencies that expose them."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from yamaa.adapters import Adapters
+from yamaa.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    adapters: Adapters
+    create_db_session: async_sessionmaker[AsyncSession]
+
+
+async def get_app_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_app_context)]
+
+
+async def open_db_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.create_db_session() as db_session:
+        yield db_session
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.adapters.clock.get_time()
+
+
+# The function scope returns the connection to the pool before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_db_session, scope="function")]
+CurrentTime = Annotated[datetime, Depends(get_current_time)]

@@ -1,0 +1,33 @@
+"""Periodic jobs. Each is safe to run in several processes at once."""
+
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from yamaa.auth.jobs import delete_expired_credentials
+from yamaa.bookings.jobs import expire_holds
+from yamaa.checkout.jobs import process_refunds, reconcile_payments
+from yamaa.dependencies import AppContext
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
+    reconcile_payments: 5,
+    expire_holds: 5,
+    process_refunds: 5,
+    delete_expired_credentials: 3600,
+}
+
+
+@contextmanager
+def run_scheduler(context: AppContext) -> Iterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
+        scheduler.add_job(job, "interval", seconds=interval_seconds, args=[context])
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()

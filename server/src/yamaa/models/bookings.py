@@ -1,0 +1,76 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from yamaa.models.base import Base, PrimaryKey
+from yamaa.models.catalog import ActivitySession
+
+
+class BookingStatus(StrEnum):
+    PENDING_PAYMENT = auto()
+    CONFIRMED = auto()
+    CANCELLED = auto()
+    REFUNDED = auto()
+    CHECKED_IN = auto()
+    NO_SHOW = auto()
+
+
+# The statuses that ActivitySession.booked counts.
+BOOKED_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN, BookingStatus.NO_SHOW)
+# The statuses that occupy places, held or booked.
+ACTIVE_STATUSES = (BookingStatus.PENDING_PAYMENT, *BOOKED_STATUSES)
+
+
+class CancellationReason(StrEnum):
+    HOLD_EXPIRED = auto()
+    HOLD_RELEASED = auto()
+    HOLD_REPLACED = auto()
+
+
+class Booking(Base):
+    __tablename__ = "bookings"
+    __table_args__ = (
+        CheckConstraint("qty > 0", "positive_qty"),
+        CheckConstraint("amount_fils >= 0 AND discount_fils >= 0", "non_negative_amounts"),
+        UniqueConstraint("user_id", "idempotency_key"),
+        Index(
+            "uq_bookings_hold",
+            "session_id",
+            "user_id",
+            unique=True,
+            postgresql_where=text("status = 'pending_payment'"),
+        ),
+        Index(None, "hold_expires_at", postgresql_where=text("status = 'pending_payment'")),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id"), index=True)
+    qty: Mapped[int]
+    # The total to pay, after discount_fils.
+    amount_fils: Mapped[int]
+    discount_fils: Mapped[int] = mapped_column(default=0)
+    status: Mapped[BookingStatus]
+    hold_expires_at: Mapped[datetime]
+    cancellation_reason: Mapped[CancellationReason | None]
+    ticket_code: Mapped[str | None] = mapped_column(unique=True)
+    ticket_key_version: Mapped[int | None]
+    idempotency_key: Mapped[str]
+    request_hash: Mapped[str]
+    created_at: Mapped[datetime]
+
+    session: Mapped[ActivitySession] = relationship(lazy="raise", innerjoin=True)
+
+
+class Reminder(Base):
+    __tablename__ = "reminders"
+    __table_args__ = (Index(None, "send_at", postgresql_where=text("NOT sent")),)
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
+    send_at: Mapped[datetime]
+    sent: Mapped[bool] = mapped_column(default=False)
+
+    booking: Mapped[Booking] = relationship(lazy="raise", innerjoin=True)

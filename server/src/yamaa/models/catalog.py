@@ -1,0 +1,168 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from yamaa.models.base import Base, PrimaryKey, build_enum_type
+
+
+class Category(StrEnum):
+    SPORTS = auto()
+    ART = auto()
+    TRIPS = auto()
+    SOCIAL = auto()
+    CLASSES = auto()
+    TOURNAMENT = auto()
+
+
+class Audience(StrEnum):
+    ALL = auto()
+    WOMEN = auto()
+    MEN = auto()
+
+
+class Sport(StrEnum):
+    FOOTBALL = auto()
+    VOLLEYBALL = auto()
+    PADEL = auto()
+    BASKETBALL = auto()
+    TENNIS = auto()
+    SWIMMING = auto()
+    CYCLING = auto()
+    RUNNING = auto()
+    KAYAKING = auto()
+    BOXING = auto()
+    FITNESS = auto()
+    YOGA = auto()
+    OTHER = auto()
+
+
+class Specialty(StrEnum):
+    FOOTBALL = auto()
+    VOLLEYBALL = auto()
+    PADEL = auto()
+    BASKETBALL = auto()
+    TENNIS = auto()
+    SWIMMING = auto()
+    CYCLING = auto()
+    RUNNING = auto()
+    KAYAKING = auto()
+    BOXING = auto()
+    FITNESS = auto()
+    YOGA = auto()
+    PILATES = auto()
+    POTTERY = auto()
+    PAINTING = auto()
+    CALLIGRAPHY = auto()
+    PHOTOGRAPHY = auto()
+    COOKING = auto()
+    OUTDOORS = auto()
+
+
+class SessionStatus(StrEnum):
+    SCHEDULED = auto()
+    CANCELLED = auto()
+    COMPLETED = auto()
+
+
+class Area(Base):
+    """A district of Kuwait. Migrations fill this table."""
+
+    __tablename__ = "areas"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    name_en: Mapped[str]
+    name_ar: Mapped[str]
+    governorate_en: Mapped[str]
+    governorate_ar: Mapped[str]
+    aliases: Mapped[list[str]]
+    lat: Mapped[float]
+    lng: Mapped[float]
+
+
+class Coach(Base):
+    __tablename__ = "coaches"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), unique=True
+    )
+    name_en: Mapped[str]
+    name_ar: Mapped[str]
+    bio_en: Mapped[str] = mapped_column(default="")
+    bio_ar: Mapped[str] = mapped_column(default="")
+    specialties: Mapped[list[Specialty]] = mapped_column(ARRAY(build_enum_type(Specialty)))
+    # An image key; see yamaa.media.
+    photo: Mapped[str | None]
+
+
+class Activity(Base):
+    __tablename__ = "activities"
+    __table_args__ = (
+        CheckConstraint("NOT published OR (title_en <> '' AND title_ar <> '')", "published_titles"),
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", "complete_coordinates"),
+    )
+
+    id: Mapped[PrimaryKey]
+    title_en: Mapped[str]
+    title_ar: Mapped[str]
+    desc_en: Mapped[str] = mapped_column(default="")
+    desc_ar: Mapped[str] = mapped_column(default="")
+    category: Mapped[Category]
+    sport: Mapped[Sport | None]
+    audience: Mapped[Audience] = mapped_column(default=Audience.ALL)
+    age_min: Mapped[int | None]
+    area_id: Mapped[str] = mapped_column(ForeignKey("areas.id"))
+    venue_name_en: Mapped[str] = mapped_column(default="")
+    venue_name_ar: Mapped[str] = mapped_column(default="")
+    venue_address_en: Mapped[str] = mapped_column(default="")
+    venue_address_ar: Mapped[str] = mapped_column(default="")
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    coach_id: Mapped[UUID | None] = mapped_column(ForeignKey("coaches.id"), index=True)
+    # Image keys in display order; see yamaa.media.
+    images: Mapped[list[str]] = mapped_column(default=list)
+    featured: Mapped[bool] = mapped_column(default=False)
+    published: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+    area: Mapped[Area] = relationship(lazy="raise", innerjoin=True)
+    coach: Mapped[Coach | None] = relationship(lazy="raise")
+
+
+class ActivitySession(Base):
+    __tablename__ = "activity_sessions"
+    __table_args__ = (
+        CheckConstraint("booked >= 0 AND held_count >= 0", "non_negative_counters"),
+        CheckConstraint("booked + held_count <= capacity", "within_capacity"),
+        CheckConstraint("price_fils >= 0", "non_negative_price"),
+        CheckConstraint("duration_min > 0", "positive_duration"),
+        Index(None, "activity_id", "starts_at"),
+        Index(None, "starts_at", "id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    activity_id: Mapped[UUID] = mapped_column(ForeignKey("activities.id"))
+    starts_at: Mapped[datetime]
+    duration_min: Mapped[int]
+    capacity: Mapped[int]
+    # Confirmed places, including checked-in and no-show ones.
+    booked: Mapped[int] = mapped_column(default=0)
+    # Places of bookings that await payment.
+    held_count: Mapped[int] = mapped_column(default=0)
+    price_fils: Mapped[int]
+    status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
+
+    activity: Mapped[Activity] = relationship(lazy="raise", innerjoin=True)
+
+    @hybrid_property
+    def spots_left(self) -> int:
+        return self.capacity - self.booked - self.held_count
+
+    @hybrid_property
+    def ends_at(self) -> datetime:
+        return self.starts_at + self.duration_min * timedelta(minutes=1)

@@ -1,0 +1,37 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from yamaa.models.base import Base, PrimaryKey
+
+
+class Gender(StrEnum):
+    FEMALE = auto()
+    MALE = auto()
+
+
+class Language(StrEnum):
+    EN = auto()
+    AR = auto()
+
+
+class Role(StrEnum):
+    PARTICIPANT = auto()
+    COACH = auto()
+    STAFF = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    gender: Mapped[Gender]
+    dob: Mapped[date]
+    language: Mapped[Language]
+    role: Mapped[Role] = mapped_column(default=Role.PARTICIPANT)
+    reminder_lead_min: Mapped[int] = mapped_column(default=180)
+    created_at: Mapped[datetime]
