@@ -1,0 +1,21 @@
+"""Test logins. The dev panel signs in as them, and shows the codes that are sent to them."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from yamaa.models.users import Gender, Role
+
+
+@dataclass(frozen=True)
+class DemoLogin:
+    name: str
+    phone: str
+    gender: Gender
+    dob: date
+    role: Role = Role.PARTICIPANT
+
+
+NOURA = DemoLogin("Noura", "+96555123456", Gender.FEMALE, date(1996, 3, 14))
+YOUSEF = DemoLogin("Yousef", "+96566012288", Gender.MALE, date(1992, 11, 2))
+
+DEMO_LOGINS = (NOURA, YOUSEF)

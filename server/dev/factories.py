@@ -1,0 +1,54 @@
+"""Rows with valid defaults, for the server's tests and the end-to-end fixtures."""
+
+import itertools
+from datetime import date, datetime
+from uuid import uuid4
+
+from yamaa.models.catalog import Activity, ActivitySession, Category, Coach, Specialty, Sport
+from yamaa.models.users import Gender, Language, User
+
+phone_numbers = (f"+965{number}" for number in itertools.count(66_000_001))
+
+
+def build_user(created_at: datetime, **overrides: object) -> User:
+    defaults = {
+        "id": uuid4(),
+        "name": "Noura",
+        "phone": next(phone_numbers),
+        "gender": Gender.FEMALE,
+        "dob": date(1995, 4, 12),
+        "language": Language.EN,
+    }
+    return User(created_at=created_at, **defaults | overrides)
+
+
+def build_coach(**overrides: object) -> Coach:
+    defaults = {
+        "id": uuid4(),
+        "name_en": "Coach Dalal",
+        "name_ar": "المدربة دلال",
+        "specialties": [Specialty.PADEL],
+    }
+    return Coach(**defaults | overrides)
+
+
+def build_activity(created_at: datetime, **overrides: object) -> Activity:
+    defaults = {
+        "id": uuid4(),
+        "title_en": "Padel social night",
+        "title_ar": "أمسية بادل",
+        "desc_en": "Friendly doubles with a new partner each set.",
+        "desc_ar": "مباريات زوجية ودّية مع شريك جديد في كل مجموعة.",
+        "category": Category.SPORTS,
+        "sport": Sport.PADEL,
+        "area_id": "salmiya",
+        "venue_name_en": "Seaside Courts",
+        "venue_name_ar": "ملاعب الساحل",
+        "published": True,
+    }
+    return Activity(created_at=created_at, **defaults | overrides)
+
+
+def build_session(activity: Activity, starts_at: datetime, **overrides: object) -> ActivitySession:
+    defaults = {"id": uuid4(), "duration_min": 90, "capacity": 8, "price_fils": 5000}
+    return ActivitySession(activity_id=activity.id, starts_at=starts_at, **defaults | overrides)
