@@ -1,15 +1,61 @@
-from dataclasses import asdict
+from datetime import datetime
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.logins import DEMO_LOGINS
+from dev.demo import catalog, rows
+from dev.demo.content import DemoActivity, load_activities
+from dev.demo.schedule import PlannedSession, plan_bookings, plan_sessions
+from dev.demo.users import get_or_create_users
+from yamaa.bookings.tickets import TicketKeys
 from yamaa.dependencies import AppContext
-from yamaa.models.users import User
+from yamaa.models.catalog import ActivitySession
 
 
 async def seed_demo_data(context: AppContext) -> None:
     """Insert the demo rows that are missing. Existing rows keep their changes."""
+    settings = context.settings
     current_time = context.adapters.clock.get_time()
+    activities = load_activities()
     async with context.create_db_session.begin() as db_session:
-        users = [{**asdict(login), "created_at": current_time} for login in DEMO_LOGINS]
-        await db_session.execute(insert(User).on_conflict_do_nothing(), users)
+        await catalog.insert_coaches(db_session, settings.media_directory)
+        await catalog.insert_activities(
+            db_session, activities, settings.media_directory, current_time
+        )
+        session_plans = await plan_missing_sessions(db_session, activities, current_time)
+        await insert_sessions(db_session, session_plans, settings.ticket_keys, current_time)
+
+
+async def plan_missing_sessions(
+    db_session: AsyncSession, activities: list[DemoActivity], current_time: datetime
+) -> list[PlannedSession]:
+    existing_ids = set(await db_session.scalars(select(ActivitySession.id)))
+    return [
+        plan
+        for activity in activities
+        for plan in plan_sessions(activity, current_time)
+        if plan.id not in existing_ids
+    ]
+
+
+async def insert_sessions(
+    db_session: AsyncSession,
+    session_plans: list[PlannedSession],
+    ticket_keys: TicketKeys,
+    current_time: datetime,
+) -> None:
+    """Insert each of session_plans with its bookings, reminders and payments."""
+    users_by_phone = await get_or_create_users(db_session, current_time)
+    for session_plan in session_plans:
+        booking_plans = plan_bookings(session_plan, current_time)
+        session = rows.build_session(session_plan, booking_plans)
+        db_session.add(session)
+        for booking_plan in booking_plans:
+            user = users_by_phone[booking_plan.login.phone]
+            booking = rows.build_booking(booking_plan, session, user, ticket_keys, current_time)
+            db_session.add(booking)
+            if booking_plan.is_expired_hold:
+                continue
+            db_session.add(rows.build_reminder(booking, session, user, current_time))
+            if booking.amount_fils > 0:
+                rows.add_captured_payment(db_session, booking)

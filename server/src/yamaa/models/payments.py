@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yamaa.models.base import Base, PrimaryKey
+from yamaa.models.bookings import Booking
 
 
 class PaymentMethod(StrEnum):
@@ -69,6 +70,7 @@ class Payment(Base):
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 
+    booking: Mapped[Booking] = relationship(lazy="raise", innerjoin=True)
     refund: Mapped["Refund | None"] = relationship(lazy="raise", viewonly=True)
 
 

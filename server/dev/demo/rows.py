@@ -1,0 +1,81 @@
+"""Session, booking and payment rows in the state that a real checkout leaves them in."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.content import build_demo_id
+from dev.demo.schedule import PlannedBooking, PlannedSession
+from yamaa.bookings.holds import HOLD_DURATION
+from yamaa.bookings.tickets import TicketKeys, issue_ticket
+from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
+from yamaa.models.catalog import ActivitySession, SessionStatus
+from yamaa.models.payments import PaymentMethod
+from yamaa.models.users import User
+from yamaa.payments import attempts
+
+BOOKING_AGE = timedelta(days=2)
+
+
+def build_session(plan: PlannedSession, bookings: list[PlannedBooking]) -> ActivitySession:
+    schedule = plan.activity.schedule
+    return ActivitySession(
+        id=plan.id,
+        activity_id=build_demo_id("activity", plan.activity.key),
+        starts_at=plan.starts_at,
+        duration_min=schedule.duration_min,
+        capacity=schedule.capacity,
+        booked=sum(booking.qty for booking in bookings if not booking.is_expired_hold),
+        price_fils=schedule.price_fils,
+        status=SessionStatus.COMPLETED if plan.has_ended else SessionStatus.SCHEDULED,
+    )
+
+
+def build_booking(
+    plan: PlannedBooking,
+    session: ActivitySession,
+    user: User,
+    ticket_keys: TicketKeys,
+    current_time: datetime,
+) -> Booking:
+    booking_id = build_demo_id("booking", session.id, user.phone)
+    created_at = min(current_time, session.starts_at) - BOOKING_AGE
+    booking = Booking(
+        id=booking_id,
+        user_id=user.id,
+        session_id=session.id,
+        qty=plan.qty,
+        amount_fils=session.price_fils * plan.qty,
+        hold_expires_at=created_at + HOLD_DURATION,
+        idempotency_key=booking_id.hex,
+        request_hash="",
+        created_at=created_at,
+    )
+    if plan.is_expired_hold:
+        booking.status = BookingStatus.CANCELLED
+        booking.cancellation_reason = CancellationReason.HOLD_EXPIRED
+    else:
+        has_ended = session.status is SessionStatus.COMPLETED
+        booking.status = BookingStatus.CHECKED_IN if has_ended else BookingStatus.CONFIRMED
+        issue_ticket(booking, ticket_keys)
+    return booking
+
+
+def build_reminder(
+    booking: Booking, session: ActivitySession, user: User, current_time: datetime
+) -> Reminder:
+    send_at = session.starts_at - timedelta(minutes=user.reminder_lead_min)
+    return Reminder(booking_id=booking.id, send_at=send_at, sent=send_at <= current_time)
+
+
+def add_captured_payment(db_session: AsyncSession, booking: Booking) -> None:
+    payment = attempts.create_attempt(
+        db_session,
+        booking,
+        PaymentMethod.KNET,
+        booking.idempotency_key,
+        booking.request_hash,
+        booking.created_at,
+    )
+    payment.id = build_demo_id("payment", booking.id)
+    attempts.mark_captured(payment, booking.created_at)

@@ -1,0 +1,106 @@
+from collections import Counter
+from datetime import timedelta
+
+import pytest
+
+from dev.demo.content import build_demo_id
+from dev.demo.logins import NOURA, YOUSEF
+from dev.demo.seed import seed_demo_data
+from tests.support.requests import read_json
+from yamaa.core.kuwait_time import get_kuwait_date
+from yamaa.models import Base
+from yamaa.models.bookings import BOOKED_STATUSES, Booking
+from yamaa.models.catalog import ActivitySession
+from yamaa.models.payments import Payment, PaymentStatus
+from yamaa.models.users import User
+
+
+@pytest.fixture(autouse=True)
+async def demo_data(context):
+    await seed_demo_data(context)
+
+
+async def dump_rows(context):
+    async with context.create_db_session() as db_session:
+        return {
+            repr(tuple(row))
+            for table in Base.metadata.sorted_tables
+            for row in await db_session.execute(table.select())
+        }
+
+
+async def test_second_seeding_changes_nothing(context):
+    initial_rows = await dump_rows(context)
+
+    await seed_demo_data(context)
+
+    assert await dump_rows(context) == initial_rows
+
+
+async def test_later_seeding_only_adds_rows(context, clock):
+    initial_rows = await dump_rows(context)
+    clock.advance_time(timedelta(days=10))
+
+    await seed_demo_data(context)
+
+    assert await dump_rows(context) > initial_rows
+
+
+async def test_later_seeding_fills_each_day_of_next_four_weeks(context, clock, list_rows):
+    clock.advance_time(timedelta(days=10))
+
+    await seed_demo_data(context)
+
+    today = get_kuwait_date(clock.get_time())
+    sessions = await list_rows(ActivitySession)
+    session_counts = Counter(get_kuwait_date(session.starts_at) for session in sessions)
+    assert min(session_counts[today + timedelta(days=offset)] for offset in range(1, 28)) >= 3
+
+
+async def test_counters_equal_booking_rows(list_rows):
+    place_counts = Counter()
+    for booking in await list_rows(Booking):
+        if booking.status in BOOKED_STATUSES:
+            place_counts[booking.session_id] += booking.qty
+
+    sessions = await list_rows(ActivitySession)
+
+    assert Counter({session.id: session.booked for session in sessions}) == place_counts
+
+
+async def test_each_priced_ticket_has_captured_payment(list_rows):
+    bookings = await list_rows(Booking)
+
+    payments = await list_rows(Payment, status=PaymentStatus.CAPTURED)
+
+    assert {payment.booking_id: payment.amount_fils for payment in payments} == {
+        booking.id: booking.amount_fils
+        for booking in bookings
+        if booking.ticket_code and booking.amount_fils > 0
+    }
+
+
+async def test_only_second_padel_session_is_full(guest_client):
+    activity_id = build_demo_id("activity", "padel-social-night")
+
+    sessions = read_json(await guest_client.get(f"/activities/{activity_id}"))["sessions"]
+
+    assert [session for session in sessions if session["spotsLeft"] == 0] == [sessions[1]]
+
+
+@pytest.mark.parametrize(
+    ("login", "expected_counts"),
+    [
+        (NOURA, {"upcoming": 2, "past": 4, "cancelled": 1}),
+        (YOUSEF, {"upcoming": 0, "past": 0, "cancelled": 0}),
+    ],
+)
+async def test_login_has_its_bookings(create_client, get_row, login, expected_counts):
+    client = await create_client(await get_row(User, phone=login.phone))
+
+    counts = {
+        tab: len(read_json(await client.get("/bookings", params={"tab": tab}))["items"])
+        for tab in expected_counts
+    }
+
+    assert counts == expected_counts
