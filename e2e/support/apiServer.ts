@@ -4,6 +4,8 @@ import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
+import type {Readable} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import getPort from 'get-port';
@@ -19,6 +21,15 @@ function generateDatabaseUrl() {
   const url = new URL(process.env.DATABASE_URL || 'postgresql://localhost:5432');
   url.pathname = `/yamaa_e2e_${randomBytes(8).toString('hex')}`;
   return url.href;
+}
+
+/** Prints the lines of `log` that are not at the INFO level. */
+function forwardErrorLog(log: Readable) {
+  createInterface(log).on('line', line => {
+    if (!line.startsWith('INFO:')) {
+      console.error(`[server] ${line}`);
+    }
+  });
 }
 
 function isRunning(serverProcess: ChildProcess) {
@@ -59,8 +70,9 @@ export async function runWithApiServer(callback: (apiUrl: string) => Promise<voi
       MEDIA_DIRECTORY: mediaDirectory,
       PORT: String(port),
     },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
+  forwardErrorLog(serverProcess.stderr);
 
   try {
     await once(serverProcess, 'spawn');
