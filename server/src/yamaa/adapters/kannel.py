@@ -47,11 +47,6 @@ class KannelSmsSender:
                 url, params=parameters, timeout=SEND_TIMEOUT_SECONDS
             )
         except httpx.HTTPError as error:
-            raise DeliveryError(
-                f"Kannel request failed with {type(error).__name__}", is_retryable=True
-            ) from None
+            raise DeliveryError(f"Kannel request failed with {type(error).__name__}") from None
         if response.status_code != httpx.codes.ACCEPTED:
-            raise DeliveryError(
-                f"Kannel responded with status {response.status_code}",
-                is_retryable=response.is_server_error,
-            )
+            raise DeliveryError(f"Kannel responded with status {response.status_code}")

@@ -50,7 +50,4 @@ class SmtpEmailSender:
                 timeout=SEND_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise DeliveryError(
-                f"SMTP delivery failed with {type(error).__name__}",
-                is_retryable=not isinstance(error, aiosmtplib.SMTPRecipientsRefused),
-            ) from None
+            raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None

@@ -59,9 +59,8 @@ def check_unpaid(booking: Booking) -> None:
 
 def check_payable(booking: Booking, current_time: datetime) -> None:
     check_unpaid(booking)
-    if booking.status is not BookingStatus.PENDING_PAYMENT or is_hold_overdue(
-        booking, current_time
-    ):
+    is_hold = booking.status is BookingStatus.PENDING_PAYMENT
+    if not is_hold or is_hold_overdue(booking, current_time):
         raise HoldEndedError(f"hold of booking {booking.id} has ended")
 
 

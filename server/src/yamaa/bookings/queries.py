@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager
 from yamaa.bookings.schemas import BookingListQuery, BookingTab
 from yamaa.core.errors import NotFoundError
 from yamaa.core.pagination import fetch_page
-from yamaa.models.bookings import ACTIVE_STATUSES, Booking, CancellationReason
+from yamaa.models.bookings import ACTIVE_STATUSES, Booking, BookingStatus, CancellationReason
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.users import User
 
@@ -32,8 +32,12 @@ def build_tab_condition(tab: BookingTab, current_time: datetime) -> ColumnElemen
         case BookingTab.PAST:
             return is_active & (ActivitySession.ends_at < current_time)
         case BookingTab.CANCELLED:
-            # To the user, a replaced hold and its replacement are one booking.
-            return ~is_active & (Booking.cancellation_reason != CancellationReason.HOLD_REPLACED)
+            # To the user, a replaced hold and its replacement are one booking, unless the
+            # replaced one was paid and refunded.
+            is_not_replaced = Booking.cancellation_reason.is_distinct_from(
+                CancellationReason.HOLD_REPLACED
+            )
+            return (~is_active & is_not_replaced) | (Booking.status == BookingStatus.REFUNDED)
 
 
 async def list_user_bookings(

@@ -27,6 +27,9 @@ def build_ticket(booking: Booking, ticket_keys: TicketKeys) -> Ticket | None:
     code, key_version = booking.ticket_code, booking.ticket_key_version
     if booking.status not in BOOKED_STATUSES or code is None or key_version is None:
         return None
+    if key_version not in ticket_keys:
+        # The key was removed from the settings, for example after a leak.
+        key_version = max(ticket_keys)
     prefix = f"{key_version}.{booking.id.hex}"
     key = ticket_keys[key_version].get_secret_value().encode()
     digest = hmac.digest(key, f"{prefix}.{code}".encode(), "sha256")

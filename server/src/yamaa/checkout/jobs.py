@@ -28,9 +28,10 @@ async def reconcile_payments(context: AppContext) -> None:
 async def process_refunds(context: AppContext) -> None:
     """Send queued refunds and poll submitted ones."""
     clock = context.adapters.clock
+    methods = list(context.adapters.payment_gateways)
     while True:
         async with context.create_db_session.begin() as db_session:
-            refund = await refunds.claim_due_refund(db_session, clock.get_time())
+            refund = await refunds.claim_due_refund(db_session, methods, clock.get_time())
         if refund is None:
             return
 

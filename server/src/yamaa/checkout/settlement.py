@@ -17,7 +17,7 @@ from yamaa.models.bookings import (
     BookingStatus,
     CancellationReason,
 )
-from yamaa.models.payments import Payment, Refund, RefundReason
+from yamaa.models.payments import Payment, PaymentStatus, Refund, RefundReason
 from yamaa.models.users import User
 from yamaa.payments import attempts, refunds
 
@@ -42,16 +42,13 @@ async def settle_capture(
 ) -> None:
     user = await lock_row(db_session, User, payment.user_id)
     booking = await lifecycle.lock_booking(db_session, user.id, payment.booking_id)
+    # The result must not depend on which holds the worker has already expired.
+    await holds.expire_overdue_holds(db_session, booking.session_id, current_time)
     payment = await lock_row(db_session, Payment, payment.id)
     if attempts.was_captured(payment):
         return
     attempts.mark_captured(payment, current_time)
 
-    # The result must not depend on whether the worker has already expired the hold.
-    if holds.is_hold_overdue(booking, current_time):
-        await lifecycle.release_places(
-            db_session, booking.session, booking, CancellationReason.HOLD_EXPIRED
-        )
     if await can_restore_hold(db_session, user, booking, current_time):
         await holds.reserve_places(db_session, booking)
 
@@ -75,13 +72,24 @@ async def can_restore_hold(
     usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
     if limits.find_place_limit_refusal(usage, booking.qty):
         return False
-    has_newer_booking = exists().where(
-        Booking.user_id == user.id,
-        Booking.session_id == session.id,
-        Booking.status.in_(ACTIVE_STATUSES),
-        Booking.created_at > booking.created_at,
+    return not await has_booked_again(db_session, booking)
+
+
+async def has_booked_again(db_session: AsyncSession, booking: Booking) -> bool:
+    """Return whether booking's user made or paid another booking of its session after it."""
+    was_paid_later = exists().where(
+        Payment.booking_id == Booking.id,
+        Payment.status == PaymentStatus.CAPTURED,
+        Payment.updated_at > booking.created_at,
+        ~Payment.refund.has(),
     )
-    return not await db_session.scalar(select(has_newer_booking))
+    has_later_booking = exists().where(
+        Booking.user_id == booking.user_id,
+        Booking.session_id == booking.session_id,
+        Booking.status.in_(ACTIVE_STATUSES),
+        (Booking.created_at > booking.created_at) | was_paid_later,
+    )
+    return bool(await db_session.scalar(select(has_later_booking)))
 
 
 async def settle_refund(

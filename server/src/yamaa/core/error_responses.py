@@ -35,16 +35,20 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
     return response
 
 
+def get_field_path(location: tuple[int | str, ...]) -> str:
+    """Return location without its source (body, query or header), list indexes and offsets."""
+    return ".".join(part for part in location[1:] if isinstance(part, str))
+
+
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-    messages_by_field = {
-        ".".join(str(part) for part in detail["loc"][1:]): detail["msg"]
-        for detail in error.errors()
-    }
+    messages_by_field = {get_field_path(detail["loc"]): detail["msg"] for detail in error.errors()}
     refusal = Refusal(
         code=ErrorCode.VALIDATION_FAILED,
-        message="; ".join(f"{field}: {message}" for field, message in messages_by_field.items()),
+        message="; ".join(
+            f"{field or 'body'}: {message}" for field, message in messages_by_field.items()
+        ),
         params={},
-        fields=list(messages_by_field),
+        fields=[field for field in messages_by_field if field],
     )
     return JSONResponse(refusal.model_dump(), HTTPStatus.UNPROCESSABLE_ENTITY)
 

@@ -8,9 +8,11 @@ from pydantic import AfterValidator, StringConstraints
 
 MAX_NAME_LENGTH = 120
 
-# Control characters other than whitespace, zero-width spaces, and bidirectional formatting marks.
+# Control characters other than whitespace, zero-width spaces, bidirectional formatting marks, and
+# the lone surrogate that remains when a text field's length limit cuts an emoji.
 INVISIBLE_CHARACTERS = re.compile(
-    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
+    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff"
+    r"\ud800-\udfff]"
 )
 
 

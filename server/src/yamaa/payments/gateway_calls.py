@@ -51,7 +51,7 @@ async def request_page(
 async def request_payment_outcome(adapters: Adapters, payment: Payment) -> PaymentOutcome:
     try:
         return await get_gateway(adapters, payment.method).get_payment_outcome(payment)
-    except GatewayError as error:
+    except (GatewayError, PaymentMethodUnavailableError) as error:
         logger.warning("Inquiry for payment %s failed: %s", payment.reference, error)
         return PaymentOutcome.UNRESOLVED
 

@@ -5,11 +5,18 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
 from yamaa.adapters.payment_gateway import RefundOutcome
 from yamaa.core.database import lock_row
-from yamaa.models.payments import Payment, PaymentStatus, Refund, RefundReason, RefundStatus
+from yamaa.models.payments import (
+    Payment,
+    PaymentMethod,
+    PaymentStatus,
+    Refund,
+    RefundReason,
+    RefundStatus,
+)
 
 POLL_INTERVAL = timedelta(minutes=15)
 
@@ -41,16 +48,19 @@ def set_refund_status(refund: Refund, status: RefundStatus, current_time: dateti
     refund.updated_at = current_time
 
 
-async def claim_due_refund(db_session: AsyncSession, current_time: datetime) -> Refund | None:
-    """Return one refund to send or poll.
+async def claim_due_refund(
+    db_session: AsyncSession, methods: list[PaymentMethod], current_time: datetime
+) -> Refund | None:
+    """Return one refund to send or poll, of a payment that used one of methods.
 
     A queued refund becomes `unknown` here, before the gateway is called, so that a crash during
     the call cannot lead to a second refund.
     """
     refund = await db_session.scalar(
         select(Refund)
-        .options(joinedload(Refund.payment))
-        .where(Refund.due_at <= current_time)
+        .join(Refund.payment)
+        .options(contains_eager(Refund.payment))
+        .where(Refund.due_at <= current_time, Payment.method.in_(methods))
         .order_by(Refund.due_at)
         .limit(1)
         .with_for_update(key_share=True, skip_locked=True, of=Refund)

@@ -8,11 +8,11 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from yamaa.core.background import run_in_background
-from yamaa.core.database import parse_database_url
+from yamaa.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from yamaa.dependencies import AppContext
 from yamaa.models.catalog import ActivitySession
 from yamaa.realtime.publisher import CHANNEL, RETRY_SECONDS
@@ -20,6 +20,9 @@ from yamaa.realtime.schemas import SessionAvailability
 from yamaa.realtime.subscriber import Subscriber
 
 logger = logging.getLogger(__name__)
+
+# A LISTEN connection never writes, so only TCP keepalives detect that its peer is gone.
+KEEPALIVE_SECONDS = 5
 
 
 class Hub:
@@ -49,7 +52,11 @@ class Hub:
         while True:
             try:
                 async with await psycopg.AsyncConnection.connect(
-                    url.render_as_string(hide_password=False), autocommit=True
+                    url.render_as_string(hide_password=False),
+                    autocommit=True,
+                    connect_timeout=CONNECT_TIMEOUT_SECONDS,
+                    keepalives_idle=KEEPALIVE_SECONDS,
+                    keepalives_interval=KEEPALIVE_SECONDS,
                 ) as connection:
                     await connection.execute(f"LISTEN {CHANNEL}")
                     # Any session may have changed while this process was not listening.
@@ -81,9 +88,11 @@ class Hub:
             self._has_outdated_subscribers.set()
 
     async def _fetch_availability(self, session_ids: list[UUID]) -> list[SessionAvailability]:
+        # One array parameter, because a statement has at most 65,535 parameters.
+        id_array = literal(session_ids, ARRAY(Uuid()))
         async with self._context.create_db_session() as db_session:
             sessions = await db_session.scalars(
-                select(ActivitySession).where(ActivitySession.id.in_(session_ids))
+                select(ActivitySession).where(ActivitySession.id == any_(id_array))
             )
             return [SessionAvailability.model_validate(session) for session in sessions]
 

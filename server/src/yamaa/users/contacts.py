@@ -28,6 +28,9 @@ class Contact:
 
 
 def normalize_phone(text: str) -> str:
+    # phonenumbers would read letters as keypad digits, and the code would go to a stranger.
+    if any(character.isalpha() for character in text):
+        raise InvalidPhoneError("phone contains letters")
     try:
         number = phonenumbers.parse(normalize_line(text), DEFAULT_REGION)
     except phonenumbers.NumberParseException as error:
