@@ -19,6 +19,8 @@ pytest_plugins = [
     "tests.support.clients",
     "tests.support.rows",
     "tests.support.checkout",
+    "tests.support.queries",
+    "tests.support.sign_in",
 ]
 
 

@@ -46,3 +46,21 @@ def create_booking(client, create_payment, complete_payment):
         return read_json(await buyer.get(f"/bookings/{payment['bookingId']}"))
 
     return create
+
+
+@pytest.fixture
+async def payment_with_queued_refund(client, create_payment, complete_payment):
+    """A payment of 5.000 KWD that was captured after its hold was released."""
+    payment = await create_payment()
+    await client.post(f"/bookings/{payment['bookingId']}/release")
+    await complete_payment(payment)
+    return payment
+
+
+@pytest.fixture
+def remove_gateways(context, monkeypatch):
+    def remove(*methods):
+        for method in methods:
+            monkeypatch.delitem(context.adapters.payment_gateways, method)
+
+    return remove

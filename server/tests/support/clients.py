@@ -6,8 +6,8 @@ import pytest
 from yamaa.auth.tokens import create_session_token
 
 
-def build_client(app, client_address="127.0.0.1", headers=None):
-    transport = httpx.ASGITransport(app, client=(client_address, 50000))
+def build_client(app, headers=None):
+    transport = httpx.ASGITransport(app)
     return httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1", headers=headers)
 
 

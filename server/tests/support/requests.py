@@ -1,6 +1,13 @@
 """Requests that many tests send, with valid defaults."""
 
-from uuid import uuid4
+import json
+from collections import Counter
+from uuid import UUID, uuid4
+
+PHONE = "+96555123456"
+PROFILE = {"name": "Noura", "gender": "female", "dob": "1995-02-01", "language": "en"}
+IDEMPOTENCY_KEY = "repeated-idempotency-key"
+JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def read_json(response):
@@ -9,7 +16,44 @@ def read_json(response):
 
 
 def get_refusal(response):
-    return response.status_code, response.json()["code"]
+    """Return the status and error code of response, or None if it is a success."""
+    return None if response.is_success else (response.status_code, response.json()["code"])
+
+
+def get_ids(items):
+    return [UUID(item["id"]) for item in items]
+
+
+def count_statuses(responses):
+    return Counter(response.status_code for response in responses)
+
+
+async def list_pages(client, path, **params):
+    """Follow nextCursor from the first page of path, and return the items of each page."""
+    pages = [read_json(await client.get(path, params=params))]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(read_json(await client.get(path, params=params | {"cursor": cursor})))
+    return [page["items"] for page in pages]
+
+
+def build_incorrect_code(code):
+    return "111111" if code == "000000" else "000000"
+
+
+async def post_code_request(client, destination=PHONE, channel="phone", language="en"):
+    body = {"channel": channel, "destination": destination, "language": language}
+    return await client.post("/auth/code", json=body)
+
+
+async def post_verification(client, code, destination=PHONE, channel="phone"):
+    body = {"channel": channel, "destination": destination, "code": code}
+    return await client.post("/auth/verify", json=body)
+
+
+async def post_sign_up(client, sign_up_token, **profile_overrides):
+    # json.dumps escapes a lone surrogate as JSON.stringify does; httpx's encoder raises on it.
+    body = json.dumps({"signUpToken": sign_up_token, "profile": PROFILE | profile_overrides})
+    return await client.post("/auth/sign-up", content=body, headers=JSON_HEADERS)
 
 
 def build_idempotency_header(idempotency_key=None):
