@@ -5,6 +5,13 @@ const {withNativeWind} = require('nativewind/metro');
 
 const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
 
+// Metro's progress output calls Promise.withResolvers, which Node 20 does not implement.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, {resolve, reject}));
+  return resolvers;
+};
+
 /** Returns a pattern for every path below `directory`, which is relative to the project root. */
 function createDirectoryPattern(directory) {
   const prefix = path.join(__dirname, directory, path.sep);
