@@ -1,0 +1,44 @@
+import {Image, StyleSheet, View} from 'react-native';
+
+import {applyOpacity} from '../../theme/colors';
+import {useTheme} from '../../theme/ThemeProvider';
+import {Button, type ButtonProps} from '../controls/Button';
+import {AppText} from '../primitives/AppText';
+import {type IllustrationName, ILLUSTRATIONS} from './illustrations';
+
+function buildGlow(color: string, position: string) {
+  const stops = `${applyOpacity(color, 0.4)}, ${applyOpacity(color, 0)}`;
+  return `radial-gradient(circle 76px at ${position}, ${stops})`;
+}
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
+  const {colors} = useTheme();
+  const glows = [buildGlow(colors.accentFill, '40% 45%'), buildGlow(colors.brandFill, '62% 55%')];
+
+  return (
+    <View className="grow items-center justify-center gap-2 px-gutter py-8">
+      <View
+        aria-hidden
+        className="h-44 w-60 items-center justify-center"
+        style={{backgroundImage: glows.join(', ')}}>
+        <Image source={ILLUSTRATIONS[illustration]} style={styles.illustration} />
+      </View>
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+      {action && <Button {...action} className="mt-4 min-w-40" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({illustration: {width: 85, height: 85}});

@@ -1,0 +1,48 @@
+import clsx from 'clsx';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {AppText} from '../primitives/AppText';
+import {Icon} from '../primitives/Icon';
+
+export function FieldError({message}: {message: string}) {
+  return (
+    <View role="alert" aria-live="polite" accessible className="flex-row gap-1.5">
+      <View className="pt-0.5">
+        <Icon name="warning" size={18} color="danger" isFilled />
+      </View>
+      <AppText color="danger" weight="Medium" className="flex-1">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+/** The label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  className,
+  children,
+}: FieldProps & {children: ReactNode}) {
+  return (
+    <View className={clsx('gap-2', className)}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {error !== undefined && <FieldError message={error} />}
+      {hint !== undefined && error === undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}

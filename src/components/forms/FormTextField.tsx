@@ -1,0 +1,41 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import {Field, type FieldProps} from './Field';
+import {OutlinedInput, type OutlinedInputProps} from './OutlinedInput';
+
+interface FormTextFieldProps<Values extends FieldValues, Output>
+  extends Pick<FieldProps, 'label' | 'hint'>, OutlinedInputProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A labelled input bound to a react-hook-form field. The form focuses its first invalid one. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  className,
+  ...inputProps
+}: FormTextFieldProps<Values, Output>) {
+  const {field, fieldState} = useController({control, name});
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
+      <OutlinedInput
+        ref={field.ref}
+        aria-label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        isInvalid={fieldState.invalid}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,45 @@
+import {Text, type TextProps} from 'react-native';
+
+import {getLanguage} from '../../i18n';
+import type {Language} from '../../services/generated/models';
+import type {ColorName} from '../../theme/colors';
+import {useTheme} from '../../theme/ThemeProvider';
+import {
+  type FontWeight,
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from '../../theme/typography';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  /** Selects the font and writing direction for text that is not in the app's language. */
+  language?: Language;
+}
+
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align = 'start',
+  language = getLanguage(),
+  style,
+  ...textProps
+}: AppTextProps) {
+  const {colors} = useTheme();
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        getTextStyle(language, variant, weight),
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

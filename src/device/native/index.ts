@@ -1,0 +1,10 @@
+import type {DeviceServices} from '../types';
+import {locale} from './locale';
+import {PaymentWebView} from './PaymentWebView';
+import {tokenStorage} from './tokenStorage';
+
+export const nativeDeviceServices: DeviceServices = {
+  tokenStorage,
+  locale,
+  PaymentPage: PaymentWebView,
+};

@@ -1,0 +1,25 @@
+import {useState} from 'react';
+import {RefreshControl} from 'react-native';
+
+import {useTheme} from '../../theme/ThemeProvider';
+
+/** Returns a `refreshControl` that spins only for a pull, not for a background refetch. */
+export function useRefreshControl(refresh: () => Promise<unknown>) {
+  const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void refresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type {TextStyle} from 'react-native';
+
+import type {Language} from '../services/generated/models';
+
+export type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
+
+const FONT_FAMILY_BY_LANGUAGE = {en: 'Poppins', ar: 'Vazirmatn'};
+
+// Each language has [fontSize, lineHeight].
+const TYPE_SCALE = {
+  display: {weight: 'Bold', en: [30, 38], ar: [30, 46]},
+  title: {weight: 'Bold', en: [24, 32], ar: [24, 38]},
+  heading: {weight: 'SemiBold', en: [18, 26], ar: [18, 28]},
+  subheading: {weight: 'SemiBold', en: [16, 23], ar: [16, 26]},
+  body: {weight: 'Regular', en: [14, 21], ar: [15, 24]},
+  label: {weight: 'SemiBold', en: [14, 21], ar: [15, 24]},
+  caption: {weight: 'Medium', en: [12, 18], ar: [13, 20]},
+} as const;
+
+export type TextVariant = keyof typeof TYPE_SCALE;
+
+export const MAX_FONT_SCALE = 1.6;
+
+/** Each weight is a font file of its own, so `fontWeight` is never set. */
+export function getFontFamily(language: Language, weight: FontWeight): string {
+  return `${FONT_FAMILY_BY_LANGUAGE[language]}-${weight}`;
+}
+
+export function getTextStyle(
+  language: Language,
+  variant: TextVariant,
+  weight: FontWeight = TYPE_SCALE[variant].weight,
+): TextStyle {
+  const [fontSize, lineHeight] = TYPE_SCALE[variant][language];
+  return {
+    fontFamily: getFontFamily(language, weight),
+    fontSize,
+    lineHeight,
+    includeFontPadding: false,
+    writingDirection: language === 'ar' ? 'rtl' : 'ltr',
+  };
+}
