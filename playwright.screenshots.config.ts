@@ -10,7 +10,6 @@ const NARROW_VIEWPORT = {width: 320, height: 640};
 export default defineConfig<TestOptions>(baseConfig, {
   testMatch: '**/e2e/screenshots/*.spec.ts',
   outputDir: 'test-results/screenshots',
-  use: {deviceScaleFactor: 2},
   projects: [
     {name: 'en-light', use: {...ENGLISH, colorScheme: 'light'}},
     {name: 'en-dark', use: {...ENGLISH, colorScheme: 'dark'}},

@@ -1,5 +1,21 @@
+/** Browser entry: the app with fake device services, beside the dev panel. */
+import './preview.css';
+
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../src/App';
+import {API_URL} from './apiUrl';
+import {browserDeviceServices} from './device';
+import {DevPanel} from './panel/DevPanel';
+import {DirectionRoot, patchReactNativeWeb} from './reactNativeWeb';
+import {installOfflineSwitch} from './switches';
 
-createRoot(document.getElementById('root')!).render(<App />);
+patchReactNativeWeb();
+installOfflineSwitch();
+
+createRoot(document.getElementById('phone')!).render(
+  <DirectionRoot>
+    <App apiUrl={API_URL} deviceServices={browserDeviceServices} />
+  </DirectionRoot>,
+);
+createRoot(document.getElementById('panel')!).render(<DevPanel />);

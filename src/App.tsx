@@ -1,7 +1,12 @@
 import '../global.css';
 
-import {Text} from 'react-native';
+import {type AppProps, AppProviders} from './AppProviders';
+import {AppNavigation} from './navigation/AppNavigation';
 
-export function App() {
-  return <Text className="p-4">Yamaa</Text>;
+export function App(props: AppProps) {
+  return (
+    <AppProviders {...props}>
+      <AppNavigation />
+    </AppProviders>
+  );
 }

@@ -1,7 +1,10 @@
 import {type APIRequestContext, expect, test as baseTest} from '@playwright/test';
+import {createInstance, type TFunction} from 'i18next';
 
+import {resources} from '../../src/i18n/resources';
+import {isolateDirection} from '../../src/utils/text';
 import {runWithApiServer, STARTUP_TIMEOUT_MS} from './apiServer';
-import {writeScreenshot} from './screenshot';
+import {emulateSafeArea, writeScreenshot} from './screenshot';
 
 export interface TestOptions {
   /** Whether the database holds the demo data when the test starts. */
@@ -15,6 +18,8 @@ interface TestFixtures {
   api: APIRequestContext;
   /** Writes screenshots/<name>.<project>.png. */
   saveScreenshot: (name: string) => Promise<void>;
+  /** Translates a key of the app into `language`. */
+  t: TFunction;
   resetServer: void;
 }
 
@@ -66,8 +71,17 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     expect(pageErrors, 'Uncaught errors in the page').toEqual([]);
   },
 
-  saveScreenshot: ({page}, use, testInfo) =>
-    use(name => writeScreenshot(page, `${name}.${testInfo.project.name}.png`)),
+  t: async ({language}, use) => {
+    const i18next = createInstance({resources, lng: language, interpolation: {escapeValue: false}});
+    const t = await i18next.init();
+    i18next.services.formatter?.add('isolate', isolateDirection);
+    await use(t);
+  },
+
+  saveScreenshot: async ({page}, use, testInfo) => {
+    await emulateSafeArea(page);
+    await use(name => writeScreenshot(page, `${name}.${testInfo.project.name}.png`));
+  },
 });
 
 export {expect};

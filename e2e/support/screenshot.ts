@@ -8,16 +8,23 @@ import {ROOT_DIRECTORY} from './paths';
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FRAME_INTERVAL_MS = 150;
 const MAX_FRAME_COUNT = 8;
+const SCREENSHOT_OPTIONS = {style: '#panel { display: none }'};
+
+/** Gives `page` the insets of a phone with a notch and a home indicator. */
+export async function emulateSafeArea(page: Page) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {insets: {top: 44, bottom: 28}});
+}
 
 /**
  * Captures frames until two consecutive ones are identical. A skeleton or a spinner never settles,
  * so the last frame is returned after MAX_FRAME_COUNT frames.
  */
 async function captureSettledFrame(page: Page) {
-  let previousFrame = await page.screenshot();
+  let previousFrame = await page.screenshot(SCREENSHOT_OPTIONS);
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
     await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page.screenshot();
+    const frame = await page.screenshot(SCREENSHOT_OPTIONS);
     if (frame.equals(previousFrame)) {
       break;
     }

@@ -1,0 +1,32 @@
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../src/assets/fonts/Poppins-Regular.ttf');
+}
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../src/assets/fonts/Poppins-Medium.ttf');
+}
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../src/assets/fonts/Poppins-SemiBold.ttf');
+}
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../src/assets/fonts/Poppins-Bold.ttf');
+}
+@font-face {
+  font-family: Vazirmatn-Regular;
+  src: url('../src/assets/fonts/Vazirmatn-Regular.ttf');
+}
+@font-face {
+  font-family: Vazirmatn-Medium;
+  src: url('../src/assets/fonts/Vazirmatn-Medium.ttf');
+}
+@font-face {
+  font-family: Vazirmatn-SemiBold;
+  src: url('../src/assets/fonts/Vazirmatn-SemiBold.ttf');
+}
+@font-face {
+  font-family: Vazirmatn-Bold;
+  src: url('../src/assets/fonts/Vazirmatn-Bold.ttf');
+}

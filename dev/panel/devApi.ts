@@ -1,0 +1,36 @@
+import axios from 'axios';
+
+import type {Role, SignedInResponse} from '../../src/services/generated/models';
+import {QUERY_CACHE_STORAGE_KEY} from '../../src/services/queryPersistence';
+import {API_URL} from '../apiUrl';
+import {restartPreview} from '../device/locale';
+import {tokenStorage} from '../device/tokenStorage';
+
+export interface PanelState {
+  currentTime: string;
+  logins: {name: string; phone: string; gender: string; role: Role}[];
+  messages: {channel: string; destination: string; subject: string | null; text: string}[];
+}
+
+// A client of its own, so that the offline switch does not affect the panel.
+const devClient = axios.create({baseURL: `${API_URL}/dev`});
+
+export async function getPanelState(): Promise<PanelState> {
+  return (await devClient.get<PanelState>('/state')).data;
+}
+
+export async function advanceClock(advanceMinutes: number): Promise<void> {
+  await devClient.post('/clock', {advanceMinutes});
+}
+
+export async function resetClock(): Promise<void> {
+  await devClient.delete('/clock');
+}
+
+export async function signInAs(phone: string): Promise<void> {
+  const response = await devClient.post<SignedInResponse>('/sign-in', {phone});
+  await tokenStorage.saveToken(response.data.token);
+  // The app can save the previous user's cache until the page unloads.
+  addEventListener('pagehide', () => localStorage.removeItem(QUERY_CACHE_STORAGE_KEY));
+  restartPreview();
+}

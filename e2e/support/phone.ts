@@ -1,0 +1,44 @@
+/** Controls the phone that the preview simulates. */
+import type {Page} from '@playwright/test';
+
+/** Starts the app on the screen at `path`, signed in if `token` is given. */
+export async function openApp(page: Page, path = '/', token?: string) {
+  if (token) {
+    await page.addInitScript(value => {
+      // Only once, so that a restart after sign-out does not sign in again.
+      if (window === window.top && !sessionStorage.getItem(value)) {
+        sessionStorage.setItem(value, 'applied');
+        localStorage.setItem('dev.token', value);
+        localStorage.removeItem('queryCache');
+      }
+    }, token);
+  }
+  await page.goto(path);
+}
+
+/** Makes every request to the server fail, as it does without a network. */
+export async function disconnectNetwork(page: Page, apiUrl: string) {
+  await page.route(`${apiUrl}/**`, route => route.abort('internetdisconnected'));
+  await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+}
+
+export async function reconnectNetwork(page: Page, apiUrl: string) {
+  await page.unroute(`${apiUrl}/**`);
+}
+
+/** Leaves the requests that match `urlPattern` unanswered, which keeps a screen loading. */
+export async function stallRequests(page: Page, urlPattern: string) {
+  await page.route(urlPattern, () => undefined);
+}
+
+/** Answers the requests that match `urlPattern` with status 500. */
+export async function failRequests(page: Page, urlPattern: string) {
+  await page.route(urlPattern, route =>
+    route.fulfill({status: 500, headers: {'Access-Control-Allow-Origin': '*'}}),
+  );
+}
+
+/** Waits until the offline cache holds `text`. The app saves it at most once a second. */
+export async function waitUntilCached(page: Page, text: string) {
+  await page.waitForFunction(value => localStorage.getItem('queryCache')?.includes(value), text);
+}

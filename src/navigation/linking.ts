@@ -1,0 +1,17 @@
+import type {LinkingOptions} from '@react-navigation/native';
+
+import type {RootStackParamList} from './types';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['yamaa://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {screens: {Discover: 'discover', Bookings: 'bookings', Profile: 'profile'}},
+      ActivityDetail: 'activities/:activityId',
+      Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
+      Payment: 'payments/:paymentId',
+      Ticket: 'tickets/:bookingId',
+    },
+  },
+};

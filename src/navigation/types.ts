@@ -1,0 +1,33 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {ContactChannel} from '../services/generated/models';
+
+export type ParticipantTabParamList = {
+  Discover: undefined;
+  Bookings: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignIn: {channel: ContactChannel};
+  VerifyCode: {channel: ContactChannel; destination: string; resendAt: number};
+  SignUp: {signUpToken: string};
+  Tabs: NavigatorScreenParams<ParticipantTabParamList> | undefined;
+  ActivityDetail: {activityId: string; sessionId?: string};
+  Checkout: {sessionId: string; qty?: number};
+  Payment: {paymentId: string};
+  Ticket: {bookingId: string};
+};
+
+export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+export function VerifyCodeScreen() {
+  return null;
+}

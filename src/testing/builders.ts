@@ -1,0 +1,103 @@
+/** API responses with valid defaults. */
+import type {
+  ActivityDetail,
+  AreaResponse,
+  BookingResponse,
+  ErrorCode,
+  Refusal,
+  SessionOption,
+  UserResponse,
+} from '../services/generated/models';
+
+/** The server's time at the start of each test: Monday 11 January, 12:00 in Kuwait. */
+export const CURRENT_TIME = '2027-01-11T09:00:00Z';
+
+export function buildRefusal(code: ErrorCode, params: Refusal['params'] = {}): Refusal {
+  return {code, params, message: code, fields: []};
+}
+
+export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
+  return {
+    id: 'user-1',
+    name: 'Noura',
+    phone: '+96555123456',
+    email: null,
+    gender: 'female',
+    dob: '1996-03-14',
+    language: 'en',
+    role: 'participant',
+    ...overrides,
+  };
+}
+
+export function buildArea(overrides: Partial<AreaResponse> = {}): AreaResponse {
+  return {
+    id: 'salmiya',
+    nameEn: 'Salmiya',
+    nameAr: 'السالمية',
+    governorateEn: 'Hawalli',
+    governorateAr: 'حولي',
+    aliases: [],
+    lat: 29.334,
+    lng: 48.076,
+    ...overrides,
+  };
+}
+
+/** By default, Friday 15 January from 7:30 to 9:00 PM. */
+export function buildSession(overrides: Partial<SessionOption> = {}): SessionOption {
+  return {
+    id: 'session-1',
+    startsAt: '2027-01-15T16:30:00Z',
+    endsAt: '2027-01-15T18:00:00Z',
+    durationMin: 90,
+    priceFils: 5000,
+    capacity: 8,
+    spotsLeft: 6,
+    restriction: null,
+    ...overrides,
+  };
+}
+
+export function buildActivity(overrides: Partial<ActivityDetail> = {}): ActivityDetail {
+  return {
+    id: 'activity-1',
+    titleEn: 'Padel social night',
+    titleAr: 'أمسية بادل',
+    descEn: 'Friendly doubles with a new partner each set.',
+    descAr: 'مباريات زوجية ودّية مع شريك جديد في كل مجموعة.',
+    category: 'sports',
+    sport: 'padel',
+    audience: 'all',
+    ageMin: null,
+    area: buildArea(),
+    images: [],
+    venueNameEn: 'Seaside Courts',
+    venueNameAr: 'ملاعب الساحل',
+    venueAddressEn: 'Block 4',
+    venueAddressAr: 'قطعة 4',
+    lat: 29.34,
+    lng: 48.08,
+    coach: null,
+    sessions: [buildSession()],
+    ...overrides,
+  };
+}
+
+export function buildBooking(overrides: Partial<BookingResponse> = {}): BookingResponse {
+  return {
+    id: 'booking-1',
+    status: 'confirmed',
+    cancellationReason: null,
+    qty: 1,
+    amountFils: 5000,
+    attendeeName: 'Noura',
+    activity: buildActivity(),
+    session: buildSession(),
+    holdExpiresAt: '2027-01-11T09:10:00Z',
+    checkInOpensAt: '2027-01-15T15:30:00Z',
+    cancellableUntil: '2027-01-14T16:30:00Z',
+    ticket: {code: 'K7M4QX92', qrPayload: '1.booking-1.signature'},
+    ...overrides,
+  };
+}
