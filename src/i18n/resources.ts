@@ -12,6 +12,8 @@ import homeAr from '../../translations/home/ar.json';
 import homeEn from '../../translations/home/en.json';
 import profileAr from '../../translations/profile/ar.json';
 import profileEn from '../../translations/profile/en.json';
+import refusalsAr from '../../translations/refusals/ar.json';
+import refusalsEn from '../../translations/refusals/en.json';
 
 /** The words that every screen shares, and one section for each area of the app. */
 export const resources = {
@@ -24,6 +26,7 @@ export const resources = {
       checkout: checkoutEn,
       home: homeEn,
       profile: profileEn,
+      refusals: refusalsEn,
     },
   },
   ar: {
@@ -35,6 +38,7 @@ export const resources = {
       checkout: checkoutAr,
       home: homeAr,
       profile: profileAr,
+      refusals: refusalsAr,
     },
   },
 };
