@@ -1,3 +1,109 @@
-export function TicketScreen() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {OpenInMapsButton} from '../../components/activity/OpenInMapsButton';
+import {Button} from '../../components/controls/Button';
+import {Banner} from '../../components/feedback/Banner';
+import {ErrorState} from '../../components/feedback/ErrorState';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
+import {AppText} from '../../components/primitives/AppText';
+import {useBooking} from '../../hooks/bookings/useBooking';
+import {useRefreshControl} from '../../hooks/lists/useRefreshControl';
+import {useCurrentTime} from '../../hooks/time/useCurrentTime';
+import type {RootStackScreenProps} from '../../navigation/types';
+import type {BookingResponse} from '../../services/generated/models';
+import {getBookingState, hasUsableTicket} from '../../utils/bookingState';
+import {HoldCard} from './components/HoldCard';
+import {TicketCard} from './components/TicketCard';
+import {TicketQrCode} from './components/TicketQrCode';
+
+const CLOCK_INTERVAL_MS = 5000;
+
+function TicketContent({booking}: {booking: BookingResponse}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const {activity, session, ticket} = booking;
+  const state = getBookingState(booking, currentTime);
+  const isUsable = hasUsableTicket(booking, currentTime);
+  const explanation = t(
+    `bookings.explanations.${state === 'confirmed' && !isUsable ? 'ended' : state}`,
+  );
+
+  if (state === 'pending_payment') {
+    return (
+      <>
+        <Banner tone="accent" icon="ticket" message={explanation} />
+        <HoldCard booking={booking} currentTime={currentTime} />
+      </>
+    );
+  }
+  return (
+    <>
+      <TicketCard booking={booking} state={state}>
+        {ticket ? (
+          <TicketQrCode ticket={ticket} />
+        ) : (
+          <AppText variant="subheading" align="center">
+            {t('bookings.ticket.none')}
+          </AppText>
+        )}
+        <AppText variant={ticket ? 'caption' : 'body'} color="textSecondary" align="center">
+          {explanation}
+        </AppText>
+      </TicketCard>
+      {isUsable ? (
+        <OpenInMapsButton activity={activity} variant="outline" />
+      ) : (
+        <Button
+          label={t('bookings.bookAgain')}
+          onPress={() =>
+            navigation.navigate('ActivityDetail', {activityId: activity.id, sessionId: session.id})
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function TicketSkeleton() {
+  return (
+    <Skeleton className="gap-0.5">
+      <SkeletonBlock className="h-64 rounded-card" />
+      <SkeletonBlock className="h-72 rounded-card" />
+    </Skeleton>
+  );
+}
+
+export function TicketScreen({route}: RootStackScreenProps<'Ticket'>) {
+  const {t} = useTranslation();
+  const {data: booking, dataUpdatedAt, error, refetch} = useBooking(route.params.bookingId);
+  const refreshControl = useRefreshControl(refetch);
+
+  function renderContent() {
+    if (!booking) {
+      return error ? <ErrorState error={error} onRetry={refetch} /> : <TicketSkeleton />;
+    }
+    return (
+      <>
+        <OfflineBanner savedAt={dataUpdatedAt} />
+        <TicketContent booking={booking} />
+      </>
+    );
+  }
+
+  return (
+    <Screen glow="brand">
+      <ScreenHeader
+        title={t(
+          booking?.ticket === null ? 'bookings.ticket.bookingTitle' : 'bookings.ticket.title',
+        )}
+      />
+      <ScreenScrollView refreshControl={refreshControl}>{renderContent()}</ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,0 +1,28 @@
+import {useQueryClient} from '@tanstack/react-query';
+
+import {getListBookingsQueryKey, listBookings} from '../../services/generated/bookings';
+import type {BookingResponse, BookingTab} from '../../services/generated/models';
+import {useIsSignedIn} from '../../store/authStore';
+import {type PagedQuery, usePagedQuery} from '../lists/usePagedQuery';
+import {cacheBookings} from './bookingCache';
+
+// The server's maximum, so that one request caches the next 100 tickets.
+const UPCOMING_PAGE_SIZE = 100;
+
+/** Lists the user's bookings in `tab`, and caches each one for offline use. */
+export function useBookingList(tab: BookingTab): PagedQuery<BookingResponse> {
+  const queryClient = useQueryClient();
+  const isSignedIn = useIsSignedIn();
+  const limit = tab === 'upcoming' ? UPCOMING_PAGE_SIZE : undefined;
+
+  return usePagedQuery({
+    queryKey: getListBookingsQueryKey({tab}),
+    async fetchPage(cursor, signal) {
+      const page = await listBookings({tab, cursor, limit}, undefined, signal);
+      cacheBookings(queryClient, page.items);
+      return page;
+    },
+    isPersisted: true,
+    isEnabled: isSignedIn,
+  });
+}

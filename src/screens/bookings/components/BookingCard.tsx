@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {TouchableCard} from '../../../components/layout/Card';
+import {Icon} from '../../../components/primitives/Icon';
+import type {BookingResponse} from '../../../services/generated/models';
+import type {BookingState} from '../../../utils/bookingState';
+import {BookingRow} from './BookingRow';
+import {BookingStateBadge} from './BookingStateBadge';
+
+export interface BookingCardProps {
+  booking: BookingResponse;
+  currentTime: number;
+}
+
+export function BookingCard({
+  booking,
+  currentTime,
+  state,
+}: BookingCardProps & {state: BookingState}) {
+  const navigation = useNavigation();
+
+  return (
+    <TouchableCard
+      className="p-3"
+      onPress={() => navigation.navigate('Ticket', {bookingId: booking.id})}>
+      <BookingRow
+        booking={booking}
+        currentTime={currentTime}
+        badge={<BookingStateBadge state={state} />}
+        trailing={<Icon name="forward" size={16} />}
+      />
+    </TouchableCard>
+  );
+}

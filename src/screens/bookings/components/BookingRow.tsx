@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ActivityRow} from '../../../components/activity/ActivityRow';
+import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {formatRelativeDateTime, getLocalizedText, joinDetails} from '../../../i18n/formatters';
+import type {BookingResponse} from '../../../services/generated/models';
+
+interface BookingRowProps {
+  booking: BookingResponse;
+  currentTime: number;
+  /** Shown before the audience badge. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function BookingRow({booking, currentTime, badge, trailing}: BookingRowProps) {
+  const {t} = useTranslation();
+  const {activity, session, qty} = booking;
+  const details = [
+    formatRelativeDateTime(session.startsAt, currentTime),
+    joinDetails([getLocalizedText(activity.area, 'name'), t('units.places', {count: qty})]),
+  ];
+
+  return (
+    <ActivityRow activity={activity} details={details} trailing={trailing}>
+      <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+        {badge}
+        <AudienceBadge audience={activity.audience} isSmall />
+      </View>
+    </ActivityRow>
+  );
+}

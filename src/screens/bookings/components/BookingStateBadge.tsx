@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {Badge} from '../../../components/primitives/Badge';
+import type {IconName} from '../../../components/primitives/icons';
+import type {Tone} from '../../../theme/colors';
+import type {BookingState} from '../../../utils/bookingState';
+
+const APPEARANCE_BY_STATE: Record<BookingState, {icon: IconName; tone?: Tone}> = {
+  pending_payment: {icon: 'timer', tone: 'warning'},
+  confirmed: {icon: 'checkCircle', tone: 'success'},
+  checked_in: {icon: 'checkCircle', tone: 'accent'},
+  no_show: {icon: 'clock'},
+  cancelled: {icon: 'closeCircle', tone: 'danger'},
+  refunded: {icon: 'refund', tone: 'info'},
+  hold_expired: {icon: 'timer'},
+  hold_released: {icon: 'closeCircle'},
+  hold_replaced: {icon: 'repeat'},
+};
+
+export function BookingStateBadge({state}: {state: BookingState}) {
+  const {t} = useTranslation();
+  return <Badge label={t(`bookings.states.${state}`)} {...APPEARANCE_BY_STATE[state]} />;
+}

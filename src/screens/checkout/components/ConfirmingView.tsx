@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+
+import {Button} from '../../../components/controls/Button';
+import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
+import {Receipt} from '../../../components/payments/Receipt';
+import {useHoldSecondsLeft} from '../../../hooks/bookings/useHoldSecondsLeft';
+import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {ResultLayout} from './ResultLayout';
+
+const SLOW_RESULT_DELAY_MS = 15_000;
+
+interface ConfirmingViewProps extends PaymentAttempt {
+  onReopenPage: () => void;
+}
+
+export function ConfirmingView({payment, booking, onReopenPage}: ConfirmingViewProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useNavigation<RootStackScreenProps<'Payment'>['navigation']>();
+  const canReopenPage = useHoldSecondsLeft(booking) > 0 && payment.pageUrl !== null;
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_RESULT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const actions = (
+    <>
+      <Button
+        label={t('checkout.confirming.openBookings')}
+        onPress={() => navigation.popTo('Tabs', {screen: 'Bookings'})}
+      />
+      {canReopenPage && (
+        <Button
+          label={t('checkout.confirming.reopenPage')}
+          variant="outline"
+          onPress={onReopenPage}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ResultLayout
+      tone="accent"
+      icon="clock"
+      title={t('checkout.confirming.title')}
+      message={t(isSlow ? 'checkout.confirming.slow' : 'checkout.confirming.message')}
+      details={<Receipt payment={payment} />}
+      actions={isSlow && actions}>
+      <OfflineBanner message={t('checkout.confirming.offline')} />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accentFill} />
+    </ResultLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card} from '../../../components/layout/Card';
+import {AppText} from '../../../components/primitives/AppText';
+import {IconTile} from '../../../components/primitives/IconTile';
+import {ProgressRing} from '../../../components/primitives/ProgressRing';
+import {formatTime} from '../../../i18n/formatters';
+import {formatCountdown} from '../../../utils/countdown';
+
+const HOLD_DURATION_SECONDS = 600;
+
+export function HoldCountdownCard({
+  secondsLeft,
+  expiresAt,
+}: {
+  secondsLeft: number;
+  expiresAt: string;
+}) {
+  const {t} = useTranslation();
+  const stage = secondsLeft > 0 ? 'active' : 'ended';
+
+  return (
+    <Card className="flex-row items-center gap-3.5 p-4">
+      {stage === 'active' ? (
+        <ProgressRing
+          size={64}
+          strokeWidth={5}
+          tone="warning"
+          fraction={secondsLeft / HOLD_DURATION_SECONDS}>
+          <AppText role="timer" variant="label" maxFontSizeMultiplier={1.2}>
+            {formatCountdown(secondsLeft)}
+          </AppText>
+        </ProgressRing>
+      ) : (
+        <IconTile icon="timer" tone="warning" size={56} />
+      )}
+      <View aria-live="polite" className="flex-1 gap-0.5">
+        <AppText variant="label">{t(`checkout.hold.${stage}.title`)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t(`checkout.hold.${stage}.message`, {time: formatTime(expiresAt)})}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
