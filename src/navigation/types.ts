@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {SentCode} from '../hooks/auth/useCodeRequest';
 import type {ContactChannel} from '../services/generated/models';
 
 export type ParticipantTabParamList = {
@@ -12,7 +13,7 @@ export type ParticipantTabParamList = {
 export type RootStackParamList = {
   Welcome: undefined;
   SignIn: {channel: ContactChannel};
-  VerifyCode: {channel: ContactChannel; destination: string; resendAt: number};
+  VerifyCode: SentCode;
   SignUp: {signUpToken: string};
   Tabs: NavigatorScreenParams<ParticipantTabParamList> | undefined;
   ActivityDetail: {activityId: string; sessionId?: string};
