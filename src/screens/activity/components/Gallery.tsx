@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+} from 'react-native-reanimated';
+import {Carousel} from 'react-native-reanimated-carousel';
+
+import {ActivityCover, type CoveredActivity} from '../../../components/activity/ActivityCover';
+import {Badge} from '../../../components/primitives/Badge';
+import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
+import {applyOpacity} from '../../../theme/colors';
+import {useTheme} from '../../../theme/ThemeProvider';
+
+const GALLERY_HEIGHT = 300;
+const PARALLAX_FACTOR = 0.5;
+
+function GalleryImage({activity, index}: {activity: CoveredActivity; index: number}) {
+  const {black} = useTheme().colors;
+  const statusBarScrim = `linear-gradient(${applyOpacity(black, 0.4)}, ${applyOpacity(black, 0)})`;
+
+  return (
+    <ActivityCover activity={activity} imageIndex={index} resolution="full" className="flex-1">
+      <View className="h-24" style={{backgroundImage: statusBarScrim}} />
+    </ActivityCover>
+  );
+}
+
+interface GalleryProps {
+  activity: CoveredActivity;
+  scrollOffset: SharedValue<number>;
+}
+
+export function Gallery({activity, scrollOffset}: GalleryProps) {
+  const {t} = useTranslation();
+  const {width, onLayout} = useMeasuredWidth();
+  const [visibleIndex, setVisibleIndex] = useState(0);
+  const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
+  const parallaxStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: Math.max(scrollOffset.get(), 0) * parallaxFactor}],
+  }));
+  const imageCount = activity.images.length;
+
+  return (
+    <Animated.View onLayout={onLayout} style={[{height: GALLERY_HEIGHT}, parallaxStyle]}>
+      {imageCount > 1 && width > 0 ? (
+        <>
+          <Carousel
+            data={activity.images}
+            style={{width, height: GALLERY_HEIGHT}}
+            // A vertical drag scrolls the screen.
+            onConfigurePanGesture={gesture => gesture.activeOffsetX([-10, 10])}
+            onSnapToItem={setVisibleIndex}
+            renderItem={({index}) => <GalleryImage activity={activity} index={index} />}
+          />
+          <View className="absolute bottom-10 end-gutter">
+            <Badge label={t('activity.imagePosition', {position: visibleIndex + 1, imageCount})} />
+          </View>
+        </>
+      ) : (
+        <GalleryImage activity={activity} index={0} />
+      )}
+    </Animated.View>
+  );
+}
