@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {useAccountLanguageSync} from '../hooks/auth/useAccountLanguageSync';
+import {useTicketPrefetch} from '../hooks/bookings/useTicketPrefetch';
 import {usePendingPaymentResume} from '../hooks/payments/usePendingPaymentResume';
 import {ActivityDetailScreen} from '../screens/activity/ActivityDetailScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
@@ -23,6 +24,7 @@ export function RootNavigator() {
   const hasPassedWelcome = usePreferencesStore(state => state.hasPassedWelcome);
   useAccountLanguageSync();
   usePendingPaymentResume();
+  useTicketPrefetch();
 
   return (
     <Stack.Navigator

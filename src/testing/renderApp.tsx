@@ -8,6 +8,7 @@ import type {RootStackParamList} from '../navigation/types';
 import type {Language, UserResponse} from '../services/generated/models';
 import {recordServerTime} from '../services/serverClock';
 import {useFiltersStore} from '../store/filtersStore';
+import {clearPendingPayment} from '../store/pendingPaymentStore';
 import {usePreferencesStore} from '../store/preferencesStore';
 import {buildUser, CURRENT_TIME} from './builders';
 import {createFakeDeviceServices} from './fakeDeviceServices';
@@ -24,6 +25,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   useFiltersStore.setState(useFiltersStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  clearPendingPayment();
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   recordServerTime(CURRENT_TIME);
