@@ -14,3 +14,22 @@ interface FiltersState {
 
 /** What Home lists. Other screens set it before they open Home. */
 export const useFiltersStore = create<FiltersState>(() => ({searchText: '', filters: {}}));
+
+export function setSearchText(searchText: string): void {
+  useFiltersStore.setState({searchText});
+}
+
+export function updateFilters(changes: ActivityFilters): void {
+  useFiltersStore.setState(({filters}) => ({filters: {...filters, ...changes}}));
+}
+
+export function clearSearchAndFilters(): void {
+  useFiltersStore.setState(useFiltersStore.getInitialState());
+}
+
+/** Counts the choices made in the filters sheet: each area is one, and the category is none. */
+export function countSheetFilters(filters: ActivityFilters): number {
+  const {period, day, areaIds = [], maxPriceFils, audience = 'all'} = filters;
+  const choices = [period, day, typeof maxPriceFils === 'number', audience !== 'all', ...areaIds];
+  return choices.filter(Boolean).length;
+}

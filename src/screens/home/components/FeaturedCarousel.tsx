@@ -1,0 +1,97 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+  Pagination,
+} from 'react-native-reanimated-carousel';
+
+import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
+import type {ActivityListing} from '../../../services/generated/models';
+import {applyOpacity} from '../../../theme/colors';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {FeaturedCard} from './FeaturedCard';
+
+const SLIDE_HEIGHT = 208;
+const DOT_SHAPE = {width: 7, height: 7, borderRadius: 4};
+const ACTIVE_DOT_SHAPE = {...DOT_SHAPE, width: 16};
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+/** Leaves vertical drags to the list that contains the carousel. */
+function configurePanGesture(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-10, 10]).failOffsetY([-15, 15]);
+}
+
+export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {width, onLayout} = useMeasuredWidth();
+  const carouselRef = useRef<CarouselRef>(null);
+  const progress = useSharedValue(0);
+  const [activeIndex, setActiveIndex] = useState(0);
+  const hasSeveralSlides = listings.length > 1;
+
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
+    if (nativeEvent.actionName === 'increment') {
+      carouselRef.current?.next();
+    } else {
+      carouselRef.current?.prev();
+    }
+  }
+
+  return (
+    <View
+      role="region"
+      aria-label={t('home.featured')}
+      onLayout={onLayout}
+      className="-mx-gutter -mb-2 gap-2.5">
+      <View style={styles.slides}>
+        {width > 0 && (
+          <Carousel
+            ref={carouselRef}
+            data={listings}
+            loop={false}
+            scrollEnabled={hasSeveralSlides}
+            progress={progress}
+            onSnapToItem={setActiveIndex}
+            onConfigurePanGesture={configurePanGesture}
+            style={[styles.slides, {width}]}
+            renderItem={({item, index}) => (
+              <View aria-hidden={index !== activeIndex} className="flex-1 px-gutter">
+                <FeaturedCard listing={item} />
+              </View>
+            )}
+          />
+        )}
+      </View>
+      {hasSeveralSlides && (
+        <View
+          accessible
+          role="slider"
+          aria-label={t('home.featured')}
+          aria-valuetext={t('home.slidePosition', {
+            position: activeIndex + 1,
+            total: listings.length,
+          })}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}>
+          <Pagination
+            count={listings.length}
+            progress={progress}
+            containerStyle={styles.dots}
+            dotStyle={{...DOT_SHAPE, backgroundColor: applyOpacity(colors.outline, 0.4)}}
+            activeDotStyle={{...ACTIVE_DOT_SHAPE, backgroundColor: colors.action}}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slides: {height: SLIDE_HEIGHT},
+  dots: {alignSelf: 'center'},
+});

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '../../../components/primitives/AppText';
+import {Logo} from '../../../components/primitives/Logo';
+import {useAccount} from '../../../hooks/auth/useAccount';
+import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
+import {getKuwaitParts, MINUTE_MS} from '../../../utils/kuwaitTime';
+
+function getDayPeriod(hour: number) {
+  if (hour < 4 || hour >= 17) {
+    return 'evening';
+  }
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+// A compound name such as "عبد الله" is one first name.
+const FIRST_NAME = /^(?:(?:عبد|أبو|ابو|أم|abdul|abu)\s+)?\S+/i;
+
+export function Greeting() {
+  const {t} = useTranslation();
+  const {data: user} = useAccount();
+  const {hour} = getKuwaitParts(useCurrentTime(MINUTE_MS));
+  const greeting = t(`home.greeting.${getDayPeriod(hour)}`);
+  const firstName = user?.name.match(FIRST_NAME)?.[0];
+
+  return (
+    <View className="flex-row items-center gap-2.5 pb-3">
+      <Logo size={44} />
+      <View className="flex-1">
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {firstName ? t('home.greeting.withName', {greeting, firstName}) : greeting}
+        </AppText>
+        <AppText role="heading" variant="subheading" numberOfLines={1}>
+          {t('home.title')}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import {useMemo} from 'react';
+
+import {useAreas} from '../../../hooks/catalog/useAreas';
+import {useRefetchOnFocus} from '../../../hooks/lists/useRefetchOnFocus';
+import {useSearchQuery} from '../../../hooks/lists/useSearchQuery';
+import type {ApiError} from '../../../services/apiError';
+import {useGetSearchIndex} from '../../../services/generated/catalog';
+import type {ActivitySearchEntry, SearchIndex} from '../../../services/generated/models';
+import {PERSISTED_QUERY_OPTIONS} from '../../../services/queryPersistence';
+import type {ActivityFilters} from '../../../store/filtersStore';
+import {MINUTE_MS} from '../../../utils/kuwaitTime';
+import {createActivitySearch} from '../activitySearch';
+import {matchesCategoryAndArea} from '../localFilters';
+
+/** The server's limit for both `activityIds` and the page size. */
+export const MAX_SEARCH_RESULT_COUNT = 100;
+
+export interface ActivitySearch {
+  /** The debounced search text; empty if the user is not searching. */
+  query: string;
+  /** Most relevant first. Undefined until the index has loaded. */
+  matches: ActivitySearchEntry[] | undefined;
+  error: ApiError | null;
+}
+
+export function useActivitySearch(searchText: string): ActivitySearch {
+  const query = useSearchQuery(searchText);
+  const {data: areas, error: areasError} = useAreas();
+  const {
+    data: searchIndex,
+    error,
+    isStale,
+    refetch,
+  } = useGetSearchIndex<SearchIndex, ApiError>({
+    query: {...PERSISTED_QUERY_OPTIONS, staleTime: MINUTE_MS},
+  });
+  useRefetchOnFocus(() => isStale && refetch());
+
+  const searchActivities = useMemo(
+    () => searchIndex && areas && createActivitySearch(searchIndex, areas),
+    [searchIndex, areas],
+  );
+  const matches = useMemo(() => searchActivities?.(query), [searchActivities, query]);
+
+  return {query, matches, error: error ?? areasError};
+}
+
+/**
+ * Returns the `activityIds` parameter for `search`, or undefined if it has no query. An empty array
+ * must not be sent: the server reads it as no filter.
+ */
+export function getMatchingIds(
+  search: ActivitySearch,
+  filters: ActivityFilters,
+): string[] | undefined {
+  if (!search.query) {
+    return undefined;
+  }
+  // Filtering first keeps the limit for activities that can appear in the result.
+  return (search.matches ?? [])
+    .filter(activity => matchesCategoryAndArea(activity, filters))
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .map(activity => activity.id);
+}
