@@ -18,6 +18,7 @@ export function PaymentWebView({pageUrl, returnUrl, onReturn, onError}: PaymentP
   return (
     <WebView
       source={{uri: pageUrl}}
+      startInLoadingState
       // The WebView hands a URL outside this list to the system, bypassing shouldStartLoad.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldStartLoad}

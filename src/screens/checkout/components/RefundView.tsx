@@ -19,7 +19,7 @@ export function RefundView({payment, booking, refund}: PaymentAttempt & {refund:
   return (
     <ResultLayout
       tone="info"
-      icon="refund"
+      icon="info"
       title={t(`checkout.refund.${stage}.title`)}
       message={sentences.join(' ')}
       details={<Receipt payment={payment} />}

@@ -1,0 +1,57 @@
+import {onlineManager} from '@tanstack/react-query';
+import {act, screen, userEvent} from '@testing-library/react-native';
+
+import {buildBooking, CURRENT_TIME} from '../../testing/builders';
+import {fakeApi} from '../../testing/fakeNetwork';
+import {buildHold} from '../../testing/paymentBuilders';
+import {renderApp} from '../../testing/renderApp';
+
+function setListedBookings(items) {
+  fakeApi.onGet('/bookings').reply(200, {items, nextCursor: null});
+}
+
+function renderBookings(items) {
+  setListedBookings(items);
+  return renderApp('Tabs', {screen: 'Bookings'});
+}
+
+it('asks a guest to sign in', async () => {
+  await renderApp('Tabs', {screen: 'Bookings'}, {user: null});
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+});
+
+it('opens a listed ticket offline', async () => {
+  fakeApi.onGet('/bookings/booking-1').networkError();
+  await renderBookings([buildBooking()]);
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Show ticket'}));
+
+  expect(await screen.findByText('K7M4-QX92')).toBeOnTheScreen();
+});
+
+it('removes a released hold from the list', async () => {
+  fakeApi.onPost('/bookings/booking-1/release').reply(200, buildHold({status: 'cancelled'}));
+  await renderBookings([buildHold()]);
+  await userEvent.press(await screen.findByRole('button', {name: 'Release'}));
+  setListedBookings([]);
+
+  await userEvent.press(screen.getByRole('button', {name: 'Yes, release it'}));
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+it('disables paying for a hold while offline', async () => {
+  await renderBookings([buildHold()]);
+  const payButton = await screen.findByRole('button', {name: 'Pay KWD 5.000'});
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(payButton).toBeDisabled();
+});
+
+it('shows an overdue hold as expired', async () => {
+  await renderBookings([buildHold({holdExpiresAt: CURRENT_TIME})]);
+
+  expect(await screen.findByText('Hold expired')).toBeOnTheScreen();
+});

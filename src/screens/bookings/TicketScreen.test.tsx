@@ -1,0 +1,19 @@
+import {screen} from '@testing-library/react-native';
+
+import {fakeApi} from '../../testing/fakeNetwork';
+import {buildHold} from '../../testing/paymentBuilders';
+import {renderApp} from '../../testing/renderApp';
+
+it.each([
+  [{status: 'pending_payment'}, /as soon as you pay/],
+  [{status: 'cancelled', cancellationReason: 'hold_expired'}, /paid in time/],
+  [{status: 'cancelled', cancellationReason: 'hold_released'}, /You released this booking/],
+  [{status: 'refunded', cancellationReason: 'hold_expired'}, /your payment was refunded/],
+])('explains why %j has no ticket', async (overrides, expectedText) => {
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildHold(overrides));
+
+  await renderApp('Ticket', {bookingId: 'booking-1'});
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
+});
