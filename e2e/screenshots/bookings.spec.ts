@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {disconnectNetwork, openApp} from '../support/phone';
+import {disconnectNetwork, failRequests, openApp, stallRequests} from '../support/phone';
 import {createBooking, createHold, createSession, createUser} from '../support/server';
 
 test('bookings of a guest', async ({page, saveScreenshot, t}) => {
@@ -69,3 +69,19 @@ test('bookings, their sheets and tickets', async ({api, apiUrl, page, saveScreen
   await expect(page.getByText(t('bookings.offline'))).toBeVisible();
   await saveScreenshot('bookings/offline');
 });
+
+for (const [screenName, path] of Object.entries({list: '/bookings', ticket: '/tickets/1'})) {
+  test(`${screenName} without data`, async ({api, apiUrl, page, saveScreenshot, t}) => {
+    const {token} = await createUser(api);
+    const urlPattern = `${apiUrl}/bookings{*,/*}`;
+    await stallRequests(page, urlPattern);
+    await openApp(page, path, token);
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
+    await saveScreenshot(`bookings/${screenName}-loading`);
+
+    await failRequests(page, urlPattern);
+    await page.reload();
+    await expect(page.getByRole('heading', {name: t('errorTitles.other')})).toBeVisible();
+    await saveScreenshot(`bookings/${screenName}-error`);
+  });
+}
