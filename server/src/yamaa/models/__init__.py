@@ -1,6 +1,25 @@
 """SQLAlchemy models. Importing this package registers every table in Base.metadata."""
 
-from yamaa.models import auth, bookings, catalog, payments, users
+from yamaa.models import (
+    audit,
+    auth,
+    bookings,
+    catalog,
+    creation_requests,
+    favourites,
+    payments,
+    users,
+)
 from yamaa.models.base import Base
 
-__all__ = ["Base", "auth", "bookings", "catalog", "payments", "users"]
+__all__ = [
+    "Base",
+    "audit",
+    "auth",
+    "bookings",
+    "catalog",
+    "creation_requests",
+    "favourites",
+    "payments",
+    "users",
+]

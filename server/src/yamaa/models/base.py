@@ -8,6 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+# Counts the edits that staff saved; see yamaa.core.versioning.
+Version = Annotated[int, mapped_column(server_default="1")]
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Enum:

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from yamaa.models.base import Base, PrimaryKey, build_enum_type
+from yamaa.models.base import Base, PrimaryKey, Version, build_enum_type
 
 
 class Category(StrEnum):
@@ -98,6 +98,7 @@ class Coach(Base):
     specialties: Mapped[list[Specialty]] = mapped_column(ARRAY(build_enum_type(Specialty)))
     # An image key; see yamaa.media.
     photo: Mapped[str | None]
+    version: Mapped[Version]
 
 
 class Activity(Base):
@@ -128,6 +129,7 @@ class Activity(Base):
     images: Mapped[list[str]] = mapped_column(default=list)
     featured: Mapped[bool] = mapped_column(default=False)
     published: Mapped[bool] = mapped_column(default=False)
+    version: Mapped[Version]
     created_at: Mapped[datetime]
 
     area: Mapped[Area] = relationship(lazy="raise", innerjoin=True)
@@ -156,8 +158,13 @@ class ActivitySession(Base):
     held_count: Mapped[int] = mapped_column(default=0)
     price_fils: Mapped[int]
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
+    version: Mapped[Version]
 
     activity: Mapped[Activity] = relationship(lazy="raise", innerjoin=True)
+
+    @property
+    def taken_count(self) -> int:
+        return self.booked + self.held_count
 
     @hybrid_property
     def spots_left(self) -> int:
