@@ -79,6 +79,7 @@ export function buildActivity(overrides: Partial<ActivityDetail> = {}): Activity
     lat: 29.34,
     lng: 48.08,
     coach: null,
+    published: true,
     sessions: [buildSession()],
     ...overrides,
   };

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
@@ -10,21 +10,27 @@ from sqlalchemy import exc
 from starlette.types import Lifespan
 
 from yamaa.adapters import Adapters
+from yamaa.auth.dependencies import require_staff_user
 from yamaa.auth.router import router as auth_router
 from yamaa.bookings.router import router as bookings_router
 from yamaa.catalog.router import router as catalog_router
+from yamaa.catalog.staff_router import router as staff_catalog_router
 from yamaa.checkout.router import router as checkout_router
 from yamaa.core import error_responses
 from yamaa.core.errors import ApiError
 from yamaa.core.server_time import ServerTimeMiddleware
 from yamaa.core.settings import Settings
+from yamaa.favourites.router import router as favourites_router
 from yamaa.health.router import router as health_router
 from yamaa.media.files import MEDIA_PATH, MediaFiles
+from yamaa.media.router import router as media_router
 from yamaa.payments.router import router as payments_router
 from yamaa.realtime.hub import open_hub
 from yamaa.realtime.router import message_docs_router
 from yamaa.realtime.router import router as realtime_router
+from yamaa.roles.router import router as roles_router
 from yamaa.runtime import open_app_context
+from yamaa.scheduling.router import router as scheduling_router
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -35,8 +41,10 @@ ROUTERS = (
     checkout_router,
     bookings_router,
     payments_router,
+    favourites_router,
     realtime_router,
 )
+STAFF_ROUTERS = (staff_catalog_router, scheduling_router, media_router, roles_router)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -59,6 +67,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    for router in STAFF_ROUTERS:
+        api.include_router(router, prefix="/staff", dependencies=[Depends(require_staff_user)])
     api.webhooks.include_router(message_docs_router, responses=api.router.responses)
     return api
 

@@ -1,15 +1,52 @@
 """The `yamaa` command."""
 
 import argparse
+import asyncio
 import json
+import sys
 from pathlib import Path
 
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.adapters.clock import SystemClock
 from yamaa.app import create_api
+from yamaa.core.database import create_database_engine
+from yamaa.core.errors import ApiError
+from yamaa.core.settings import DatabaseSettings
+from yamaa.models.users import Role
+from yamaa.roles.assignment import grant_role_by_contact
 
 
 def export_openapi(arguments: argparse.Namespace) -> None:
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     arguments.output_path.write_text(document + "\n", encoding="utf-8")
+
+
+async def commit_role(database_url: str, contact_text: str, role: Role) -> None:
+    engine = create_database_engine(database_url)
+    try:
+        async with AsyncSession(engine) as db_session, db_session.begin():
+            await grant_role_by_contact(db_session, contact_text, role, SystemClock().get_time())
+    finally:
+        await engine.dispose()
+
+
+def grant_role(arguments: argparse.Namespace) -> None:
+    # An unquoted phone number with spaces arrives as several arguments.
+    contact_text = " ".join(arguments.contact)
+    try:
+        asyncio.run(commit_role(DatabaseSettings().database_url, contact_text, arguments.role))
+    except ApiError as error:
+        sys.exit(f"Cannot grant the role: {error}")
+    except ValidationError:
+        sys.exit("DATABASE_URL is not set")
+    except OperationalError as error:
+        sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
+    except ProgrammingError as error:
+        sys.exit(f"Cannot query the database; run `alembic upgrade head` first: {error.orig}")
+    print(f"{contact_text} now has the role {arguments.role}")
 
 
 def main() -> None:
@@ -19,6 +56,11 @@ def main() -> None:
     export_parser = commands.add_parser("export-openapi", help="write the API's OpenAPI document")
     export_parser.add_argument("output_path", type=Path)
     export_parser.set_defaults(run_command=export_openapi)
+
+    grant_parser = commands.add_parser("grant-role", help="set the role of an existing account")
+    grant_parser.add_argument("contact", nargs="+", help="the account's phone or e-mail address")
+    grant_parser.add_argument("role", type=Role, choices=list(Role))
+    grant_parser.set_defaults(run_command=grant_role)
 
     arguments = parser.parse_args()
     arguments.run_command(arguments)

@@ -3,14 +3,9 @@ import io
 import pytest
 from PIL import Image
 
+from tests.support.images import encode_image
 from tests.support.requests import read_json
 from yamaa.media.storage import store_image
-
-
-def build_png(size):
-    output = io.BytesIO()
-    Image.new("RGBA", size, "teal").save(output, "PNG")
-    return output.getvalue()
 
 
 @pytest.fixture
@@ -18,7 +13,7 @@ def publish_image(guest_client, settings, create_activity):
     """Store an image of size for a new activity, and return the image as the API describes it."""
 
     async def publish(size):
-        image_key = await store_image(settings.media_directory, build_png(size))
+        image_key = await store_image(settings.media_directory, encode_image("PNG", size=size))
         activity = await create_activity(images=[image_key])
         return read_json(await guest_client.get(f"/activities/{activity.id}"))["images"][0]
 
@@ -55,6 +50,6 @@ async def test_missing_image_is_not_cached(guest_client):
 
 
 async def test_same_content_has_same_key(tmp_path):
-    content = build_png((30, 20))
+    content = encode_image("PNG", size=(30, 20))
 
     assert await store_image(tmp_path, content) == await store_image(tmp_path, content)

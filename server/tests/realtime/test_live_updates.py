@@ -9,17 +9,9 @@ import pytest
 from sqlalchemy import text
 from websockets import ConnectionClosed, connect
 
-from tests.support.servers import serve_app
-from yamaa.app import create_app
 from yamaa.bookings.jobs import expire_holds
 
 RECEIVE_TIMEOUT_SECONDS = 10
-
-
-@pytest.fixture(scope="module")
-async def live_url(settings, fakes):
-    async with serve_app(lambda _: create_app(settings, fakes.build_adapters())) as port:
-        yield f"ws://127.0.0.1:{port}/live"
 
 
 @pytest.fixture

@@ -1,9 +1,12 @@
-"""HTTP clients that call the app in process."""
+"""HTTP clients that call the app in process, and the address of its WebSocket."""
 
 import httpx
 import pytest
 
+from tests.support.servers import serve_app
+from yamaa.app import create_app
 from yamaa.auth.tokens import create_session_token
+from yamaa.models.users import Role
 
 
 def build_client(app, headers=None):
@@ -39,3 +42,19 @@ async def user(create_user):
 @pytest.fixture
 async def client(create_client, user):
     return await create_client(user)
+
+
+@pytest.fixture
+async def staff_user(create_user):
+    return await create_user(name="Mishari", role=Role.STAFF)
+
+
+@pytest.fixture
+async def staff_client(create_client, staff_user):
+    return await create_client(staff_user)
+
+
+@pytest.fixture(scope="module")
+async def live_url(settings, fakes):
+    async with serve_app(lambda _: create_app(settings, fakes.build_adapters())) as port:
+        yield f"ws://127.0.0.1:{port}/live"

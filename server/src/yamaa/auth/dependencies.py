@@ -7,10 +7,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import update
 
 from yamaa.auth import tokens
-from yamaa.auth.errors import UnauthenticatedError
+from yamaa.auth.errors import ForbiddenError, UnauthenticatedError
 from yamaa.dependencies import Context, CurrentTime, DatabaseSession
 from yamaa.models.auth import AuthSession
-from yamaa.models.users import User
+from yamaa.models.users import Role, User
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -52,6 +52,12 @@ async def get_current_user(auth_session: CurrentAuthSession) -> User:
     return auth_session.user
 
 
+async def require_staff_user(auth_session: CurrentAuthSession) -> User:
+    if auth_session.user.role is not Role.STAFF:
+        raise ForbiddenError(f"role is {auth_session.user.role}; the route requires staff")
+    return auth_session.user
+
+
 async def get_optional_user(auth_session: OptionalAuthSession) -> User | None:
     return auth_session.user if auth_session else None
 
@@ -61,5 +67,6 @@ async def get_client_address(request: Request) -> str:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+StaffUser = Annotated[User, Depends(require_staff_user)]
 OptionalUser = Annotated[User | None, Depends(get_optional_user)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

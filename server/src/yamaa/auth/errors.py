@@ -36,3 +36,8 @@ class CodeExpiredError(ApiError):
 class CodeAttemptsExceededError(ApiError):
     status = HTTPStatus.BAD_REQUEST
     code = ErrorCode.CODE_ATTEMPTS_EXCEEDED
+
+
+class ForbiddenError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+    code = ErrorCode.FORBIDDEN

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, literal, select
+from sqlalchemy import ColumnElement, exists, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings.errors import BookingAlreadyPaidError, HoldEndedError
@@ -83,3 +83,12 @@ async def expire_overdue_holds(
     session = await capacity.lock_session(db_session, session_id)
     for booking in await db_session.scalars(select(Booking).where(is_overdue)):
         await release_places(db_session, session, booking, CancellationReason.HOLD_EXPIRED)
+
+
+async def void_expired_holds(db_session: AsyncSession, session_id: UUID) -> None:
+    """Mark the expired holds of a locked session as released, so a late capture is refunded."""
+    await db_session.execute(
+        update(Booking)
+        .filter_by(session_id=session_id, cancellation_reason=CancellationReason.HOLD_EXPIRED)
+        .values(cancellation_reason=CancellationReason.HOLD_RELEASED)
+    )

@@ -24,3 +24,13 @@ class SessionFullError(ApiError):
 
     def __init__(self, qty: int, spots_left: int) -> None:
         super().__init__(f"qty {qty} exceeds the {spots_left} spots left", count=spots_left)
+
+
+class TitleRequiredError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = ErrorCode.TITLE_REQUIRED
+
+
+class PinOutsideKuwaitError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = ErrorCode.PIN_OUTSIDE_KUWAIT

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import ColumnElement, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
@@ -71,21 +71,32 @@ def build_session_conditions(
     return conditions
 
 
+def select_card_sessions(
+    filters: ActivityFilters, current_time: datetime
+) -> Select[ActivitySession]:
+    """Return a statement for the best matching session of each matching activity."""
+    has_better_match = exists().where(
+        OTHER_SESSION_RANKS_FIRST, *build_session_conditions(OtherSession, filters, current_time)
+    )
+    return select_sessions_on_sale(filters, current_time).where(~has_better_match)
+
+
+def select_sessions_on_sale(
+    filters: ActivityFilters, current_time: datetime
+) -> Select[ActivitySession]:
+    return SELECT_SESSIONS_WITH_ACTIVITY.where(
+        *build_activity_conditions(filters),
+        *build_session_conditions(ActivitySession, filters, current_time),
+    )
+
+
 async def list_card_sessions(
     db_session: AsyncSession, query: ActivityListQuery, current_time: datetime
 ) -> tuple[Sequence[ActivitySession], str | None]:
-    """Return a page with the best matching session of each matching activity, soonest first."""
-    has_better_match = exists().where(
-        OTHER_SESSION_RANKS_FIRST, *build_session_conditions(OtherSession, query, current_time)
-    )
-    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(
-        *build_activity_conditions(query),
-        *build_session_conditions(ActivitySession, query, current_time),
-        ~has_better_match,
-    )
+    """Return a page of card sessions, soonest first."""
     return await fetch_page(
         db_session,
-        statement,
+        select_card_sessions(query, current_time),
         query,
         sort_columns=(ActivitySession.starts_at, ActivitySession.id),
         get_sort_key=lambda session: (session.starts_at, session.id),

@@ -6,14 +6,15 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from yamaa.catalog.coaches import list_coaches
 from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
 from yamaa.catalog.schemas import ActivityDetail, ActivitySearchEntry, SearchIndex, SessionOption
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import NotFoundError
 from yamaa.models.bookings import BOOKED_STATUSES, Booking
-from yamaa.models.catalog import Activity, ActivitySession, Area, Coach, SessionStatus
-from yamaa.models.users import User
+from yamaa.models.catalog import Activity, ActivitySession, Area, SessionStatus
+from yamaa.models.users import Role, User
 
 MAX_DETAIL_SESSION_COUNT = 200
 
@@ -39,11 +40,15 @@ def build_session_option(
 async def get_activity_detail(
     db_session: AsyncSession, activity_id: UUID, user: User | None, current_time: datetime
 ) -> ActivityDetail:
-    """Return an activity with its sessions on sale. Only its bookers see an unpublished one."""
+    """Return an activity with its sessions on sale.
+
+    Staff preview an unpublished one with its sessions; its bookers see it without them.
+    """
+    is_staff = user is not None and user.role is Role.STAFF
     activity = await db_session.get(
         Activity, activity_id, options=[joinedload(Activity.area), joinedload(Activity.coach)]
     )
-    if activity and activity.published:
+    if activity and (activity.published or is_staff):
         sessions = await list_upcoming_sessions(db_session, activity_id, current_time)
         detail = ActivityDetail.model_validate(activity)
         detail.sessions = [build_session_option(session, activity, user) for session in sessions]
@@ -88,5 +93,5 @@ async def build_search_index(db_session: AsyncSession) -> SearchIndex:
     activities = await db_session.execute(
         select(*columns).where(Activity.published).order_by(Activity.id)
     )
-    coaches = await db_session.scalars(select(Coach).order_by(Coach.name_en))
-    return SearchIndex.model_validate({"activities": activities.all(), "coaches": coaches.all()})
+    coaches = await list_coaches(db_session)
+    return SearchIndex.model_validate({"activities": activities.all(), "coaches": coaches})

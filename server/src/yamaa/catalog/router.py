@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from yamaa.auth.dependencies import OptionalUser
-from yamaa.catalog import listing, queries
+from yamaa.catalog import coaches, listing, queries
 from yamaa.catalog.schemas import (
     ActivityCount,
     ActivityDetail,
@@ -12,6 +12,8 @@ from yamaa.catalog.schemas import (
     ActivityListingPage,
     ActivityListQuery,
     AreaResponse,
+    CoachProfile,
+    CoachSummary,
     SearchIndex,
 )
 from yamaa.dependencies import CurrentTime, DatabaseSession
@@ -54,3 +56,16 @@ async def list_areas(db_session: DatabaseSession) -> list[AreaResponse]:
 async def get_search_index(db_session: DatabaseSession) -> SearchIndex:
     """Return what the app searches on the phone: every published activity and every coach."""
     return await queries.build_search_index(db_session)
+
+
+@router.get("/coaches")
+async def list_coaches(db_session: DatabaseSession) -> list[CoachSummary]:
+    """Return every coach. The app searches and filters the list on the phone."""
+    return [CoachSummary.model_validate(coach) for coach in await coaches.list_coaches(db_session)]
+
+
+@router.get("/coaches/{coach_id}")
+async def get_coach(
+    coach_id: UUID, db_session: DatabaseSession, current_time: CurrentTime
+) -> CoachProfile:
+    return await coaches.get_profile(db_session, coach_id, current_time)

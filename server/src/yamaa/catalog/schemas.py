@@ -104,6 +104,7 @@ class ActivityDetail(ActivityWithVenue):
     desc_ar: str
     age_min: int | None
     coach: CoachSummary | None
+    published: bool
     sessions: list[SessionOption] = Field(default=[])
 
 
@@ -115,6 +116,12 @@ class ActivityListing(SessionOffer):
 
 class ActivityListingPage(Page[ActivityListing]):
     pass
+
+
+class CoachProfile(CoachSummary):
+    bio_en: str
+    bio_ar: str
+    sessions: list[ActivityListing] = Field(default=[], description="The next sessions on sale.")
 
 
 class ActivityCount(ApiModel):

@@ -25,7 +25,7 @@ class Refusal(ApiModel):
     @classmethod
     def from_error(cls, error: ApiError) -> Self:
         params = {to_camel(name): value for name, value in error.params.items()}
-        return cls(code=error.code, message=str(error), params=params, fields=[])
+        return cls(code=error.code, message=str(error), params=params, fields=error.fields)
 
 
 async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:

@@ -2,13 +2,14 @@
 
 from enum import StrEnum, auto
 from http import HTTPStatus
-from typing import ClassVar
+from typing import ClassVar, Self
 
 
 class ErrorCode(StrEnum):
     # Any route
     VALIDATION_FAILED = auto()
     UNAUTHENTICATED = auto()
+    FORBIDDEN = auto()
     NOT_FOUND = auto()
     IDEMPOTENCY_KEY_REUSED = auto()
     SERVICE_UNAVAILABLE = auto()
@@ -37,6 +38,27 @@ class ErrorCode(StrEnum):
     # Payment
     PAYMENT_METHOD_UNAVAILABLE = auto()
     INVALID_WEBHOOK = auto()
+    # Catalogue editing
+    EDIT_CONFLICT = auto()
+    TITLE_REQUIRED = auto()
+    PIN_OUTSIDE_KUWAIT = auto()
+    # Scheduling
+    BOOKER_EXCLUDED = auto()
+    ACTIVITY_HAS_BOOKINGS = auto()
+    SESSION_HAS_BOOKINGS = auto()
+    SESSION_NOT_MOVABLE = auto()
+    SESSION_NOT_EDITABLE = auto()
+    CAPACITY_BELOW_TAKEN = auto()
+    SESSION_IN_PAST = auto()
+    REPEAT_EMPTY = auto()
+    REPEAT_LIMIT_EXCEEDED = auto()
+    # Images
+    IMAGE_UNSUPPORTED = auto()
+    IMAGE_TOO_LARGE = auto()
+    IMAGE_MISSING = auto()
+    # Roles
+    LAST_STAFF = auto()
+    COACH_ALREADY_LINKED = auto()
 
 
 class ApiError(Exception):
@@ -48,6 +70,12 @@ class ApiError(Exception):
     def __init__(self, message: str, **params: int | str) -> None:
         super().__init__(message)
         self.params = params
+        self.fields: list[str] = []
+
+    def attach_fields(self, *fields: str) -> Self:
+        """Name the request fields, in camelCase, that caused the refusal."""
+        self.fields.extend(fields)
+        return self
 
 
 class NotFoundError(ApiError):
@@ -63,3 +91,8 @@ class ValidationFailedError(ApiError):
 class ServiceUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = ErrorCode.SERVICE_UNAVAILABLE
+
+
+class EditConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.EDIT_CONFLICT

@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 MAX_NAME_LENGTH = 120
+MAX_DESCRIPTION_LENGTH = 4000
 
 # Control characters other than whitespace, zero-width spaces, bidirectional formatting marks, and
 # the lone surrogate that remains when a text field's length limit cuts an emoji.
@@ -21,6 +22,11 @@ def normalize_line(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
 
 
+def normalize_paragraphs(text: str) -> str:
+    """Return text with each line normalised and its inner line breaks kept."""
+    return "\n".join(normalize_line(line) for line in text.splitlines()).strip()
+
+
 def extract_digits(text: str) -> str:
     """Return the decimal digits of text, in any script, as ASCII digits."""
     return "".join(str(int(character)) for character in text if character.isdecimal())
@@ -28,4 +34,10 @@ def extract_digits(text: str) -> str:
 
 Name = Annotated[
     str, AfterValidator(normalize_line), StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)
+]
+OptionalLine = Annotated[
+    str, AfterValidator(normalize_line), StringConstraints(max_length=MAX_NAME_LENGTH)
+]
+Description = Annotated[
+    str, AfterValidator(normalize_paragraphs), StringConstraints(max_length=MAX_DESCRIPTION_LENGTH)
 ]

@@ -1,7 +1,11 @@
-from pydantic import Field, model_validator
+from typing import Annotated
+
+from pydantic import Field, StringConstraints, model_validator
 
 from yamaa.core.schemas import ApiModel
 from yamaa.media.files import MEDIA_PATH, ImageSize, get_image_filename
+
+ImageKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]
 
 
 class ImageResponse(ApiModel):

@@ -1,0 +1,46 @@
+"""The audit log. Details refer to people by id only, so the log holds no personal data."""
+
+from datetime import datetime
+from typing import ClassVar
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.core.schemas import ApiModel
+from yamaa.models.audit import AuditAction, AuditEntry
+from yamaa.models.users import Role, User
+
+
+class AuditDetails(ApiModel):
+    action: ClassVar[AuditAction]
+
+
+class RoleChange(AuditDetails):
+    action = AuditAction.ROLE_CHANGED
+
+    user_id: UUID
+    old_role: Role
+    new_role: Role
+
+
+class PriceChange(AuditDetails):
+    action = AuditAction.PRICE_CHANGED
+
+    activity_id: UUID
+    session_id: UUID
+    old_price_fils: int
+    new_price_fils: int
+
+
+def record_action(
+    db_session: AsyncSession, actor: User | None, details: AuditDetails, current_time: datetime
+) -> None:
+    """Add an entry to the current transaction. actor is None for a server command."""
+    db_session.add(
+        AuditEntry(
+            actor_id=actor.id if actor else None,
+            action=details.action,
+            details=details.model_dump(mode="json"),
+            created_at=current_time,
+        )
+    )

@@ -1,0 +1,22 @@
+"""Substring search in SQL that ignores case, diacritics and Arabic spelling variants."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, literal_column, true
+
+# NFKD splits hamza and madda from their letters; this removes them, other diacritics and tatweel.
+IGNORED_CHARACTERS = "[\u0300-\u036f\u064b-\u065f\u0670\u0640]"
+VARIANT_CHARACTERS = "ٱةىیک٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹"
+CANONICAL_CHARACTERS = "اهييك" + "0123456789" * 2
+
+
+def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
+    decomposed = func.normalize(text, literal_column("NFKD"))
+    letters = func.regexp_replace(decomposed, IGNORED_CHARACTERS, "", "g")
+    return func.translate(func.lower(letters), VARIANT_CHARACTERS, CANONICAL_CHARACTERS)
+
+
+def build_search_condition(
+    search: str, *columns: SQLColumnExpression[str | None]
+) -> ColumnElement[bool]:
+    """Return the condition that each word of search occurs, literally, in one of columns."""
+    document = fold_text(func.concat_ws(" ", *columns))
+    return and_(true(), *(func.strpos(document, fold_text(word)) > 0 for word in search.split()))

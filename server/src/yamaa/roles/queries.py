@@ -1,0 +1,47 @@
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.core.pagination import fetch_page
+from yamaa.core.text import extract_digits
+from yamaa.core.text_search import build_search_condition
+from yamaa.models.catalog import Coach
+from yamaa.models.users import User
+from yamaa.roles.schemas import ManagedUser, ManagedUserPage, UserListQuery
+
+
+def build_user_search_condition(search: str) -> ColumnElement[bool]:
+    condition = build_search_condition(search, User.name, User.email)
+    digits = extract_digits(search)
+    if digits and not any(character.isalpha() for character in search):
+        condition |= User.phone.contains(digits)
+        if digits.startswith("00"):
+            condition |= User.phone.startswith("+" + digits.removeprefix("00"))
+    return condition
+
+
+async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -> list[ManagedUser]:
+    user_ids = [user.id for user in users]
+    coaches = await db_session.scalars(select(Coach).where(Coach.user_id.in_(user_ids)))
+    coach_ids = {coach.user_id: coach.id for coach in coaches}
+    managed_users = [ManagedUser.model_validate(user) for user in users]
+    for managed_user in managed_users:
+        managed_user.coach_id = coach_ids.get(managed_user.id)
+    return managed_users
+
+
+async def list_users(db_session: AsyncSession, query: UserListQuery) -> ManagedUserPage:
+    statement = select(User).where(build_user_search_condition(query.search))
+    if query.role:
+        statement = statement.where(User.role == query.role)
+    users, next_cursor = await fetch_page(
+        db_session,
+        statement,
+        query,
+        sort_columns=(User.created_at, User.id),
+        get_sort_key=lambda user: (user.created_at, user.id),
+        descending=True,
+    )
+    items = await build_managed_users(db_session, users)
+    return ManagedUserPage(items=items, next_cursor=next_cursor)

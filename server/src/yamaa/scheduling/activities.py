@@ -1,0 +1,73 @@
+"""Edits of an activity, which must not exclude the people who booked it."""
+
+from datetime import datetime
+from pathlib import Path
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.bookings import holds
+from yamaa.catalog.activities import check_activity_input, check_publishable
+from yamaa.catalog.eligibility import find_restriction
+from yamaa.catalog.errors import AudienceMismatchError
+from yamaa.catalog.staff_schemas import ActivityUpdate
+from yamaa.core.database import lock_row
+from yamaa.core.versioning import apply_edit
+from yamaa.models.bookings import ACTIVE_STATUSES, Booking
+from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.users import User
+from yamaa.scheduling.errors import BookerExcludedError
+
+
+async def lock_sessions(
+    db_session: AsyncSession, condition: ColumnElement[bool], current_time: datetime
+) -> None:
+    """Lock the sessions that match condition, and release their overdue holds."""
+    select_ids = select(ActivitySession.id).where(condition).order_by(ActivitySession.id)
+    await db_session.execute(select_ids.with_for_update(key_share=True))
+    overdue_session_ids = await db_session.scalars(
+        select_ids.join(Booking).where(holds.build_overdue_condition(current_time)).distinct()
+    )
+    for session_id in overdue_session_ids:
+        await holds.expire_overdue_holds(db_session, session_id, current_time)
+
+
+async def check_bookers_eligible(
+    db_session: AsyncSession, activity: Activity, current_time: datetime
+) -> None:
+    is_unfinished = (ActivitySession.activity_id == activity.id) & (
+        ActivitySession.ends_at > current_time
+    )
+    # A checkout reads the activity under its session's lock. It has therefore either committed
+    # a booking that the query below returns, or it waits and reads the edited activity.
+    await lock_sessions(db_session, is_unfinished, current_time)
+    bookers = await db_session.execute(
+        select(User, ActivitySession.starts_at)
+        .join_from(Booking, User)
+        .join(Booking.session)
+        .where(is_unfinished, Booking.status.in_(ACTIVE_STATUSES))
+    )
+    for user, starts_at in bookers:
+        if restriction := find_restriction(user, activity, starts_at):
+            field = "audience" if isinstance(restriction, AudienceMismatchError) else "ageMin"
+            raise BookerExcludedError(f"{field} excludes a booker", context=field).attach_fields(
+                field
+            )
+
+
+async def update_activity(
+    db_session: AsyncSession,
+    media_directory: Path,
+    activity_id: UUID,
+    body: ActivityUpdate,
+    current_time: datetime,
+) -> None:
+    await check_activity_input(db_session, media_directory, body)
+    activity = await lock_row(db_session, Activity, activity_id)
+    if activity.published:
+        check_publishable(body)
+    values = body.model_dump(by_alias=False, exclude={"version"})
+    changed_columns = apply_edit(activity, body.version, values)
+    if changed_columns & {"audience", "age_min"}:
+        await check_bookers_eligible(db_session, activity, current_time)

@@ -1,0 +1,89 @@
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
+from yamaa.core.errors import NotFoundError
+from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date
+from yamaa.core.pagination import fetch_page
+from yamaa.models.bookings import BOOKED_STATUSES, Booking
+from yamaa.models.catalog import ActivitySession, SessionStatus
+from yamaa.scheduling.schemas import (
+    MAX_DURATION_MIN,
+    DaySchedule,
+    StaffSession,
+    StaffSessionPage,
+    StaffSessionQuery,
+)
+
+
+async def get_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
+    session = await db_session.scalar(
+        SELECT_SESSIONS_WITH_ACTIVITY.where(ActivitySession.id == session_id),
+        execution_options={"populate_existing": True},
+    )
+    if session is None:
+        raise NotFoundError(f"ActivitySession {session_id} does not exist")
+    return session
+
+
+async def list_sessions(
+    db_session: AsyncSession, condition: ColumnElement[bool]
+) -> list[StaffSession]:
+    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(condition)
+    sessions = await db_session.scalars(
+        statement.order_by(ActivitySession.starts_at, ActivitySession.id)
+    )
+    return [StaffSession.model_validate(session) for session in sessions]
+
+
+async def list_activity_sessions(
+    db_session: AsyncSession, activity_id: UUID, query: StaffSessionQuery, current_time: datetime
+) -> StaffSessionPage:
+    has_ended = ActivitySession.ends_at <= current_time
+    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(
+        ActivitySession.activity_id == activity_id, has_ended if query.ended else ~has_ended
+    )
+    sessions, next_cursor = await fetch_page(
+        db_session,
+        statement,
+        query,
+        sort_columns=(ActivitySession.starts_at, ActivitySession.id),
+        get_sort_key=lambda session: (session.starts_at, session.id),
+        descending=query.ended,
+    )
+    return StaffSessionPage.model_validate({"items": sessions, "next_cursor": next_cursor})
+
+
+def build_day_condition(day: date, current_time: datetime) -> ColumnElement[bool]:
+    """Match the sessions that start on day and, if day is today, those still running."""
+    starts_on_day = ActivitySession.starts_at.between(get_day_start(day), get_day_end(day))
+    if day != get_kuwait_date(current_time):
+        return starts_on_day
+    # The lower bound lets the query use the index on starts_at.
+    earliest_start = current_time - timedelta(minutes=MAX_DURATION_MIN)
+    has_started = ActivitySession.starts_at.between(earliest_start, current_time)
+    return starts_on_day | (has_started & (ActivitySession.ends_at >= current_time))
+
+
+async def get_day_schedule(
+    db_session: AsyncSession, day: date, current_time: datetime
+) -> DaySchedule:
+    sessions = await list_sessions(db_session, build_day_condition(day, current_time))
+    counted_sessions = [
+        session for session in sessions if session.status is not SessionStatus.CANCELLED
+    ]
+    sales_fils = await db_session.scalar(
+        select(func.sum(Booking.amount_fils)).where(
+            Booking.session_id.in_([session.id for session in counted_sessions]),
+            Booking.status.in_(BOOKED_STATUSES),
+        )
+    )
+    return DaySchedule(
+        sessions=sessions,
+        session_count=len(counted_sessions),
+        places_sold=sum(session.booked for session in counted_sessions),
+        sales_fils=sales_fils or 0,
+    )

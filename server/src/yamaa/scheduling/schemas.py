@@ -1,0 +1,95 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from yamaa.catalog.schemas import MAX_PRICE_FILS, SessionOffer
+from yamaa.catalog.staff_schemas import StaffActivitySummary
+from yamaa.core.pagination import Page, PageQuery
+from yamaa.core.schemas import ApiModel
+from yamaa.core.versioning import ExpectedVersion
+from yamaa.models.catalog import SessionStatus
+
+MAX_DURATION_MIN = 7 * 24 * 60
+MAX_CAPACITY = 10_000
+
+KuwaitDay = Annotated[
+    date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31), description="A calendar day in Kuwait.")
+]
+
+
+class Weekday(StrEnum):
+    # In the order of date.weekday().
+    MONDAY = auto()
+    TUESDAY = auto()
+    WEDNESDAY = auto()
+    THURSDAY = auto()
+    FRIDAY = auto()
+    SATURDAY = auto()
+    SUNDAY = auto()
+
+
+class WeeklyRepeat(ApiModel):
+    weekdays: list[Weekday] = Field(min_length=1, max_length=len(Weekday))
+    until: KuwaitDay = Field(description="The last day that can have a session.")
+
+
+class SessionStart(ApiModel):
+    day: KuwaitDay
+    time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", description="HH:MM in Kuwait.")
+
+
+class SessionTerms(ApiModel):
+    duration_min: int = Field(ge=1, le=MAX_DURATION_MIN)
+    capacity: int = Field(ge=1, le=MAX_CAPACITY)
+    price_fils: int = Field(ge=0, le=MAX_PRICE_FILS)
+
+
+class SessionRecurrence(SessionStart):
+    repeat: WeeklyRepeat | None = Field(default=None, description="Null for one session on `day`.")
+
+
+class SessionsInput(SessionRecurrence, SessionTerms):
+    activity_id: UUID
+
+
+class SessionUpdate(SessionStart, SessionTerms):
+    version: ExpectedVersion
+
+
+class SessionsPreview(ApiModel):
+    start_times: list[datetime]
+
+
+class StaffSession(SessionOffer):
+    activity: StaffActivitySummary
+    status: SessionStatus
+    booked: int = Field(description="Confirmed places.")
+    held_count: int = Field(description="Places that await payment.")
+    taken_count: int = Field(description="The minimum capacity. Above 0, the time is fixed.")
+    version: int
+
+
+class StaffSessionQuery(PageQuery):
+    ended: bool = Field(
+        default=False, description="True lists ended sessions, latest first; false, the rest."
+    )
+
+
+class StaffSessionPage(Page[StaffSession]):
+    pass
+
+
+class ScheduleQuery(ApiModel):
+    day: KuwaitDay
+
+
+class DaySchedule(ApiModel):
+    """The totals cover `sessions`, without the cancelled ones."""
+
+    sessions: list[StaffSession]
+    session_count: int
+    places_sold: int
+    sales_fils: int = Field(description="What the confirmed bookings cost when they were made.")

@@ -1,0 +1,99 @@
+"""Creation and editing of sessions.
+
+Both lock the activity first, so its set of upcoming sessions is stable while it is edited.
+"""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.audit.log import PriceChange, record_action
+from yamaa.bookings import holds
+from yamaa.core.database import lock_row
+from yamaa.core.versioning import apply_edit
+from yamaa.models.catalog import Activity, ActivitySession, SessionStatus
+from yamaa.models.users import User
+from yamaa.realtime.publisher import mark_session_changed
+from yamaa.scheduling import queries, recurrence
+from yamaa.scheduling.errors import (
+    CapacityBelowTakenError,
+    SessionNotEditableError,
+    SessionNotMovableError,
+)
+from yamaa.scheduling.schemas import SessionsInput, SessionTerms, SessionUpdate
+
+TIME_COLUMNS = {"starts_at", "duration_min"}
+
+
+def extract_terms(body: SessionTerms) -> dict[str, object]:
+    return body.model_dump(by_alias=False, include=set(SessionTerms.model_fields))
+
+
+async def create_sessions(
+    db_session: AsyncSession, body: SessionsInput, current_time: datetime
+) -> list[UUID]:
+    activity = await lock_row(db_session, Activity, body.activity_id)
+    terms = extract_terms(body)
+    sessions = [
+        ActivitySession(id=uuid4(), activity_id=activity.id, starts_at=starts_at, **terms)
+        for starts_at in recurrence.list_start_times(body, current_time)
+    ]
+    db_session.add_all(sessions)
+    return [session.id for session in sessions]
+
+
+async def lock_session_for_edit(
+    db_session: AsyncSession, session_id: UUID, current_time: datetime
+) -> ActivitySession:
+    """Lock a session after its activity, and release its overdue holds."""
+    session = await queries.get_session(db_session, session_id)
+    await lock_row(db_session, Activity, session.activity_id)
+    session = await lock_row(db_session, ActivitySession, session_id)
+    await holds.expire_overdue_holds(db_session, session_id, current_time)
+    return session
+
+
+def check_edited_session(
+    session: ActivitySession, changed_columns: set[str], current_time: datetime
+) -> None:
+    if session.status is not SessionStatus.SCHEDULED:
+        raise SessionNotEditableError(f"session {session.id} is {session.status}")
+    if session.capacity < session.taken_count:
+        raise CapacityBelowTakenError(
+            f"capacity is below the {session.taken_count} places taken", minimum=session.taken_count
+        ).attach_fields("capacity")
+    if changed_columns & TIME_COLUMNS and session.taken_count > 0:
+        raise SessionNotMovableError(f"session {session.id} has places taken")
+    if "starts_at" in changed_columns:
+        recurrence.check_future_start(session.starts_at, current_time)
+
+
+async def update_session(
+    db_session: AsyncSession,
+    actor: User,
+    session_id: UUID,
+    body: SessionUpdate,
+    current_time: datetime,
+) -> None:
+    session = await lock_session_for_edit(db_session, session_id, current_time)
+    old_price_fils = session.price_fils
+    values = extract_terms(body)
+    starts_at = recurrence.build_start_time(body.day, body.time)
+    # body.time has no seconds, so a start within the same minute is not a move.
+    if starts_at != session.starts_at.replace(second=0, microsecond=0):
+        values["starts_at"] = starts_at
+    changed_columns = apply_edit(session, body.version, values)
+    check_edited_session(session, changed_columns, current_time)
+
+    if changed_columns & TIME_COLUMNS:
+        await holds.void_expired_holds(db_session, session.id)
+    if "price_fils" in changed_columns:
+        change = PriceChange(
+            activity_id=session.activity_id,
+            session_id=session.id,
+            old_price_fils=old_price_fils,
+            new_price_fils=session.price_fils,
+        )
+        record_action(db_session, actor, change, current_time)
+    mark_session_changed(db_session, session.id)
