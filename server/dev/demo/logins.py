@@ -17,5 +17,8 @@ class DemoLogin:
 
 NOURA = DemoLogin("Noura", "+96555123456", Gender.FEMALE, date(1996, 3, 14))
 YOUSEF = DemoLogin("Yousef", "+96566012288", Gender.MALE, date(1992, 11, 2))
+DALAL = DemoLogin("Dalal", "+96597001122", Gender.FEMALE, date(1990, 6, 21), Role.COACH)
+MISHARI = DemoLogin("Mishari", "+96598003344", Gender.MALE, date(1988, 9, 5), Role.STAFF)
 
-DEMO_LOGINS = (NOURA, YOUSEF)
+DEMO_LOGINS = (NOURA, YOUSEF, DALAL, MISHARI)
+LOGINS_BY_COACH_KEY = {"dalal": DALAL}

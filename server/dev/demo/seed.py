@@ -10,6 +10,7 @@ from dev.demo.users import get_or_create_users
 from yamaa.bookings.tickets import TicketKeys
 from yamaa.dependencies import AppContext
 from yamaa.models.catalog import ActivitySession
+from yamaa.models.users import User
 
 
 async def seed_demo_data(context: AppContext) -> None:
@@ -18,12 +19,15 @@ async def seed_demo_data(context: AppContext) -> None:
     current_time = context.adapters.clock.get_time()
     activities = load_activities()
     async with context.create_db_session.begin() as db_session:
-        await catalog.insert_coaches(db_session, settings.media_directory)
+        users_by_phone = await get_or_create_users(db_session, current_time)
+        await catalog.insert_coaches(db_session, settings.media_directory, users_by_phone)
         await catalog.insert_activities(
             db_session, activities, settings.media_directory, current_time
         )
         session_plans = await plan_missing_sessions(db_session, activities, current_time)
-        await insert_sessions(db_session, session_plans, settings.ticket_keys, current_time)
+        await insert_sessions(
+            db_session, session_plans, users_by_phone, settings.ticket_keys, current_time
+        )
 
 
 async def plan_missing_sessions(
@@ -41,11 +45,11 @@ async def plan_missing_sessions(
 async def insert_sessions(
     db_session: AsyncSession,
     session_plans: list[PlannedSession],
+    users_by_phone: dict[str | None, User],
     ticket_keys: TicketKeys,
     current_time: datetime,
 ) -> None:
     """Insert each of session_plans with its bookings, reminders and payments."""
-    users_by_phone = await get_or_create_users(db_session, current_time)
     for session_plan in session_plans:
         booking_plans = plan_bookings(session_plan, current_time)
         session = rows.build_session(session_plan, booking_plans)
