@@ -5,15 +5,23 @@ import authAr from '../../translations/auth/ar.json';
 import authEn from '../../translations/auth/en.json';
 import bookingsAr from '../../translations/bookings/ar.json';
 import bookingsEn from '../../translations/bookings/en.json';
+import catalogEditorAr from '../../translations/catalogEditor/ar.json';
+import catalogEditorEn from '../../translations/catalogEditor/en.json';
 import checkoutAr from '../../translations/checkout/ar.json';
 import checkoutEn from '../../translations/checkout/en.json';
+import coachesAr from '../../translations/coaches/ar.json';
+import coachesEn from '../../translations/coaches/en.json';
 import sharedEn from '../../translations/en.json';
+import favouritesAr from '../../translations/favourites/ar.json';
+import favouritesEn from '../../translations/favourites/en.json';
 import homeAr from '../../translations/home/ar.json';
 import homeEn from '../../translations/home/en.json';
 import profileAr from '../../translations/profile/ar.json';
 import profileEn from '../../translations/profile/en.json';
 import refusalsAr from '../../translations/refusals/ar.json';
 import refusalsEn from '../../translations/refusals/en.json';
+import staffAr from '../../translations/staff/ar.json';
+import staffEn from '../../translations/staff/en.json';
 
 /** The words that every screen shares, and one section for each area of the app. */
 export const resources = {
@@ -23,10 +31,14 @@ export const resources = {
       activity: activityEn,
       auth: authEn,
       bookings: bookingsEn,
+      catalogEditor: catalogEditorEn,
       checkout: checkoutEn,
+      coaches: coachesEn,
+      favourites: favouritesEn,
       home: homeEn,
       profile: profileEn,
       refusals: refusalsEn,
+      staff: staffEn,
     },
   },
   ar: {
@@ -35,10 +47,14 @@ export const resources = {
       activity: activityAr,
       auth: authAr,
       bookings: bookingsAr,
+      catalogEditor: catalogEditorAr,
       checkout: checkoutAr,
+      coaches: coachesAr,
+      favourites: favouritesAr,
       home: homeAr,
       profile: profileAr,
       refusals: refusalsAr,
+      staff: staffAr,
     },
   },
 };

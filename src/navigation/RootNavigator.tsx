@@ -1,5 +1,3 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-
 import {useAccountLanguageSync} from '../hooks/auth/useAccountLanguageSync';
 import {useTicketPrefetch} from '../hooks/bookings/useTicketPrefetch';
 import {usePendingPaymentResume} from '../hooks/payments/usePendingPaymentResume';
@@ -15,9 +13,8 @@ import {useIsSignedIn} from '../store/authStore';
 import {usePreferencesStore} from '../store/preferencesStore';
 import {ParticipantTabs} from './ParticipantTabs';
 import {renderWithSignIn} from './SignInGuard';
-import type {RootStackParamList} from './types';
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
+import {Stack} from './stack';
+import {staffScreens} from './staff/screens';
 
 export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
@@ -41,6 +38,7 @@ export function RootNavigator() {
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
       </Stack.Group>
+      {staffScreens}
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 
+import {STAFF_PATHS} from './staff/routes';
 import type {RootStackParamList} from './types';
 
 export const linking: LinkingOptions<RootStackParamList> = {
@@ -12,6 +13,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
       Payment: 'payments/:paymentId',
       Ticket: 'tickets/:bookingId',
+      ...STAFF_PATHS,
     },
   },
 };

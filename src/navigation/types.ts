@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {SentCode} from '../hooks/auth/useCodeRequest';
 import type {ContactChannel} from '../services/generated/models';
+import type {StaffStackParamList} from './staff/routes';
 
 export type ParticipantTabParamList = {
   Discover: undefined;
@@ -10,7 +11,7 @@ export type ParticipantTabParamList = {
   Profile: undefined;
 };
 
-export type RootStackParamList = {
+export type RootStackParamList = StaffStackParamList & {
   Welcome: undefined;
   SignIn: {channel: ContactChannel};
   VerifyCode: SentCode;

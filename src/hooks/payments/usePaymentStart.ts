@@ -8,7 +8,7 @@ import {
   type IdempotencyHeaders,
   type IdempotentMutation,
   useIdempotentMutation,
-} from './useIdempotentMutation';
+} from '../connectivity/useIdempotentMutation';
 
 /** Starts an attempt and saves its id, because the process can end while its page is open. */
 export async function startResumablePayment(

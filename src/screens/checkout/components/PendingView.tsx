@@ -1,14 +1,17 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {LeaveGuard} from '../../../components/sheets/LeaveGuard';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
 import {getServerTime} from '../../../services/serverClock';
+import {clearPendingPayment} from '../../../store/pendingPaymentStore';
 import {getBookingState} from '../../../utils/bookingState';
 import {ConfirmingView} from './ConfirmingView';
 import {GatewayView} from './GatewayView';
-import {LeavePaymentGuard} from './LeavePaymentGuard';
 
 /** An attempt without a result: the gateway's page, then the wait for the server. */
 export function PendingView({onReturn, ...attempt}: PaymentAttempt & {onReturn: () => void}) {
+  const {t} = useTranslation();
   const {pageUrl} = attempt.payment;
   // An open page outlives its hold, but an attempt resumed after the hold does not open one.
   const [isPageOpen, setIsPageOpen] = useState(
@@ -27,7 +30,14 @@ export function PendingView({onReturn, ...attempt}: PaymentAttempt & {onReturn: 
       ) : (
         <ConfirmingView {...attempt} onReopenPage={() => setIsPageOpen(true)} />
       )}
-      <LeavePaymentGuard />
+      <LeaveGuard
+        isActive
+        title={t('checkout.leave.title')}
+        message={t('checkout.leave.message')}
+        confirmLabel={t('checkout.leave.confirm')}
+        dismissLabel={t('checkout.leave.dismiss')}
+        onLeave={clearPendingPayment}
+      />
     </>
   );
 }

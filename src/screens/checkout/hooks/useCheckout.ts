@@ -4,7 +4,7 @@ import {recordBookingChange} from '../../../hooks/bookings/bookingCache';
 import {
   type IdempotentMutation,
   useIdempotentMutation,
-} from '../../../hooks/payments/useIdempotentMutation';
+} from '../../../hooks/connectivity/useIdempotentMutation';
 import {startResumablePayment} from '../../../hooks/payments/usePaymentStart';
 import {createBooking} from '../../../services/generated/checkout';
 import type {

@@ -2,15 +2,15 @@ import {hashKey, useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
 
 import {type ApiError} from '../../services/apiError';
-import type {StartPaymentHeaders} from '../../services/generated/models';
+import type {Refusal, StartPaymentHeaders} from '../../services/generated/models';
 import {generateIdempotencyKey} from '../../utils/idempotencyKey';
 
 export type IdempotencyHeaders = StartPaymentHeaders;
 
 interface IdempotentMutationOptions<Input, Output> {
   mutationFn: (input: Input, headers: IdempotencyHeaders) => Promise<Output>;
-  /** Refetches the data that a refusal shows to be outdated. The mutation is pending meanwhile. */
-  onRefusal: () => Promise<unknown>;
+  /** Handles a refusal, for example with a refetch. The mutation is pending meanwhile. */
+  onRefusal: (refusal: Refusal) => unknown;
 }
 
 export interface IdempotentMutation<Input, Output> {
@@ -45,7 +45,7 @@ export function useIdempotentMutation<Input, Output>({
         unresolvedRequest.current = null;
       }
       if (error?.refusal) {
-        await onRefusal();
+        await onRefusal(error.refusal);
       }
       isInFlight.current = false;
     },

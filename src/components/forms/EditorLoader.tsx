@@ -1,0 +1,57 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {Fragment, type ReactNode, useState} from 'react';
+
+import {ErrorState} from '../feedback/ErrorState';
+import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {Screen} from '../layout/Screen';
+import {ScreenHeader} from '../layout/ScreenHeader';
+
+function FormSkeleton() {
+  return (
+    <Skeleton className="gap-2 px-gutter">
+      {Array.from({length: 5}, (_, index) => (
+        <Fragment key={index}>
+          <SkeletonBlock className="mt-3 h-4 w-1/3 rounded-full" />
+          <SkeletonBlock className="h-control rounded-input" />
+        </Fragment>
+      ))}
+    </Skeleton>
+  );
+}
+
+interface EditorLoaderProps<Data> {
+  title: string;
+  query: UseQueryResult<Data>;
+  renderEditor: (record: Data, reload: () => void) => ReactNode;
+}
+
+/**
+ * Gives an editor a fresh snapshot of its record. A background refetch does not change the
+ * snapshot, so the form's values and the `version` that it saves always belong together.
+ */
+export function EditorLoader<Data>({title, query, renderEditor}: EditorLoaderProps<Data>) {
+  const [snapshot, setSnapshot] = useState<{record: Data; loadedAt: number}>();
+
+  if (!snapshot && query.isFetchedAfterMount && query.isSuccess) {
+    setSnapshot({record: query.data, loadedAt: query.dataUpdatedAt});
+  }
+
+  async function reloadRecord() {
+    const result = await query.refetch();
+    if (result.isSuccess) {
+      setSnapshot({record: result.data, loadedAt: result.dataUpdatedAt});
+    }
+  }
+
+  if (snapshot) {
+    return (
+      <Fragment key={snapshot.loadedAt}>{renderEditor(snapshot.record, reloadRecord)}</Fragment>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <FormSkeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type {NavigatorScreenParams, PathConfigMap} from '@react-navigation/native';
+
+export type StaffTabParamList = {
+  Today: undefined;
+  Catalog: undefined;
+  StaffProfile: undefined;
+};
+
+export type StaffStackParamList = {
+  StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
+  StaffActivity: {activityId: string};
+  ActivityEditor: {activityId: string} | undefined;
+  CoachEditor: {coachId: string} | undefined;
+};
+
+export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
+  StaffTabs: {
+    path: 'staff',
+    screens: {Today: 'today', Catalog: 'catalog', StaffProfile: 'profile'},
+  },
+  StaffActivity: 'staff/activities/:activityId',
+  ActivityEditor: 'staff/activity-editor',
+  CoachEditor: 'staff/coach-editor',
+};

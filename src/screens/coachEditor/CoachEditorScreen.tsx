@@ -1,0 +1,3 @@
+export function CoachEditorScreen() {
+  return null;
+}
