@@ -22,7 +22,8 @@ function useListings(
   options: {isEnabled: boolean; isPersisted?: boolean},
 ): ListingsQuery {
   return usePagedQuery({
-    queryKey: getListActivitiesQueryKey(params),
+    // Observers of one key share their options, so a result must not have a section's key.
+    queryKey: [...getListActivitiesQueryKey(params), options.isPersisted ? 'section' : 'results'],
     fetchPage: (cursor, signal) => listActivities({...params, cursor}, undefined, signal),
     ...options,
   });
