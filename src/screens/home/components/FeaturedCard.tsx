@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
 
 import {ActivityCover} from '../../../components/activity/ActivityCover';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
@@ -12,6 +13,8 @@ import type {ActivityListing} from '../../../services/generated/models';
 import {applyOpacity} from '../../../theme/colors';
 import {useTheme} from '../../../theme/ThemeProvider';
 
+const MAX_PRESSABLE_OFFSET = 0.02;
+
 /** Returns the gradient that keeps white text readable over any picture. */
 function buildScrim(color: string) {
   const stops = [
@@ -22,14 +25,27 @@ function buildScrim(color: string) {
   return `linear-gradient(to bottom, ${stops.join(', ')})`;
 }
 
-export function FeaturedCard({listing}: {listing: ActivityListing}) {
+interface FeaturedCardProps {
+  listing: ActivityListing;
+  /** The distance from the centre of the carousel, in slide widths. */
+  slideOffset: SharedValue<number>;
+}
+
+export function FeaturedCard({listing, slideOffset}: FeaturedCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {accessibilityLabel, spotsText, openDetail} = useListingButton(listing);
   const {activity} = listing;
 
+  function handlePress() {
+    // A release on a displaced slide ends a swipe, and must not open the activity.
+    if (Math.abs(slideOffset.get()) <= MAX_PRESSABLE_OFFSET) {
+      openDetail();
+    }
+  }
+
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={openDetail} className="flex-1">
+    <Touchable aria-label={accessibilityLabel} onPress={handlePress} className="flex-1">
       <ActivityCover activity={activity} className="flex-1 rounded-card">
         <View
           className="absolute bottom-0 w-full px-4 pb-3 pt-10"

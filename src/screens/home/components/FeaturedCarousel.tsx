@@ -16,6 +16,7 @@ import {useTheme} from '../../../theme/ThemeProvider';
 import {FeaturedCard} from './FeaturedCard';
 
 const SLIDE_HEIGHT = 208;
+const SNAP_MOMENTUM_SECONDS = 0.2;
 const DOT_SHAPE = {width: 7, height: 7, borderRadius: 4};
 const ACTIVE_DOT_SHAPE = {...DOT_SHAPE, width: 16};
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
@@ -54,14 +55,18 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
             ref={carouselRef}
             data={listings}
             loop={false}
+            overscrollEnabled={false}
+            // The `page` mode undoes a drag that stops before the release, however long it is.
+            snapMode="nearest"
+            snapMomentum={SNAP_MOMENTUM_SECONDS}
             scrollEnabled={hasSeveralSlides}
             progress={progress}
             onSnapToItem={setActiveIndex}
             onConfigurePanGesture={configurePanGesture}
             style={[styles.slides, {width}]}
-            renderItem={({item, index}) => (
-              <View aria-hidden={index !== activeIndex} className="flex-1 px-gutter">
-                <FeaturedCard listing={item} />
+            renderItem={({item, relativeProgress}) => (
+              <View className="flex-1 px-gutter">
+                <FeaturedCard listing={item} slideOffset={relativeProgress} />
               </View>
             )}
           />
