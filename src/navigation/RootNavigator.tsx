@@ -9,23 +9,28 @@ import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {TicketScreen} from '../screens/bookings/TicketScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {PaymentScreen} from '../screens/checkout/PaymentScreen';
+import {CoachesScreen} from '../screens/coaches/CoachesScreen';
+import {CoachProfileScreen} from '../screens/coaches/CoachProfileScreen';
+import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
 import {useIsSignedIn} from '../store/authStore';
 import {usePreferencesStore} from '../store/preferencesStore';
 import {ParticipantTabs} from './ParticipantTabs';
 import {renderWithSignIn} from './SignInGuard';
 import {Stack} from './stack';
 import {staffScreens} from './staff/screens';
+import {useHomeRouteName} from './staff/useHomeRouteName';
 
 export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
   const hasPassedWelcome = usePreferencesStore(state => state.hasPassedWelcome);
+  const homeRouteName = useHomeRouteName();
   useAccountLanguageSync();
   usePendingPaymentResume();
   useTicketPrefetch();
 
   return (
     <Stack.Navigator
-      initialRouteName={isSignedIn || hasPassedWelcome ? 'Tabs' : 'Welcome'}
+      initialRouteName={isSignedIn || hasPassedWelcome ? homeRouteName : 'Welcome'}
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -33,7 +38,10 @@ export function RootNavigator() {
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="Tabs" component={ParticipantTabs} />
       <Stack.Screen name="ActivityDetail" component={ActivityDetailScreen} />
+      <Stack.Screen name="Coaches" component={CoachesScreen} />
+      <Stack.Screen name="CoachProfile" component={CoachProfileScreen} />
       <Stack.Group screenLayout={renderWithSignIn}>
+        <Stack.Screen name="Favourites" component={FavouritesScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />

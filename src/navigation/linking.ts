@@ -10,6 +10,9 @@ export const linking: LinkingOptions<RootStackParamList> = {
     screens: {
       Tabs: {screens: {Discover: 'discover', Bookings: 'bookings', Profile: 'profile'}},
       ActivityDetail: 'activities/:activityId',
+      Coaches: 'coaches',
+      CoachProfile: 'coaches/:coachId',
+      Favourites: 'favourites',
       Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
       Payment: 'payments/:paymentId',
       Ticket: 'tickets/:bookingId',

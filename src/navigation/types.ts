@@ -18,6 +18,9 @@ export type RootStackParamList = StaffStackParamList & {
   SignUp: {signUpToken: string};
   Tabs: NavigatorScreenParams<ParticipantTabParamList> | undefined;
   ActivityDetail: {activityId: string; sessionId?: string};
+  Coaches: undefined;
+  CoachProfile: {coachId: string};
+  Favourites: undefined;
   Checkout: {sessionId: string; qty?: number};
   Payment: {paymentId: string};
   Ticket: {bookingId: string};

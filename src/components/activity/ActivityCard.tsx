@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {formatDateTime, formatPrice, getLocalizedText} from '../../i18n/formatters';
 import type {ActivityListing} from '../../services/generated/models';
+import {FavouriteButton} from '../favourites/FavouriteButton';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {Card, TouchableCard} from '../layout/Card';
 import {IconLabel} from '../layout/IconLabel';
@@ -20,31 +21,38 @@ function ActivityCardContent({listing}: {listing: ActivityListing}) {
   const {activity} = listing;
 
   return (
-    <TouchableCard aria-label={accessibilityLabel} onPress={openDetail} className="p-2">
-      <ActivityCover activity={activity} className="aspect-[2/1] w-full rounded-input">
-        <View className="p-2.5">
-          <AudienceBadge audience={activity.audience} />
+    <View>
+      <TouchableCard aria-label={accessibilityLabel} onPress={openDetail} className="p-2">
+        <ActivityCover activity={activity} className="aspect-[2/1] w-full rounded-input">
+          <View className="p-2.5">
+            <AudienceBadge audience={activity.audience} />
+          </View>
+        </ActivityCover>
+        <View className="gap-1.5 px-2 pb-1.5 pt-2.5">
+          <View className="flex-row items-start gap-3">
+            <AppText variant="subheading" numberOfLines={2} className="flex-1">
+              {getLocalizedText(activity, 'title')}
+            </AppText>
+            <Badge label={t(`categories.${activity.category}`)} />
+          </View>
+          <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+            <IconLabel icon="calendar" label={formatDateTime(listing.startsAt)} />
+            <IconLabel icon="location" label={getLocalizedText(activity.area, 'name')} />
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-0.5">
+            <AppText variant="subheading" color="accent">
+              {formatPrice(listing.priceFils)}
+            </AppText>
+            <SpotsLeft session={listing} />
+          </View>
         </View>
-      </ActivityCover>
-      <View className="gap-1.5 px-2 pb-1.5 pt-2.5">
-        <View className="flex-row items-start gap-3">
-          <AppText variant="subheading" numberOfLines={2} className="flex-1">
-            {getLocalizedText(activity, 'title')}
-          </AppText>
-          <Badge label={t(`categories.${activity.category}`)} />
-        </View>
-        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-          <IconLabel icon="calendar" label={formatDateTime(listing.startsAt)} />
-          <IconLabel icon="location" label={getLocalizedText(activity.area, 'name')} />
-        </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-0.5">
-          <AppText variant="subheading" color="accent">
-            {formatPrice(listing.priceFils)}
-          </AppText>
-          <SpotsLeft session={listing} />
-        </View>
-      </View>
-    </TouchableCard>
+      </TouchableCard>
+      <FavouriteButton
+        targetType="activity"
+        targetId={activity.id}
+        className="absolute end-4 top-4"
+      />
+    </View>
   );
 }
 

@@ -48,7 +48,7 @@ import People from 'iconsax-react-nativejs/dist/esm/People';
 import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
 import ProfileAdd from 'iconsax-react-nativejs/dist/esm/ProfileAdd';
 import ReceiptText from 'iconsax-react-nativejs/dist/esm/ReceiptText';
-import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import RefreshCircle from 'iconsax-react-nativejs/dist/esm/RefreshCircle';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import Scan from 'iconsax-react-nativejs/dist/esm/Scan';
 import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
@@ -116,7 +116,7 @@ export const ICONS = {
   phone: Call,
   qrCode: ScanBarcode,
   receipt: ReceiptText,
-  refresh: Refresh2,
+  refresh: RefreshCircle,
   refund: MoneyRecive,
   repeat: Repeat,
   scan: Scan,

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
 
+import {FavouriteButton} from '../../../components/favourites/FavouriteButton';
 import {Screen} from '../../../components/layout/Screen';
 import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
 import {getLocalizedText} from '../../../i18n/formatters';
@@ -39,7 +40,13 @@ export function ActivityDetailContent({
 
   return (
     <Screen glow="none" hasLightStatusBar={!isGalleryHidden}>
-      <FadingHeader title={getLocalizedText(activity, 'title')} isOpaque={isGalleryHidden} />
+      <FadingHeader
+        title={getLocalizedText(activity, 'title')}
+        action={
+          activity.published && <FavouriteButton targetType="activity" targetId={activity.id} />
+        }
+        isOpaque={isGalleryHidden}
+      />
       <Animated.ScrollView
         onScroll={handleScroll}
         refreshControl={refreshControl}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
 import {APPEARANCE_BY_CATEGORY} from '../../../components/activity/categories';
+import {Banner} from '../../../components/feedback/Banner';
 import {ExpandableText} from '../../../components/layout/ExpandableText';
 import {IconLabel} from '../../../components/layout/IconLabel';
 import {AppText} from '../../../components/primitives/AppText';
@@ -21,6 +22,9 @@ export function ActivityOverview({activity, durationMin}: ActivityOverviewProps)
 
   return (
     <View className="gap-2">
+      {!activity.published && (
+        <Banner tone="warning" icon="eyeOff" message={t('activity.unpublished')} />
+      )}
       <View className="flex-row flex-wrap gap-2">
         <AudienceBadge audience={audience} />
         <Badge label={t(`categories.${category}`)} tone={APPEARANCE_BY_CATEGORY[category].tone} />

@@ -66,7 +66,7 @@ export function BookingBar({
         </View>
         <Button
           label={t('activity.book')}
-          isDisabled={restriction !== null || isFull || isOffline}
+          isDisabled={restriction !== null || isFull || isOffline || !activity.published}
           onPress={startBooking}
           className="w-[45%]"
         />

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {IconButton} from '../../../components/controls/IconButton';
 import {AppText} from '../../../components/primitives/AppText';
 import {Logo} from '../../../components/primitives/Logo';
 import {useAccount} from '../../../hooks/auth/useAccount';
@@ -19,6 +21,7 @@ const FIRST_NAME = /^(?:(?:عبد|أبو|ابو|أم|abdul|abu)\s+)?\S+/i;
 
 export function Greeting() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {data: user} = useAccount();
   const {hour} = getKuwaitParts(useCurrentTime(MINUTE_MS));
   const greeting = t(`home.greeting.${getDayPeriod(hour)}`);
@@ -35,6 +38,11 @@ export function Greeting() {
           {t('home.title')}
         </AppText>
       </View>
+      <IconButton
+        icon="heart"
+        label={t('favourites.title')}
+        onPress={() => navigation.navigate('Favourites')}
+      />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {TextButton} from '../../../components/controls/TextButton';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {ActivityListing} from '../../../services/generated/models';
 import {updateFilters} from '../../../store/filtersStore';
+import {CoachStrip} from './CoachStrip';
 import {FeaturedCarousel} from './FeaturedCarousel';
 
 interface HighlightsProps {
@@ -39,6 +40,7 @@ export function Highlights({featured, weekend}: HighlightsProps) {
           ))}
         </View>
       )}
+      <CoachStrip />
       <SectionHeader title={t('home.allActivities')} />
     </View>
   );

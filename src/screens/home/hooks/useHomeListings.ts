@@ -98,7 +98,8 @@ export function useHomeListings(filters: ActivityFilters, search: ActivitySearch
     return resultsQuery;
   }
 
-  const refetch = () => invalidatePaths(queryClient, ['/activities', '/search-index', '/areas']);
+  const refetch = () =>
+    invalidatePaths(queryClient, ['/activities', '/coaches', '/search-index', '/areas']);
 
   return {isFiltered, featured, weekend, list: {...selectList(), refetch}};
 }

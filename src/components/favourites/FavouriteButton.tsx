@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import clsx from 'clsx';
+import {useTranslation} from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import {useFavourite} from '../../hooks/favourites/useFavourite';
+import type {FavouriteTargetType} from '../../services/generated/models';
+import {useIsSignedIn} from '../../store/authStore';
+import {Icon} from '../primitives/Icon';
+import {Touchable} from '../primitives/Touchable';
+
+interface FavouriteButtonProps {
+  targetType: FavouriteTargetType;
+  targetId: string;
+  /** Positions the button over a card, as its sibling. */
+  className?: string;
+}
+
+export function FavouriteButton({targetType, targetId, className}: FavouriteButtonProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+  const {isFavourite, setIsFavourite} = useFavourite(targetType, targetId);
+  const scale = useSharedValue(1);
+  const popStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+
+  function toggleFavourite() {
+    if (!isSignedIn) {
+      navigation.navigate('SignIn', {channel: 'phone'});
+      return;
+    }
+    scale.set(withSequence(withTiming(1.35, {duration: 110}), withSpring(1)));
+    setIsFavourite(!isFavourite);
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isFavourite}
+      aria-label={t('favourites.toggle')}
+      onPress={toggleFavourite}
+      className={clsx(
+        'h-11 w-11 items-center justify-center rounded-full border border-border bg-surface',
+        className,
+      )}>
+      <Animated.View style={popStyle}>
+        <Icon name="heart" color={isFavourite ? 'dangerFill' : 'text'} isFilled={isFavourite} />
+      </Animated.View>
+    </Touchable>
+  );
+}
