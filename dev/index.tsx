@@ -6,12 +6,14 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
 import {API_URL} from './apiUrl';
 import {browserDeviceServices} from './device';
+import {clearQueryCacheIfRequested} from './device/queryCache';
 import {DevPanel} from './panel/DevPanel';
 import {DirectionRoot, patchReactNativeWeb} from './reactNativeWeb';
 import {installOfflineSwitch} from './switches';
 
 patchReactNativeWeb();
 installOfflineSwitch();
+clearQueryCacheIfRequested();
 
 createRoot(document.getElementById('phone')!).render(
   <DirectionRoot>

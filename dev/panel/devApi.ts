@@ -1,9 +1,9 @@
 import axios from 'axios';
 
 import type {Role, SignedInResponse} from '../../src/services/generated/models';
-import {QUERY_CACHE_STORAGE_KEY} from '../../src/services/queryPersistence';
 import {API_URL} from '../apiUrl';
 import {restartPreview} from '../device/locale';
+import {requestQueryCacheClear} from '../device/queryCache';
 import {tokenStorage} from '../device/tokenStorage';
 
 export interface PanelState {
@@ -30,7 +30,6 @@ export async function resetClock(): Promise<void> {
 export async function signInAs(phone: string): Promise<void> {
   const response = await devClient.post<SignedInResponse>('/sign-in', {phone});
   await tokenStorage.saveToken(response.data.token);
-  // The app can save the previous user's cache until the page unloads.
-  addEventListener('pagehide', () => localStorage.removeItem(QUERY_CACHE_STORAGE_KEY));
+  requestQueryCacheClear();
   restartPreview();
 }

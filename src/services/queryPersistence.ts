@@ -1,25 +1,22 @@
 /** Saves the queries that offline use needs, and restores them at start-up. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {InfiniteData} from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
+import type {DehydratedState, InfiniteData} from '@tanstack/react-query';
+import type {Persister, PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
 
-export const QUERY_CACHE_STORAGE_KEY = 'queryCache';
+type StoredQuery = DehydratedState['queries'][number];
+
+export const STORAGE_KEY_PREFIX = 'query:';
 
 /** Spread these into the options of a query that must survive a restart. */
 export const PERSISTED_QUERY_OPTIONS = {gcTime: Infinity, meta: {isPersisted: true}};
 
-// Android cannot read a stored value of more than 2 MB.
 const MAX_PERSISTED_PAGE_COUNT = 5;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
-function limitPages(data: unknown): unknown {
+function limitPages(data: unknown) {
   if (!isInfiniteData(data)) {
     return data;
   }
@@ -29,25 +26,60 @@ function limitPages(data: unknown): unknown {
   };
 }
 
-/** Stores each query's last data as a success, even if a later refetch failed. */
-function serializeClient(client: PersistedClient) {
-  const queries = client.clientState.queries.map(query => ({
-    ...query,
-    state: {...query.state, status: 'success', error: null, fetchFailureReason: null},
-  }));
-  return JSON.stringify({...client, clientState: {queries, mutations: []}});
+/** Stores the last data of `query` as a success, even if a later refetch failed. */
+function serializeQuery(query: StoredQuery) {
+  const data = limitPages(query.state.data);
+  const state = {...query.state, data, status: 'success', error: null, fetchFailureReason: null};
+  return JSON.stringify({...query, state});
 }
 
+function indexByStorageKey(queries: StoredQuery[]) {
+  return new Map(queries.map(query => [STORAGE_KEY_PREFIX + query.queryHash, query]));
+}
+
+let storedQueries = indexByStorageKey([]);
+
+/**
+ * Keeps each query under a key of its own and writes only the changed ones. The library's persister
+ * rewrites the whole cache as one value, and Android cannot read a value of more than 2 MB.
+ */
+const persister: Persister = {
+  async persistClient({clientState}) {
+    const previousQueries = storedQueries;
+    storedQueries = indexByStorageKey(clientState.queries);
+    const removals = [...previousQueries.keys()]
+      .filter(key => !storedQueries.has(key))
+      .map(key => AsyncStorage.removeItem(key));
+    const writes = [...storedQueries]
+      .filter(
+        ([key, {state}]) =>
+          state.dataUpdateCount !== previousQueries.get(key)?.state.dataUpdateCount,
+      )
+      .map(([key, query]) => AsyncStorage.setItem(key, serializeQuery(query)));
+    await Promise.all([...removals, ...writes]);
+  },
+
+  async restoreClient() {
+    const keys = (await AsyncStorage.getAllKeys()).filter(key =>
+      key.startsWith(STORAGE_KEY_PREFIX),
+    );
+    const values = Object.values(await AsyncStorage.getMany(keys));
+    const queries = values.flatMap<StoredQuery>(value => (value ? JSON.parse(value) : []));
+    storedQueries = indexByStorageKey(queries);
+    return {timestamp: Date.now(), buster: '', clientState: {queries, mutations: []}};
+  },
+
+  async removeClient() {
+    const keys = await AsyncStorage.getAllKeys();
+    storedQueries = indexByStorageKey([]);
+    await AsyncStorage.removeMany(keys.filter(key => key.startsWith(STORAGE_KEY_PREFIX)));
+  },
+};
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: QUERY_CACHE_STORAGE_KEY,
-    serialize: serializeClient,
-  }),
-  maxAge: Infinity,
+  persister,
   hydrateOptions: {defaultOptions: {queries: {gcTime: Infinity}}},
   dehydrateOptions: {
-    serializeData: limitPages,
     shouldDehydrateQuery: ({meta, state}) => meta?.isPersisted === true && state.data !== undefined,
   },
 };

@@ -1,6 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {buildRefusal, buildUser} from '../../testing/builders';
+import {buildBooking, buildRefusal, buildUser} from '../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
 
@@ -19,4 +20,18 @@ it('saves the language of the app to the account', async () => {
   await renderApp('Tabs', {screen: 'Profile'}, {user: ARABIC_USER, language: 'en'});
 
   await waitFor(() => expect(getRequestBodies('patch', '/me')).toEqual([{language: 'en'}]));
+});
+
+it('removes the saved account and tickets on sign-out', async () => {
+  const readStorage = async () =>
+    JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+  fakeApi.onGet('/bookings').replyOnce(200, {items: [buildBooking()], nextCursor: null});
+  await renderApp('Tabs', {screen: 'Profile'});
+  await waitFor(async () => expect(await readStorage()).toContain('K7M4QX92'));
+  fakeApi.onGet('/me').reply(401, buildRefusal('unauthenticated'));
+
+  await userEvent.press(screen.getByRole('button', {name: 'Sign out'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Yes, sign out'}));
+
+  await waitFor(async () => expect(await readStorage()).not.toMatch(/K7M4QX92|Noura/));
 });

@@ -7,7 +7,6 @@ import type {TokenStorage} from '../../device/types';
 import {apiClient} from '../../services/apiClient';
 import {getGetAccountQueryKey, revokeToken} from '../../services/generated/auth';
 import type {SignedInResponse} from '../../services/generated/models';
-import {persistOptions} from '../../services/queryPersistence';
 import {useAuthStore} from '../../store/authStore';
 
 interface AuthActions {
@@ -30,7 +29,6 @@ async function clearSession(tokenStorage: TokenStorage, queryClient: QueryClient
   await tokenStorage.deleteToken();
   queryClient.removeQueries({predicate: query => query.getObserversCount() === 0});
   void queryClient.resetQueries();
-  await persistOptions.persister.removeClient();
 }
 
 /** Configures the API client, and renders `children` once the saved token is loaded. */
