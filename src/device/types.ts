@@ -23,9 +23,18 @@ export interface PaymentPageProps {
   onError: () => void;
 }
 
+export interface PickedImage {
+  /** A local address that an Image can display. */
+  uri: string;
+  /** The value that FormData uploads as the image's file. */
+  file: Blob;
+}
+
 /** Everything that needs a native module. An entry point passes an implementation to `App`. */
 export interface DeviceServices {
   tokenStorage: TokenStorage;
   locale: LocaleService;
   PaymentPage: ComponentType<PaymentPageProps>;
+  /** Opens the photo library. Resolves to an empty array if the user cancels. */
+  pickImages: (maxCount: number) => Promise<PickedImage[]>;
 }

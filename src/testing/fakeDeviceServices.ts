@@ -1,4 +1,4 @@
-import type {DeviceServices} from '../device/types';
+import type {DeviceServices, PickedImage} from '../device/types';
 import type {Language} from '../services/generated/models';
 
 export function createFakeDeviceServices(language: Language, initialToken: string | null) {
@@ -21,5 +21,6 @@ export function createFakeDeviceServices(language: Language, initialToken: strin
     },
     /** Its last call holds the `onReturn` and `onError` props. */
     PaymentPage: jest.fn(() => null),
+    pickImages: jest.fn(async (_maxCount: number): Promise<PickedImage[]> => []),
   } satisfies DeviceServices;
 }

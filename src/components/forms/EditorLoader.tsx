@@ -1,8 +1,10 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {Fragment, type ReactNode, useState} from 'react';
 
+import {getErrorMessage} from '../../i18n/errorMessages';
 import {ErrorState} from '../feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {showToast} from '../feedback/toast';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
 
@@ -40,6 +42,8 @@ export function EditorLoader<Data>({title, query, renderEditor}: EditorLoaderPro
     const result = await query.refetch();
     if (result.isSuccess) {
       setSnapshot({record: result.data, loadedAt: result.dataUpdatedAt});
+    } else {
+      showToast('danger', getErrorMessage(result.error));
     }
   }
 

@@ -1,7 +1,14 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
-import {type FieldPath, type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
+import {
+  type FieldPath,
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
 
 import {
   type IdempotencyHeaders,
@@ -33,6 +40,14 @@ interface EditorScreenProps<Values extends FieldValues, Output, Result> {
   /** The form's name for each request field that it names differently. */
   formFieldByRequestField?: Record<string, FieldPath<Values>>;
   children: ReactNode;
+}
+
+/** The props of a component that creates a form and renders it in an EditorScreen. */
+export interface EditorProps<Values extends FieldValues, Output, Result> extends Pick<
+  EditorScreenProps<Values, Output, Result>,
+  'title' | 'submitLabel' | 'saveValues' | 'onSaved' | 'onReload'
+> {
+  defaultValues: Values;
 }
 
 /** A form that saves one record. It keeps its input after a failure and guards unsaved changes. */
@@ -68,12 +83,13 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
       .find(name => form.getValues(name) !== undefined);
   }
 
-  const submitForm = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values => {
+    Keyboard.dismiss();
     mutate(values, result => {
       void queryClient.invalidateQueries();
       setSaved({result});
-    }),
-  );
+    });
+  });
 
   // An effect, so that LeaveGuard is inactive before `onSaved` navigates.
   const reportSaved = useEffectEvent(onSaved);
@@ -104,7 +120,12 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
   return (
     <Screen>
       <ScreenHeader title={title} action={headerAction} />
-      <FormScrollView>{children}</FormScrollView>
+      {/* A change made during the request would be lost when the screen closes. */}
+      <View pointerEvents={isPending ? 'none' : 'auto'} className="flex-1">
+        <FormProvider {...form}>
+          <FormScrollView>{children}</FormScrollView>
+        </FormProvider>
+      </View>
       <ActionBar>
         {renderFailure()}
         <Button

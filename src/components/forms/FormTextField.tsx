@@ -21,6 +21,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   label,
   hint,
   className,
+  onBlur,
   ...inputProps
 }: FormTextFieldProps<Values, Output>) {
   const {field, fieldState} = useController({control, name});
@@ -32,7 +33,10 @@ export function FormTextField<Values extends FieldValues, Output>({
         aria-label={label}
         value={field.value}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        onBlur={event => {
+          field.onBlur();
+          onBlur?.(event);
+        }}
         isInvalid={fieldState.invalid}
         {...inputProps}
       />

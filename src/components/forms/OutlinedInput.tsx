@@ -32,6 +32,7 @@ export function OutlinedInput({
   suffix,
   onFocus,
   onBlur,
+  style,
   ...inputProps
 }: OutlinedInputProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -46,7 +47,7 @@ export function OutlinedInput({
       )}>
       {icon && <Icon name={icon} color="textSecondary" />}
       <AppTextInput
-        style={inputProps.multiline && styles.multiline}
+        style={[inputProps.multiline && styles.multiline, style]}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

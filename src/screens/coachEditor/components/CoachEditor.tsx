@@ -1,0 +1,60 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {Chip} from '../../../components/controls/Chip';
+import {ChipGroup} from '../../../components/controls/ChipGroup';
+import {BilingualFields} from '../../../components/forms/BilingualFields';
+import {type EditorProps, EditorScreen} from '../../../components/forms/EditorScreen';
+import {FormField} from '../../../components/forms/FormField';
+import {FormSection} from '../../../components/forms/FormSection';
+import {type CoachInput, Specialty, type StaffCoach} from '../../../services/generated/models';
+import {coachSchema, type CoachValues} from '../coachForm';
+import {PortraitPicker} from './PortraitPicker';
+
+export function CoachEditor({
+  defaultValues,
+  ...screenProps
+}: EditorProps<CoachValues, CoachInput, StaffCoach>) {
+  const {t} = useTranslation();
+  const form = useForm({resolver: zodResolver(coachSchema), defaultValues});
+  const {
+    field: {value: specialties, onChange: setSpecialties},
+  } = useController({control: form.control, name: 'specialties'});
+
+  function toggleSpecialty(specialty: Specialty) {
+    setSpecialties(
+      specialties.includes(specialty)
+        ? specialties.filter(other => other !== specialty)
+        : [...specialties, specialty],
+    );
+  }
+
+  return (
+    <EditorScreen {...screenProps} form={form} formFieldByRequestField={{photo: 'photos'}}>
+      <FormField
+        control={form.control}
+        name="photos"
+        label={t('catalogEditor.coach.photo')}
+        renderControl={() => <PortraitPicker />}
+      />
+      <FormSection title={t('catalogEditor.coach.about')}>
+        <BilingualFields name="name" label={t('catalogEditor.coach.name')} />
+        <BilingualFields name="bio" label={t('catalogEditor.coach.bio')} isMultiline />
+      </FormSection>
+      <FormSection title={t('catalogEditor.coach.specialties')}>
+        <ChipGroup label={t('catalogEditor.coach.specialtiesHint')}>
+          {Object.values(Specialty).map(specialty => (
+            <Chip
+              key={specialty}
+              role="checkbox"
+              label={t(`disciplines.${specialty}`)}
+              isSelected={specialties.includes(specialty)}
+              onPress={() => toggleSpecialty(specialty)}
+            />
+          ))}
+        </ChipGroup>
+      </FormSection>
+    </EditorScreen>
+  );
+}
