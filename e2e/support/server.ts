@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 
 import {type APIRequestContext, type APIResponse, expect} from '@playwright/test';
 
-export const DEMO_PHONES = {noura: '+96555123456', yousef: '+96566012288'};
+export const DEMO_PHONES = {noura: '+96555123456', yousef: '+96566012288', mishari: '+96598003344'};
 
 type Overrides = Record<string, unknown>;
 
@@ -25,6 +25,14 @@ export async function getToken(api: APIRequestContext, phone: string): Promise<s
 export async function createUser(api: APIRequestContext, overrides: Overrides = {}) {
   const user = await readJson(api.post('/dev/users', {data: overrides}));
   return {...user, token: await getToken(api, user.phone)};
+}
+
+export function createStaffUser(api: APIRequestContext) {
+  return createUser(api, {name: 'Mishari', gender: 'male', role: 'staff'});
+}
+
+export function createCoach(api: APIRequestContext, overrides: Overrides = {}) {
+  return readJson(api.post('/dev/coaches', {data: overrides}));
 }
 
 /** Creates "Padel social night" with one session: 8 places at 5.000 KWD, in three days. */

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useEffect} from 'react';
+import {createContext, use, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Calendar, type DateData, LocaleConfig} from 'react-native-calendars';
@@ -16,6 +16,9 @@ import {Sheet, type SheetControlProps} from './Sheet';
 
 // The calendar reads its theme only once, so MonthHeader and DayCell apply the colours.
 const CALENDAR_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 2};
+
+// The calendar passes no custom props to MonthHeader and DayCell.
+const AllowsPastDaysContext = createContext(false);
 
 /** Sets the names with which the calendar announces a new month to a screen reader. */
 function configureCalendarLocale() {
@@ -36,6 +39,8 @@ interface MonthHeaderProps {
 function MonthHeader({month, addMonth}: MonthHeaderProps) {
   const {t} = useTranslation();
   const {year, monthIndex} = getKuwaitParts(getServerTime());
+  const isCurrentMonth = month.getFullYear() === year && month.getMonth() === monthIndex;
+  const allowsPastDays = use(AllowsPastDaysContext);
   const weekdays = getCalendarNames('narrowWeekdays');
 
   return (
@@ -44,7 +49,7 @@ function MonthHeader({month, addMonth}: MonthHeaderProps) {
         <IconButton
           icon="back"
           label={t('home.calendar.previousMonth')}
-          isDisabled={month.getFullYear() === year && month.getMonth() === monthIndex}
+          isDisabled={isCurrentMonth && !allowsPastDays}
           onPress={() => addMonth(-1)}
         />
         <AppText aria-live="polite" variant="subheading" align="center" className="flex-1">
@@ -81,11 +86,12 @@ interface DayCellProps {
 
 /** Ignores the calendar's `state` prop, whose "today" is in the phone's time zone. */
 function DayCell({date, marking, onPress}: DayCellProps) {
+  const allowsPastDays = use(AllowsPastDaysContext);
   if (!date) {
     return null;
   }
   const today = getKuwaitDay(getServerTime());
-  const isPast = date.dateString < today;
+  const isDisabled = date.dateString < today && !allowsPastDays;
   const isSelected = marking?.selected === true;
 
   return (
@@ -93,14 +99,14 @@ function DayCell({date, marking, onPress}: DayCellProps) {
       role="radio"
       aria-label={formatDate(date.dateString)}
       aria-checked={isSelected}
-      disabled={isPast}
+      disabled={isDisabled}
       hitSlop={2}
       onPress={() => onPress?.(date)}
       className={clsx(
         'h-10 w-10 justify-center rounded-full border',
         isSelected ? 'bg-action' : 'bg-transparent',
         date.dateString === today ? 'border-action' : 'border-transparent',
-        isPast ? 'opacity-40' : 'opacity-100',
+        isDisabled ? 'opacity-40' : 'opacity-100',
       )}>
       <AppText weight="Medium" color={isSelected ? 'onAction' : 'text'} align="center">
         {date.day}
@@ -114,10 +120,17 @@ interface CalendarSheetProps extends SheetControlProps {
   /** A Kuwait day as `YYYY-MM-DD`. */
   value: string | undefined;
   onChange: (day: string) => void;
+  /** Without it, the earliest choice is today in Kuwait. */
+  allowsPastDays?: boolean;
 }
 
-/** Chooses one day, from today in Kuwait onwards, then closes. */
-export function CalendarSheet({value, onChange, ...sheetProps}: CalendarSheetProps) {
+/** Chooses one day, then closes. */
+export function CalendarSheet({
+  value,
+  onChange,
+  allowsPastDays = false,
+  ...sheetProps
+}: CalendarSheetProps) {
   useEffect(configureCalendarLocale, []);
 
   function selectDay({dateString}: DateData) {
@@ -129,16 +142,18 @@ export function CalendarSheet({value, onChange, ...sheetProps}: CalendarSheetPro
     <Sheet {...sheetProps}>
       {/* The height of six weeks keeps the month buttons still when the month changes. */}
       <View className="min-h-[348px]">
-        <Calendar
-          initialDate={value ?? getKuwaitDay(getServerTime())}
-          firstDay={SATURDAY_INDEX}
-          hideExtraDays
-          markedDates={value ? {[value]: {selected: true}} : undefined}
-          onDayPress={selectDay}
-          customHeader={MonthHeader}
-          dayComponent={DayCell}
-          theme={CALENDAR_THEME}
-        />
+        <AllowsPastDaysContext value={allowsPastDays}>
+          <Calendar
+            initialDate={value ?? getKuwaitDay(getServerTime())}
+            firstDay={SATURDAY_INDEX}
+            hideExtraDays
+            markedDates={value ? {[value]: {selected: true}} : undefined}
+            onDayPress={selectDay}
+            customHeader={MonthHeader}
+            dayComponent={DayCell}
+            theme={CALENDAR_THEME}
+          />
+        </AllowsPastDaysContext>
       </View>
     </Sheet>
   );

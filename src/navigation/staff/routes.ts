@@ -11,6 +11,11 @@ export type StaffStackParamList = {
   StaffActivity: {activityId: string};
   ActivityEditor: {activityId: string} | undefined;
   CoachEditor: {coachId: string} | undefined;
+  ChooseActivity: {day: string};
+  NewSession: {activityId: string; day?: string};
+  StaffSession: {sessionId: string};
+  EditSession: {sessionId: string};
+  Users: undefined;
 };
 
 export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
@@ -21,4 +26,8 @@ export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
   StaffActivity: 'staff/activities/:activityId',
   ActivityEditor: 'staff/activity-editor',
   CoachEditor: 'staff/coach-editor',
+  NewSession: 'staff/activities/:activityId/new-session',
+  StaffSession: 'staff/sessions/:sessionId',
+  EditSession: 'staff/sessions/:sessionId/edit',
+  Users: 'staff/users',
 };

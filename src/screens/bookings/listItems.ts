@@ -1,6 +1,6 @@
 import type {BookingResponse, BookingTab} from '../../services/generated/models';
 import {hasUsableTicket} from '../../utils/bookingState';
-import {getRelativeWeek, type RelativeWeek} from '../../utils/relativeWeek';
+import {getRelativeWeek, type RelativeWeek} from '../../utils/kuwaitWeek';
 
 export interface BookingListItem {
   booking: BookingResponse;

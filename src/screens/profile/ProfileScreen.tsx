@@ -1,39 +1,27 @@
 import {useTranslation} from 'react-i18next';
 
-import {OfflineBanner} from '../../components/feedback/OfflineBanner';
-import {MenuCard} from '../../components/layout/MenuRow';
-import {Screen} from '../../components/layout/Screen';
-import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
-import {SectionHeader} from '../../components/layout/SectionHeader';
-import {TabHeader} from '../../components/layout/TabHeader';
-import {useIsSignedIn} from '../../store/authStore';
-import {AccountCard} from './components/AccountCard';
-import {GuestCard} from './components/GuestCard';
-import {LanguageRow} from './components/LanguageRow';
-import {SignOutRow} from './components/SignOutRow';
-import {ThemeRow} from './components/ThemeRow';
+import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
+import {useAccount} from '../../hooks/auth/useAccount';
+import {useStaffMode} from '../../navigation/staff/useStaffMode';
+import {ProfileLayout} from './components/ProfileLayout';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
-  const isSignedIn = useIsSignedIn();
+  const {data: account} = useAccount();
+  const {openConsole} = useStaffMode();
 
   return (
-    <Screen>
-      <TabHeader title={t('tabs.profile')} />
-      <ScreenScrollView>
-        <OfflineBanner />
-        {isSignedIn ? <AccountCard /> : <GuestCard />}
-        <SectionHeader title={t('profile.settings')} />
+    <ProfileLayout>
+      {account?.role === 'staff' && (
         <MenuCard>
-          <LanguageRow />
-          <ThemeRow />
+          <MenuRow
+            icon="shield"
+            tone="brand"
+            label={t('profile.console.open')}
+            onPress={openConsole}
+          />
         </MenuCard>
-        {isSignedIn && (
-          <MenuCard>
-            <SignOutRow />
-          </MenuCard>
-        )}
-      </ScreenScrollView>
-    </Screen>
+      )}
+    </ProfileLayout>
   );
 }

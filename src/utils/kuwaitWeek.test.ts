@@ -1,4 +1,4 @@
-import {getRelativeWeek} from './relativeWeek';
+import {getRelativeWeek} from './kuwaitWeek';
 
 const MONDAY = '2027-01-11T09:00:00Z';
 

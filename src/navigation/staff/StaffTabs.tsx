@@ -1,0 +1,41 @@
+import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+
+import type {IconName} from '../../components/primitives/icons';
+import {StaffProfileScreen} from '../../screens/profile/StaffProfileScreen';
+import {CatalogScreen} from '../../screens/staff/catalog/CatalogScreen';
+import {TodayScreen} from '../../screens/staff/today/TodayScreen';
+import {FloatingTabBar} from '../FloatingTabBar';
+import type {StaffTabParamList} from './routes';
+
+const Tab = createBottomTabNavigator<StaffTabParamList>();
+
+const ICON_BY_ROUTE: Record<keyof StaffTabParamList, IconName> = {
+  Today: 'calendar',
+  Catalog: 'grid',
+  StaffProfile: 'user',
+};
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} iconByRoute={ICON_BY_ROUTE} />;
+}
+
+export function StaffTabs() {
+  const {t} = useTranslation();
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Today" component={TodayScreen} options={{title: t('calendar.today')}} />
+      <Tab.Screen
+        name="Catalog"
+        component={CatalogScreen}
+        options={{title: t('staff.catalog.title')}}
+      />
+      <Tab.Screen
+        name="StaffProfile"
+        component={StaffProfileScreen}
+        options={{title: t('tabs.profile')}}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
+import {MenuCard} from '../../../components/layout/MenuRow';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {TabHeader} from '../../../components/layout/TabHeader';
+import {useIsSignedIn} from '../../../store/authStore';
+import {AccountCard} from './AccountCard';
+import {GuestCard} from './GuestCard';
+import {LanguageRow} from './LanguageRow';
+import {SignOutRow} from './SignOutRow';
+import {ThemeRow} from './ThemeRow';
+
+/** The account, then `children`, then the settings that the app and the console share. */
+export function ProfileLayout({children}: {children: ReactNode}) {
+  const {t} = useTranslation();
+  const isSignedIn = useIsSignedIn();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.profile')} />
+      <ScreenScrollView>
+        <OfflineBanner />
+        {isSignedIn ? <AccountCard /> : <GuestCard />}
+        {children}
+        <SectionHeader title={t('profile.settings')} />
+        <MenuCard>
+          <LanguageRow />
+          <ThemeRow />
+        </MenuCard>
+        {isSignedIn && (
+          <MenuCard>
+            <SignOutRow />
+          </MenuCard>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+
+import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
+import {ActionBar} from '../../../components/layout/ActionBar';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {deleteActivity, useGetStaffActivity} from '../../../services/generated/staff';
+import {DeleteButton} from '../components/DeleteButton';
+import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {ActivitySessionList} from './components/ActivitySessionList';
+import {ActivitySummaryCard} from './components/ActivitySummaryCard';
+import {PublishButton, UnpublishButton} from './components/PublicationButtons';
+
+export function StaffActivityScreen({route}: RootStackScreenProps<'StaffActivity'>) {
+  const {t} = useTranslation();
+  const {activityId} = route.params;
+  const {data: activity, error, refetch} = useGetStaffActivity(activityId);
+
+  if (!activity) {
+    return <RecordPlaceholder title={t('staff.activity.title')} error={error} onRetry={refetch} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('staff.activity.title')}
+        action={
+          <DeleteButton recordType="activity" deleteRecord={() => deleteActivity(activityId)} />
+        }
+      />
+      <ActivitySessionList
+        activityId={activityId}
+        header={<ActivitySummaryCard activity={activity} />}
+        refetchHeader={refetch}
+      />
+      <ActionBar>
+        <OfflineBanner message={t('staff.offline')} />
+        {activity.published ? (
+          <UnpublishButton activityId={activityId} />
+        ) : (
+          <PublishButton activityId={activityId} />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {ActivityList} from '../catalog/components/ActivityList';
+
+/** The first step of a new session that starts from the schedule. */
+export function ChooseActivityScreen({navigation, route}: RootStackScreenProps<'ChooseActivity'>) {
+  const {t} = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('staff.session.chooseActivity')} />
+      <ActivityList
+        onSelect={activityId =>
+          navigation.replace('NewSession', {activityId, day: route.params.day})
+        }
+      />
+    </Screen>
+  );
+}

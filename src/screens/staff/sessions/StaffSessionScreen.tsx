@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../../components/controls/Button';
+import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
+import {ActionBar} from '../../../components/layout/ActionBar';
+import {Card, Divider} from '../../../components/layout/Card';
+import {DetailRow} from '../../../components/layout/DetailRow';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {AppText} from '../../../components/primitives/AppText';
+import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
+import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
+import {formatPrice} from '../../../i18n/formatters';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {deleteSession, useGetStaffSession} from '../../../services/generated/staff';
+import {DeleteButton} from '../components/DeleteButton';
+import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {OccupancyCard} from './components/OccupancyCard';
+import {SessionActivityCard} from './components/SessionActivityCard';
+import {SessionTimeRows} from './components/SessionTimeRows';
+import {getHoldPollInterval} from './hooks/useLiveCounts';
+
+export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'StaffSession'>) {
+  const {t} = useTranslation();
+  const {sessionId} = route.params;
+  const isOffline = useIsOffline();
+  const {
+    data: session,
+    dataUpdatedAt,
+    error,
+    refetch,
+  } = useGetStaffSession(sessionId, {
+    query: {refetchInterval: ({state}) => getHoldPollInterval(state.data ? [state.data] : [])},
+  });
+  const refreshControl = useRefreshControl(refetch);
+
+  if (!session) {
+    return <RecordPlaceholder title={t('staff.session.title')} error={error} onRetry={refetch} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('staff.session.title')}
+        action={
+          session.takenCount === 0 && (
+            <DeleteButton recordType="session" deleteRecord={() => deleteSession(sessionId)} />
+          )
+        }
+      />
+      <ScreenScrollView refreshControl={refreshControl}>
+        <OfflineBanner savedAt={dataUpdatedAt} message={t('staff.offline')} />
+        {!isOffline && <ErrorBanner error={error} onRetry={refetch} />}
+        <SessionActivityCard activity={session.activity} />
+        <OccupancyCard session={session} />
+        <Card className="gap-3 p-4">
+          <SessionTimeRows session={session} />
+          <Divider />
+          <DetailRow
+            label={t('staff.session.capacity')}
+            value={t('units.places', {count: session.capacity})}
+          />
+          <DetailRow
+            label={t('staff.session.price')}
+            value={formatPrice(session.priceFils)}
+            valueColor="accent"
+          />
+          <DetailRow
+            label={t('staff.session.statusLabel')}
+            value={t(`staff.session.status.${session.status}`)}
+          />
+        </Card>
+        {session.takenCount > 0 && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('staff.session.delete.unavailable')}
+          </AppText>
+        )}
+      </ScreenScrollView>
+      {session.status === 'scheduled' && (
+        <ActionBar>
+          <Button
+            icon="edit"
+            label={t('staff.session.edit')}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('EditSession', {sessionId})}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

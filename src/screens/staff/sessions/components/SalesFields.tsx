@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {FormTextField} from '../../../../components/forms/FormTextField';
+import {SectionHeader} from '../../../../components/layout/SectionHeader';
+import type {SessionForm} from '../sessionSchema';
+
+/** The capacity and price. `takenCount` is the number of places that are booked or held. */
+export function SalesFields({form, takenCount = 0}: {form: SessionForm; takenCount?: number}) {
+  const {t} = useTranslation();
+  const hasSales = takenCount > 0;
+
+  return (
+    <>
+      <SectionHeader title={t('staff.session.salesSection')} />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={form.control}
+          name="capacity"
+          label={t('staff.session.capacity')}
+          hint={hasSales ? t('staff.session.minimumCapacity', {takenCount}) : undefined}
+          icon="people"
+          inputMode="numeric"
+          className="flex-1"
+        />
+        <FormTextField
+          control={form.control}
+          name="priceFils"
+          label={t('staff.session.price')}
+          hint={t(hasSales ? 'staff.session.newPriceHint' : 'staff.session.priceHint')}
+          suffix={t('staff.session.currency')}
+          inputMode="decimal"
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Chip} from '../../../../components/controls/Chip';
+import {FormField} from '../../../../components/forms/FormField';
+import {FormTextField} from '../../../../components/forms/FormTextField';
+import {PickerButton} from '../../../../components/forms/PickerButton';
+import {HorizontalRow} from '../../../../components/layout/HorizontalRow';
+import {TimeSheet} from '../../../../components/sheets/TimeSheet';
+import {useSheet} from '../../../../components/sheets/useSheet';
+import {formatDuration, formatTime} from '../../../../i18n/formatters';
+import {convertToInstant} from '../../../../utils/timeOfDay';
+import type {SessionForm} from '../sessionSchema';
+import {DayField} from './DayField';
+
+const COMMON_DURATIONS_MIN = [45, 60, 90, 120, 180, 240];
+
+export function TimeFields({form}: {form: SessionForm}) {
+  const {t} = useTranslation();
+  const {control} = form;
+  const timeSheet = useSheet();
+  const durationText = useWatch({control, name: 'durationMin'});
+  const timeLabel = t('staff.session.startTime');
+
+  return (
+    <>
+      <DayField form={form} name="day" label={t('staff.session.date')} />
+      <View className="flex-row gap-3">
+        <FormField
+          control={control}
+          name="time"
+          label={timeLabel}
+          className="min-w-40 flex-1"
+          renderControl={({value, onChange, isInvalid}) => (
+            <>
+              <PickerButton
+                icon="clock"
+                label={timeLabel}
+                value={formatTime(convertToInstant(value))}
+                placeholder={t('editor.choose')}
+                isInvalid={isInvalid}
+                onPress={timeSheet.open}
+              />
+              <TimeSheet {...timeSheet.props} title={timeLabel} value={value} onChange={onChange} />
+            </>
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="durationMin"
+          label={t('staff.session.duration')}
+          suffix={t('staff.session.minuteUnit')}
+          inputMode="numeric"
+          className="flex-1"
+        />
+      </View>
+      <HorizontalRow>
+        {COMMON_DURATIONS_MIN.map(durationMin => (
+          <Chip
+            key={durationMin}
+            label={formatDuration(durationMin)}
+            isSelected={durationText === String(durationMin)}
+            onPress={() =>
+              form.setValue('durationMin', String(durationMin), {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+      </HorizontalRow>
+    </>
+  );
+}

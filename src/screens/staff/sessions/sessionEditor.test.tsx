@@ -1,0 +1,60 @@
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+import {fakeApi, getRequestBodies} from '../../../testing/fakeNetwork';
+import {renderApp} from '../../../testing/renderApp';
+import {buildStaffActivity, buildStaffSession, STAFF_USER} from '../../../testing/staffBuilders';
+
+const SESSION_URL = '/staff/sessions/session-1';
+
+async function renderEditSession(session = buildStaffSession()) {
+  fakeApi.onGet(SESSION_URL).reply(200, session);
+  await renderApp('EditSession', {sessionId: session.id}, {user: STAFF_USER});
+  await screen.findByLabelText('Price');
+}
+
+function pressSave() {
+  return userEvent.press(screen.getByRole('button', {name: 'Save'}));
+}
+
+it('saves Kuwait time, fils and the loaded version', async () => {
+  await renderEditSession(buildStaffSession({version: 3}));
+
+  await fireEvent.changeText(screen.getByLabelText('Price'), '٦٫٥');
+  await pressSave();
+
+  expect(getRequestBodies('put', SESSION_URL)).toEqual([
+    {day: '2027-01-15', time: '19:30', durationMin: 90, capacity: 8, priceFils: 6500, version: 3},
+  ]);
+});
+
+it.each([
+  ['AM', '00:30'],
+  ['PM', '12:30'],
+])('saves 12:30 %s as %s', async (period, expectedTime) => {
+  await renderEditSession();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Start time: 7:30 PM'}));
+  await userEvent.press(screen.getByRole('radio', {name: '12'}));
+  await userEvent.press(screen.getByRole('radio', {name: period}));
+  await userEvent.press(screen.getByRole('button', {name: 'Done'}));
+  await pressSave();
+
+  expect(getRequestBodies('put', SESSION_URL)).toMatchObject([{time: expectedTime}]);
+});
+
+it('offers no time picker once places are taken', async () => {
+  await renderEditSession(buildStaffSession({takenCount: 1}));
+
+  expect(screen.queryByRole('button', {name: /Start time/})).not.toBeOnTheScreen();
+});
+
+it('requires a weekday for a weekly repeat', async () => {
+  fakeApi.onGet('/staff/activities/activity-1').reply(200, buildStaffActivity());
+  await renderApp('NewSession', {activityId: 'activity-1', day: '2027-01-15'}, {user: STAFF_USER});
+
+  await userEvent.press(await screen.findByRole('switch', {name: /Repeat weekly/}));
+  await userEvent.press(screen.getByRole('checkbox', {name: 'Friday', checked: true}));
+  await pressSave();
+
+  expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {fakeApi, receiveLiveMessage} from '../../../testing/fakeNetwork';
+import {renderApp} from '../../../testing/renderApp';
+import {
+  buildDaySchedule,
+  buildStaffActivity,
+  buildStaffSession,
+  STAFF_USER,
+} from '../../../testing/staffBuilders';
+
+async function renderToday(sessions = [buildStaffSession()]) {
+  fakeApi.onGet('/staff/schedule').reply(200, buildDaySchedule(sessions));
+  await renderApp('StaffTabs', undefined, {user: STAFF_USER});
+}
+
+it('starts the week on Saturday', async () => {
+  await renderToday();
+
+  expect((await screen.findAllByRole('radio'))[0]).toHaveAccessibleName('Sat 9 Jan');
+});
+
+it('keeps the weekday in the next week', async () => {
+  await renderToday();
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Next week'}));
+
+  expect(screen.getByRole('radio', {name: 'Mon 18 Jan'})).toBeChecked();
+});
+
+it('opens a past day from the calendar', async () => {
+  await renderToday();
+
+  await userEvent.press(await screen.findByRole('button', {name: /Choose a day/}));
+  await userEvent.press(screen.getByRole('radio', {name: 'Sun 3 Jan'}));
+
+  expect(screen.getByRole('heading', {name: '3 Jan'})).toBeOnTheScreen();
+});
+
+it('marks the session of a draft', async () => {
+  await renderToday([buildStaffSession({activity: buildStaffActivity({published: false})})]);
+
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
+});
+
+it('refetches the counts after a live update', async () => {
+  await renderToday();
+  await screen.findByText('0 of 8 booked');
+  const session = buildStaffSession({booked: 2, spotsLeft: 6});
+  fakeApi.onGet('/staff/schedule').reply(200, buildDaySchedule([session]));
+
+  await receiveLiveMessage({type: 'availability', sessions: [session]});
+
+  expect(await screen.findByText('2 of 8 booked')).toBeOnTheScreen();
+});
