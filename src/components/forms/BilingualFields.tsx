@@ -26,6 +26,8 @@ export function BilingualFields({name, label, isMultiline = false}: BilingualFie
       key={language}
       control={control}
       name={name + nameSuffix}
+      // A rule over both languages reports its error on the English field.
+      deps={[`${name}En`]}
       label={t(`catalogEditor.labelIn.${language}`, {label})}
       direction={direction}
       multiline={isMultiline}

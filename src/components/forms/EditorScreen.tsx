@@ -121,7 +121,7 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
     <Screen>
       <ScreenHeader title={title} action={headerAction} />
       {/* A change made during the request would be lost when the screen closes. */}
-      <View pointerEvents={isPending ? 'none' : 'auto'} className="flex-1">
+      <View collapsable={false} pointerEvents={isPending ? 'none' : 'auto'} className="flex-1">
         <FormProvider {...form}>
           <FormScrollView>{children}</FormScrollView>
         </FormProvider>

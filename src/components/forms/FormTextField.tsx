@@ -1,5 +1,6 @@
 import {
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
   useController,
@@ -12,19 +13,22 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Pick<FieldProps, 'label' | 'hint'>, OutlinedInputProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Other fields to validate whenever this one is validated. */
+  deps?: FieldPath<Values>[];
 }
 
 /** A labelled input bound to a react-hook-form field. The form focuses its first invalid one. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  deps,
   label,
   hint,
   className,
   onBlur,
   ...inputProps
 }: FormTextFieldProps<Values, Output>) {
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState} = useController({control, name, rules: {deps}});
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>

@@ -41,7 +41,8 @@ export function PhotoPreview({photo, upload, className}: PhotoPreviewProps) {
     <View className={clsx('overflow-hidden bg-surface-muted', className)}>
       <Image source={{uri: photo.previewUri}} style={StyleSheet.absoluteFill} />
       {upload && (
-        <View className="absolute inset-0 items-center justify-center bg-black/40">
+        <View className="absolute inset-0 items-center justify-center">
+          <View className="absolute inset-0 bg-on-fill opacity-50" />
           {upload.errorMessage ? (
             <IconTile icon="warning" tone="danger" size={44} />
           ) : (

@@ -82,7 +82,7 @@ export function DetailsSection({control}: ActivityFieldsProps) {
       <ToggleRow
         label={t('catalogEditor.activity.featured')}
         description={t('catalogEditor.activity.featuredHint')}
-        leading={<IconTile icon="crown" tone="warning" />}
+        leading={<IconTile icon="flash" tone="warning" />}
         value={featuredField.value}
         onChange={featuredField.onChange}
       />

@@ -60,7 +60,7 @@ export function PhotoTile({photo, upload, index, isLast, onMove, onRemove}: Phot
         <MenuCard>
           {!isCover && (
             <MenuRow
-              icon="crown"
+              icon="checkCircle"
               tone="brand"
               label={t('catalogEditor.photos.makeCover')}
               onPress={() => moveToIndex(0)}
