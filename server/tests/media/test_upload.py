@@ -36,7 +36,6 @@ def build_swapped_profile():
     ("image_format", "options", "expected_color"),
     [
         ("JPEG", {}, TEAL),
-        ("WEBP", {}, TEAL),
         ("MPO", {"save_all": True, "append_images": [Image.new("RGB", (8, 8))]}, TEAL),
         ("JPEG", {"mode": "CMYK", "color": (255, 127, 127, 0)}, TEAL),
         ("JPEG", {"icc_profile": b"corrupt"}, TEAL),
@@ -92,3 +91,9 @@ async def test_file_is_limited_to_15_mb(staff_client, byte_count, expected_statu
     response = await post_image(staff_client, encode_image().ljust(byte_count, b"\0"))
 
     assert response.status_code == expected_status
+
+
+async def test_webp_is_refused(staff_client):
+    response = await post_image(staff_client, encode_image("WEBP"))
+
+    assert response.json()["code"] == "image_unsupported"

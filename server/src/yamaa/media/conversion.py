@@ -9,7 +9,7 @@ from yamaa.media.errors import ImageTooLargeError, ImageUnsupportedError
 from yamaa.media.files import ImageSize
 
 # Pillow's JPEG reader also opens MPO, the multi-picture JPEG of many phone cameras.
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+ACCEPTED_FORMATS = ("JPEG", "PNG")
 MAX_PIXEL_COUNT = 50_000_000
 # Largest first: each size is scaled from the previous one.
 MAX_SIDE_PIXELS = {ImageSize.FULL: 1600, ImageSize.CARD: 900}
@@ -57,7 +57,7 @@ def encode_sizes(content: bytes) -> dict[ImageSize, bytes]:
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"image exceeds {MAX_PIXEL_COUNT} pixels") from error
     except (OSError, SyntaxError, ValueError) as error:
-        raise ImageUnsupportedError("file is not a complete JPEG, PNG or WebP image") from error
+        raise ImageUnsupportedError("file is not a complete JPEG or PNG image") from error
 
     jpegs_by_size = {}
     for size, max_side_pixels in MAX_SIDE_PIXELS.items():

@@ -21,7 +21,7 @@ router = APIRouter(tags=["media"])
 async def upload_image(
     file: UploadFile, db_session: DatabaseSession, context: Context
 ) -> ImageResponse:
-    """Store a JPEG, PNG or WebP image of at most 15 MB and 50 megapixels."""
+    """Store a JPEG or PNG image of at most 15 MB and 50 megapixels."""
     # Release the connection that authentication used, because conversions can queue.
     await db_session.close()
     content = await file.read()
