@@ -5,6 +5,7 @@ from datetime import date, datetime
 from uuid import uuid4
 
 from yamaa.models.catalog import Activity, ActivitySession, Category, Coach, Specialty, Sport
+from yamaa.models.packages import Package, PackageType
 from yamaa.models.users import Gender, Language, User
 
 phone_numbers = (f"+965{number}" for number in itertools.count(66_000_001))
@@ -52,3 +53,21 @@ def build_activity(created_at: datetime, **overrides: object) -> Activity:
 def build_session(activity: Activity, starts_at: datetime, **overrides: object) -> ActivitySession:
     defaults = {"id": uuid4(), "duration_min": 90, "capacity": 8, "price_fils": 5000}
     return ActivitySession(activity_id=activity.id, starts_at=starts_at, **defaults | overrides)
+
+
+def build_package(created_at: datetime, **overrides: object) -> Package:
+    """Return a package of five credits, or a membership if overrides has a discount_pct."""
+    is_membership = overrides.get("discount_pct") is not None
+    defaults = {
+        "id": uuid4(),
+        "name_en": "Yamaa Plus" if is_membership else "Sports 5-pack",
+        "name_ar": "يمعة بلس" if is_membership else "باقة الرياضة 5 حصص",
+        "type": PackageType.MEMBERSHIP if is_membership else PackageType.CREDITS,
+        "credits": None if is_membership else 5,
+        "valid_days": 30,
+        "price_fils": 20_000,
+        "categories": [Category.SPORTS],
+        "on_sale": True,
+        "version": 1,
+    }
+    return Package(created_at=created_at, **defaults | overrides)

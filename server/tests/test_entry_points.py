@@ -5,10 +5,14 @@ import secrets
 import shutil
 
 import pytest
+from pydantic import ValidationError
 
 from dev.settings import SERVER_DIRECTORY
 from tests.support.clients import build_client
 from yamaa import cli, jobs
+from yamaa.adapters.hosted_checkout import HostedCheckoutGateway
+from yamaa.adapters.knet import KnetGateway
+from yamaa.production import create_production_adapters
 
 
 @pytest.fixture
@@ -51,3 +55,25 @@ async def test_scheduler_runs_job_with_context(context, monkeypatch):
 
     with jobs.run_scheduler(context):
         assert await asyncio.wait_for(received_contexts.get(), timeout=10) is context
+
+
+@pytest.mark.usefixtures("production_client")
+async def test_settings_select_gateway_of_each_method(monkeypatch):
+    monkeypatch.setenv("PAYMENT_GATEWAYS", '{"knet": "knet", "card": "hosted_checkout"}')
+    for name in ("TRANPORTAL_ID", "TRANPORTAL_PASSWORD", "RESOURCE_KEY"):
+        monkeypatch.setenv(f"KNET_{name}", secrets.token_hex(8))
+    for name in ("API_KEY", "WEBHOOK_SECRET"):
+        monkeypatch.setenv(f"HOSTED_CHECKOUT_{name}", secrets.token_hex(16))
+
+    gateways = create_production_adapters().payment_gateways
+
+    assert isinstance(gateways["knet"], KnetGateway)
+    assert isinstance(gateways["card"], HostedCheckoutGateway)
+
+
+@pytest.mark.usefixtures("production_client")
+async def test_selected_gateway_without_secrets_is_refused_by_name(monkeypatch):
+    monkeypatch.setenv("PAYMENT_GATEWAYS", '{"knet": "knet"}')
+
+    with pytest.raises(ValidationError, match="resource_key"):
+        create_production_adapters()

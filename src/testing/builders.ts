@@ -4,6 +4,8 @@ import type {
   AreaResponse,
   BookingResponse,
   ErrorCode,
+  OwnershipResponse,
+  PackageResponse,
   Refusal,
   SessionOption,
   UserResponse,
@@ -92,13 +94,56 @@ export function buildBooking(overrides: Partial<BookingResponse> = {}): BookingR
     cancellationReason: null,
     qty: 1,
     amountFils: 5000,
+    discountFils: 0,
+    creditsUsed: 0,
+    packageOwnership: null,
+    paymentId: 'payment-1',
+    refund: null,
     attendeeName: 'Noura',
     activity: buildActivity(),
     session: buildSession(),
+    hasSessionChanged: false,
     holdExpiresAt: '2027-01-11T09:10:00Z',
     checkInOpensAt: '2027-01-15T15:30:00Z',
     cancellableUntil: '2027-01-14T16:30:00Z',
+    cancellationReturn: {
+      refundFils: 5000,
+      refundMethod: 'knet',
+      credits: 0,
+      packageExtendedUntil: null,
+    },
     ticket: {code: 'K7M4QX92', qrPayload: '1.booking-1.signature'},
+    ...overrides,
+  };
+}
+
+export function buildPackage(overrides: Partial<PackageResponse> = {}): PackageResponse {
+  return {
+    id: 'package-1',
+    nameEn: 'Sports 5-pack',
+    nameAr: 'باقة الرياضة 5 حصص',
+    type: 'credits',
+    credits: 5,
+    discountPct: null,
+    validDays: 30,
+    priceFils: 20000,
+    pricePerCreditFils: 4000,
+    categories: ['sports'],
+    onSale: true,
+    version: 1,
+    ...overrides,
+  };
+}
+
+/** By default, four of five credits that last until 28 February. */
+export function buildOwnership(overrides: Partial<OwnershipResponse> = {}): OwnershipResponse {
+  return {
+    ...buildPackage(),
+    id: 'ownership-1',
+    packageId: 'package-1',
+    status: 'active',
+    creditsLeft: 4,
+    expiresAt: '2027-02-28T20:59:59.999999Z',
     ...overrides,
   };
 }

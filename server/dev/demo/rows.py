@@ -2,17 +2,13 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from dev.demo.content import build_demo_id
 from dev.demo.schedule import PlannedBooking, PlannedSession
 from yamaa.bookings.holds import HOLD_DURATION
 from yamaa.bookings.tickets import TicketKeys, issue_ticket
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
 from yamaa.models.catalog import ActivitySession, SessionStatus
-from yamaa.models.payments import PaymentMethod
 from yamaa.models.users import User
-from yamaa.payments import attempts
 
 BOOKING_AGE = timedelta(days=2)
 
@@ -66,16 +62,3 @@ def build_reminder(
 ) -> Reminder:
     send_at = session.starts_at - timedelta(minutes=user.reminder_lead_min)
     return Reminder(booking_id=booking.id, send_at=send_at, sent=send_at <= current_time)
-
-
-def add_captured_payment(db_session: AsyncSession, booking: Booking) -> None:
-    payment = attempts.create_attempt(
-        db_session,
-        booking,
-        PaymentMethod.KNET,
-        booking.idempotency_key,
-        booking.request_hash,
-        booking.created_at,
-    )
-    payment.id = build_demo_id("payment", booking.id)
-    attempts.mark_captured(payment, booking.created_at)

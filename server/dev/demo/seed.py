@@ -4,9 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo import catalog, rows
+from dev.demo.account_history import insert_account_history
 from dev.demo.content import DemoActivity, load_activities
+from dev.demo.packages import insert_packages
 from dev.demo.schedule import PlannedSession, plan_bookings, plan_sessions
 from dev.demo.users import get_or_create_users
+from dev.purchases import add_captured_payment
 from yamaa.bookings.tickets import TicketKeys
 from yamaa.dependencies import AppContext
 from yamaa.models.catalog import ActivitySession
@@ -27,6 +30,10 @@ async def seed_demo_data(context: AppContext) -> None:
         session_plans = await plan_missing_sessions(db_session, activities, current_time)
         await insert_sessions(
             db_session, session_plans, users_by_phone, settings.ticket_keys, current_time
+        )
+        await insert_packages(db_session, current_time)
+        await insert_account_history(
+            db_session, context, session_plans, users_by_phone, current_time
         )
 
 
@@ -62,4 +69,4 @@ async def insert_sessions(
                 continue
             db_session.add(rows.build_reminder(booking, session, user, current_time))
             if booking.amount_fils > 0:
-                rows.add_captured_payment(db_session, booking)
+                add_captured_payment(db_session, booking)

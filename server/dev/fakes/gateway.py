@@ -1,13 +1,16 @@
 """An in-memory payment gateway that signs its webhooks as a real one does."""
 
 import hmac
+import zlib
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from pydantic import TypeAdapter
 
 from yamaa.adapters.payment_gateway import (
     GatewayError,
+    GatewayIds,
+    GatewayUnreachableError,
     InvalidWebhookError,
     PaymentAttempt,
     PaymentOutcome,
@@ -30,6 +33,17 @@ class FakeTransaction:
     # The answer to a refund request. None refunds the money and then times out.
     refund_outcome: RefundOutcome | None = RefundOutcome.SUCCEEDED
     refunded_fils: int = 0
+
+    def build_result(self) -> PaymentResult:
+        reference = self.request.reference
+        digits = f"{zlib.crc32(reference.encode()):010}"
+        ids = GatewayIds(
+            gateway_ref=f"TEST-{reference}",
+            transaction_id=f"20{digits}",
+            bank_reference=f"70{digits}",
+            authorization_code=digits[-6:] if self.outcome is PaymentOutcome.CAPTURED else None,
+        )
+        return PaymentResult(reference, self.request.amount_fils, self.outcome, ids)
 
 
 @dataclass(frozen=True)
@@ -61,7 +75,12 @@ class FakeGateway:
         """End the payment as the payer would on the page, and return the webhook to post."""
         transaction = self.transactions[reference]
         transaction.outcome = outcome
-        result = PaymentResult(reference, transaction.request.amount_fils, outcome)
+        return build_webhook(transaction.request.webhook_url, transaction.build_result())
+
+    def build_unverified_webhook(self, reference: str, outcome: PaymentOutcome) -> Webhook:
+        """Return a webhook that, like KNET's, needs an inquiry. The transaction is unchanged."""
+        transaction = self.transactions[reference]
+        result = replace(transaction.build_result(), outcome=outcome, is_verified=False)
         return build_webhook(transaction.request.webhook_url, result)
 
     async def initiate(self, request: PaymentRequest) -> PaymentPage:
@@ -81,10 +100,12 @@ class FakeGateway:
     def build_acknowledgement(self, return_url: str) -> str:
         return "OK"
 
-    async def get_payment_outcome(self, attempt: PaymentAttempt) -> PaymentOutcome:
+    async def get_payment_result(self, attempt: PaymentAttempt) -> PaymentResult:
         self._check_available()
         transaction = self.transactions.get(attempt.reference)
-        return transaction.outcome if transaction else PaymentOutcome.UNRESOLVED
+        if transaction is None:
+            return PaymentResult(attempt.reference, None, PaymentOutcome.UNRESOLVED)
+        return transaction.build_result()
 
     async def refund_payment(self, attempt: PaymentAttempt) -> RefundOutcome:
         self._check_available()
@@ -105,4 +126,4 @@ class FakeGateway:
 
     def _check_available(self) -> None:
         if not self.is_available:
-            raise GatewayError("gateway is unavailable")
+            raise GatewayUnreachableError("gateway is unavailable")

@@ -44,6 +44,7 @@
             <option value="delayed">{{ translate("Delayed", "يتأخر") }}</option>
             <option value="repeated">{{ translate("Sent three times", "يُرسل ثلاث مرات") }}</option>
             <option value="lost">{{ translate("Lost", "يضيع") }}</option>
+            <option value="forged">{{ translate("Forged as paid", "مزوّر على أنه مدفوع") }}</option>
           </select>
         </label>
         <label>

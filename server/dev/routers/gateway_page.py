@@ -29,6 +29,8 @@ class WebhookDelivery(StrEnum):
     DELAYED = auto()
     REPEATED = auto()
     LOST = auto()
+    # Reports an unverified capture whatever the outcome, so a decline becomes a mismatch.
+    FORGED = auto()
 
 
 class PaymentForm(BaseModel):
@@ -70,6 +72,10 @@ async def submit_payment_page(
             await post_webhook(webhook)
         case WebhookDelivery.REPEATED:
             await asyncio.gather(*(post_webhook(webhook) for _ in range(3)))
+        case WebhookDelivery.FORGED:
+            await post_webhook(
+                fakes.gateway.build_unverified_webhook(reference, PaymentOutcome.CAPTURED)
+            )
         case WebhookDelivery.DELAYED:
             background_tasks.add_task(post_webhook, webhook, WEBHOOK_DELAY_SECONDS)
     return RedirectResponse(transaction.request.return_url, HTTPStatus.SEE_OTHER)

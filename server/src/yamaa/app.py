@@ -20,10 +20,14 @@ from yamaa.core import error_responses
 from yamaa.core.errors import ApiError
 from yamaa.core.server_time import ServerTimeMiddleware
 from yamaa.core.settings import Settings
+from yamaa.customer_service.bookings_router import router as staff_bookings_router
+from yamaa.customer_service.payments_router import router as staff_payments_router
 from yamaa.favourites.router import router as favourites_router
 from yamaa.health.router import router as health_router
 from yamaa.media.files import MEDIA_PATH, MediaFiles
 from yamaa.media.router import router as media_router
+from yamaa.packages.router import router as packages_router
+from yamaa.packages.staff_router import router as staff_packages_router
 from yamaa.payments.router import router as payments_router
 from yamaa.realtime.hub import open_hub
 from yamaa.realtime.router import message_docs_router
@@ -41,10 +45,19 @@ ROUTERS = (
     checkout_router,
     bookings_router,
     payments_router,
+    staff_payments_router,
+    packages_router,
     favourites_router,
     realtime_router,
 )
-STAFF_ROUTERS = (staff_catalog_router, scheduling_router, media_router, roles_router)
+STAFF_ROUTERS = (
+    staff_catalog_router,
+    scheduling_router,
+    media_router,
+    roles_router,
+    staff_packages_router,
+    staff_bookings_router,
+)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:

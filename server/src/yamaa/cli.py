@@ -4,7 +4,9 @@ import argparse
 import asyncio
 import json
 import sys
+from collections.abc import Awaitable, Callable
 from pathlib import Path
+from typing import TypeVar
 
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
@@ -12,11 +14,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.adapters.clock import SystemClock
 from yamaa.app import create_api
+from yamaa.consistency import find_violations
 from yamaa.core.database import create_database_engine
 from yamaa.core.errors import ApiError
 from yamaa.core.settings import DatabaseSettings
 from yamaa.models.users import Role
 from yamaa.roles.assignment import grant_role_by_contact
+
+ResultT = TypeVar("ResultT")
 
 
 def export_openapi(arguments: argparse.Namespace) -> None:
@@ -24,29 +29,46 @@ def export_openapi(arguments: argparse.Namespace) -> None:
     arguments.output_path.write_text(document + "\n", encoding="utf-8")
 
 
-async def commit_role(database_url: str, contact_text: str, role: Role) -> None:
+async def commit_operation(
+    database_url: str, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
     engine = create_database_engine(database_url)
     try:
         async with AsyncSession(engine) as db_session, db_session.begin():
-            await grant_role_by_contact(db_session, contact_text, role, SystemClock().get_time())
+            return await operation(db_session)
     finally:
         await engine.dispose()
 
 
-def grant_role(arguments: argparse.Namespace) -> None:
-    # An unquoted phone number with spaces arrives as several arguments.
-    contact_text = " ".join(arguments.contact)
+def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    """Run operation on the database at DATABASE_URL, or exit with the reason why it cannot."""
     try:
-        asyncio.run(commit_role(DatabaseSettings().database_url, contact_text, arguments.role))
-    except ApiError as error:
-        sys.exit(f"Cannot grant the role: {error}")
+        return asyncio.run(commit_operation(DatabaseSettings().database_url, operation))
     except ValidationError:
         sys.exit("DATABASE_URL is not set")
     except OperationalError as error:
         sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
     except ProgrammingError as error:
         sys.exit(f"Cannot query the database; run `alembic upgrade head` first: {error.orig}")
-    print(f"{contact_text} now has the role {arguments.role}")
+
+
+def grant_role(arguments: argparse.Namespace) -> None:
+    # An unquoted phone number with spaces arrives as several arguments.
+    contact_text = " ".join(arguments.contact)
+    role, current_time = arguments.role, SystemClock().get_time()
+    try:
+        run_transaction(
+            lambda db_session: grant_role_by_contact(db_session, contact_text, role, current_time)
+        )
+    except ApiError as error:
+        sys.exit(f"Cannot grant the role: {error}")
+    print(f"{contact_text} now has the role {role}")
+
+
+def check_consistency(arguments: argparse.Namespace) -> None:
+    if violations := run_transaction(find_violations):
+        sys.exit("\n".join(violations))
+    print("Places, credits and payments are consistent")
 
 
 def main() -> None:
@@ -61,6 +83,11 @@ def main() -> None:
     grant_parser.add_argument("contact", nargs="+", help="the account's phone or e-mail address")
     grant_parser.add_argument("role", type=Role, choices=list(Role))
     grant_parser.set_defaults(run_command=grant_role)
+
+    check_parser = commands.add_parser(
+        "check-consistency", help="verify place counters, credits and payments"
+    )
+    check_parser.set_defaults(run_command=check_consistency)
 
     arguments = parser.parse_args()
     arguments.run_command(arguments)

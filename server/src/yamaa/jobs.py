@@ -10,6 +10,7 @@ from yamaa.auth.jobs import delete_expired_credentials
 from yamaa.bookings.jobs import expire_holds
 from yamaa.checkout.jobs import process_refunds, reconcile_payments
 from yamaa.dependencies import AppContext
+from yamaa.notifications.jobs import send_notifications
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -17,6 +18,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     reconcile_payments: 5,
     expire_holds: 5,
     process_refunds: 5,
+    send_notifications: 5,
     delete_expired_credentials: 3600,
 }
 

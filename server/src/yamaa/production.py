@@ -1,16 +1,43 @@
+from enum import StrEnum, auto
+
 import httpx
 
 from yamaa.adapters import Adapters
 from yamaa.adapters.clock import SystemClock
+from yamaa.adapters.hosted_checkout import HostedCheckoutGateway, HostedCheckoutSettings
 from yamaa.adapters.kannel import KannelSettings, KannelSmsSender
+from yamaa.adapters.knet import KnetGateway, KnetSettings
+from yamaa.adapters.payment_gateway import GATEWAY_TIMEOUT_SECONDS, PaymentGateway
 from yamaa.adapters.smtp import SmtpEmailSender, SmtpSettings
+from yamaa.core.settings import EnvironmentSettings
+from yamaa.models.payments import PaymentMethod
+
+# Connecting times out before the whole call does, which proves that a refund was not sent.
+GATEWAY_HTTP_TIMEOUT = httpx.Timeout(GATEWAY_TIMEOUT_SECONDS, connect=4, pool=2)
+
+
+class GatewayName(StrEnum):
+    KNET = auto()
+    HOSTED_CHECKOUT = auto()
+
+
+class GatewaySelection(EnvironmentSettings):
+    payment_gateways: dict[PaymentMethod, GatewayName]
+
+
+def create_gateway(name: GatewayName) -> PaymentGateway:
+    http_client = httpx.AsyncClient(timeout=GATEWAY_HTTP_TIMEOUT)
+    if name is GatewayName.KNET:
+        return KnetGateway(KnetSettings(), http_client)
+    return HostedCheckoutGateway(HostedCheckoutSettings(), http_client)
 
 
 def create_production_adapters() -> Adapters:
     """Return the real adapters, configured from the environment."""
+    gateway_names = GatewaySelection().payment_gateways
     return Adapters(
         clock=SystemClock(),
         sms_sender=KannelSmsSender(KannelSettings(), httpx.AsyncClient()),
         email_sender=SmtpEmailSender(SmtpSettings()),
-        payment_gateways={},
+        payment_gateways={method: create_gateway(name) for method, name in gateway_names.items()},
     )

@@ -82,3 +82,11 @@ async def test_traceback_of_network_error_omits_password_and_code():
     traceback_text = "".join(traceback.format_exception(failure.value))
     assert PASSWORD not in traceback_text
     assert CODE not in traceback_text
+
+
+@pytest.mark.parametrize(("status", "is_permanent"), [(403, True), (503, False)])
+async def test_only_4xx_is_permanent(status, is_permanent):
+    with pytest.raises(DeliveryError) as failure:
+        await build_sender(lambda _: httpx.Response(status)).send_sms(PHONE, CODE)
+
+    assert failure.value.is_permanent is is_permanent

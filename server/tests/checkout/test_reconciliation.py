@@ -102,3 +102,28 @@ async def test_attempt_without_gateway_stays_initiated(
     await reconcile_payments(context)
 
     assert (await get_row(Payment)).status is PaymentStatus.INITIATED
+
+
+async def test_lost_capture_after_decline_confirms_booking(
+    create_payment, complete_payment, gateway, clock, context, get_row
+):
+    payment = await create_payment()
+    await complete_payment(payment, PaymentOutcome.DECLINED)
+    gateway.complete_transaction(payment["reference"], PaymentOutcome.CAPTURED)
+    clock.advance_time(timedelta(seconds=30))
+
+    await reconcile_payments(context)
+
+    assert (await get_row(Booking)).status is BookingStatus.CONFIRMED
+
+
+async def test_inquiry_that_reports_another_amount_changes_nothing(
+    create_payment, gateway, clock, context, get_row, update_row
+):
+    gateway.complete_transaction((await create_payment())["reference"], PaymentOutcome.CAPTURED)
+    await update_row(await get_row(Payment), amount_fils=6000)
+    clock.advance_time(timedelta(seconds=30))
+
+    await reconcile_payments(context)
+
+    assert (await get_row(Payment)).status is PaymentStatus.INITIATED

@@ -17,7 +17,7 @@ def transaction(payment_with_queued_refund, gateway):
 async def test_payment_shows_its_refund(client, payment_with_queued_refund):
     payment = read_json(await client.get(f"/payments/{payment_with_queued_refund['id']}"))
 
-    assert payment["refund"] == {"status": "queued", "reason": "late_capture"}
+    assert (payment["refund"]["status"], payment["refund"]["reason"]) == ("queued", "late_capture")
 
 
 @pytest.mark.parametrize(
@@ -118,3 +118,12 @@ async def test_capture_webhook_after_refund_changes_nothing(
     await complete_payment(payment_with_queued_refund)
 
     assert (await get_row(Payment)).status == "refunded"
+
+
+@pytest.mark.usefixtures("payment_with_queued_refund")
+async def test_refund_that_never_reached_gateway_is_failed(context, gateway, get_row):
+    gateway.is_available = False
+
+    await process_refunds(context)
+
+    assert (await get_row(Refund)).status is RefundStatus.FAILED

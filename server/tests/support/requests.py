@@ -74,3 +74,41 @@ async def post_payment(client, booking_id, method="knet", idempotency_key=None):
 
 async def post_webhook(client, webhook):
     return await client.post(webhook.url, content=webhook.content, headers=webhook.headers)
+
+
+async def post_purchase(client, package, idempotency_key=None):
+    body = {"packageId": str(package.id), "version": package.version}
+    headers = build_idempotency_header(idempotency_key)
+    return await client.post("/package-ownerships", json=body, headers=headers)
+
+
+async def post_package_payment(client, ownership_id):
+    body = {"packageOwnershipId": ownership_id, "method": "knet"}
+    return await client.post("/payments", json=body, headers=build_idempotency_header())
+
+
+async def post_package_booking(client, session, ownership, qty=1, total_fils=0):
+    return await post_booking(
+        client, session, qty, packageOwnershipId=ownership["id"], expectedTotalFils=total_fils
+    )
+
+
+async def post_cancellation(client, booking):
+    return await client.post(f"/bookings/{booking['id']}/cancel")
+
+
+async def fetch_quote(client, session, qty=1, **params):
+    params |= {"sessionId": str(session.id), "qty": qty}
+    return read_json(await client.get("/quote", params=params))
+
+
+async def fetch_booking(client, booking_id):
+    return read_json(await client.get(f"/bookings/{booking_id}"))
+
+
+async def fetch_ownership(client, ownership_id):
+    return read_json(await client.get(f"/package-ownerships/{ownership_id}"))
+
+
+async def list_items(client, path, **params):
+    return read_json(await client.get(path, params=params))["items"]

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select, update
 
 from dev import factories
+from yamaa.consistency import find_violations
 
 
 @pytest.fixture
@@ -70,3 +71,12 @@ def create_session(save_row, create_activity, clock):
         return await save_row(factories.build_session(activity, starts_at, **overrides))
 
     return create
+
+
+@pytest.fixture
+def list_violations(context):
+    async def run_checks():
+        async with context.create_db_session() as db_session:
+            return await find_violations(db_session)
+
+    return run_checks

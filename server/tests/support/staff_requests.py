@@ -30,6 +30,17 @@ COACH = {
     "specialties": ["padel"],
     "photo": None,
 }
+PACKAGE = {
+    "nameEn": "Sports 5-pack",
+    "nameAr": "باقة الرياضة 5 حصص",
+    "type": "credits",
+    "credits": 5,
+    "discountPct": None,
+    "validDays": 30,
+    "priceFils": 20_000,
+    "categories": ["sports"],
+    "onSale": True,
+}
 SESSION = {
     "day": "2027-01-14",
     "time": "12:00",
@@ -75,3 +86,17 @@ async def put_session(client, session, **overrides):
 async def put_role(client, user, role, coach=None):
     body = {"role": role, "coachId": str(coach.id) if coach else None}
     return await client.put(f"/staff/users/{user.id}/role", json=body)
+
+
+async def post_package(client, idempotency_key=None, **overrides):
+    headers = build_idempotency_header(idempotency_key)
+    return await client.post("/staff/packages", json=PACKAGE | overrides, headers=headers)
+
+
+async def put_package(client, package_id, **overrides):
+    body = PACKAGE | {"version": 1} | overrides
+    return await client.put(f"/staff/packages/{package_id}", json=body)
+
+
+async def post_payment_action(client, payment_id, action, **body):
+    return await client.post(f"/staff/payments/{payment_id}/{action}", json=body)

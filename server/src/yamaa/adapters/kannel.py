@@ -49,4 +49,7 @@ class KannelSmsSender:
         except httpx.HTTPError as error:
             raise DeliveryError(f"Kannel request failed with {type(error).__name__}") from None
         if response.status_code != httpx.codes.ACCEPTED:
-            raise DeliveryError(f"Kannel responded with status {response.status_code}")
+            raise DeliveryError(
+                f"Kannel responded with status {response.status_code}",
+                is_permanent=response.is_client_error,
+            )

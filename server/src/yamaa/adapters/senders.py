@@ -7,6 +7,10 @@ SEND_TIMEOUT_SECONDS = 10
 class DeliveryError(Exception):
     """A message was not accepted. The error text holds neither its destination nor its body."""
 
+    def __init__(self, message: str, *, is_permanent: bool = False) -> None:
+        super().__init__(message)
+        self.is_permanent = is_permanent
+
 
 class SmsSender(Protocol):
     async def send_sms(self, phone: str, text: str) -> None:

@@ -12,6 +12,7 @@ from yamaa.core.settings import EnvironmentSettings
 from yamaa.core.text import normalize_line
 
 IMPLICIT_TLS_PORT = 465
+MIN_PERMANENT_REPLY_CODE = 500
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -22,6 +23,14 @@ class SmtpSettings(EnvironmentSettings):
     username: str
     password: SecretStr
     sender: NameEmail
+
+
+def is_permanent_failure(error: Exception) -> bool:
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return all(is_permanent_failure(refusal) for refusal in error.recipients)
+    if isinstance(error, aiosmtplib.SMTPResponseException):
+        return error.code >= MIN_PERMANENT_REPLY_CODE
+    return False
 
 
 class SmtpEmailSender:
@@ -50,4 +59,7 @@ class SmtpEmailSender:
                 timeout=SEND_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise DeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None
+            raise DeliveryError(
+                f"SMTP delivery failed with {type(error).__name__}",
+                is_permanent=is_permanent_failure(error),
+            ) from None

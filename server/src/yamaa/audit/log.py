@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.schemas import ApiModel
 from yamaa.models.audit import AuditAction, AuditEntry
+from yamaa.models.bookings import CancellationReason
+from yamaa.models.payments import RefundReason, RefundStatus
 from yamaa.models.users import Role, User
 
 
@@ -32,10 +34,55 @@ class PriceChange(AuditDetails):
     new_price_fils: int
 
 
+class PackagePriceChange(AuditDetails):
+    action = AuditAction.PACKAGE_PRICE_CHANGED
+
+    package_id: UUID
+    old_price_fils: int
+    new_price_fils: int
+
+
+class BookingCancellation(AuditDetails):
+    action = AuditAction.BOOKING_CANCELLED
+
+    booking_id: UUID
+    reason: CancellationReason
+    returned_credits: int
+
+
+class SessionCancellation(AuditDetails):
+    action = AuditAction.SESSION_CANCELLED
+
+    activity_id: UUID
+    session_id: UUID
+
+
+class RefundChange(AuditDetails):
+    action = AuditAction.REFUND_CHANGED
+
+    payment_id: UUID
+    amount_fils: int
+    reason: RefundReason
+    status: RefundStatus
+
+
+class PaymentVerification(AuditDetails):
+    action = AuditAction.PAYMENT_VERIFIED
+
+    payment_id: UUID
+
+
+class PaymentVoid(AuditDetails):
+    action = AuditAction.PAYMENT_VOIDED
+
+    payment_id: UUID
+    amount_fils: int
+
+
 def record_action(
     db_session: AsyncSession, actor: User | None, details: AuditDetails, current_time: datetime
 ) -> None:
-    """Add an entry to the current transaction. actor is None for a server command."""
+    """Add an entry to the current transaction. actor is None for a server command or a job."""
     db_session.add(
         AuditEntry(
             actor_id=actor.id if actor else None,

@@ -26,3 +26,8 @@ class HoldEndedError(ApiError):
 class BookingAlreadyPaidError(ApiError):
     status = HTTPStatus.CONFLICT
     code = ErrorCode.BOOKING_ALREADY_PAID
+
+
+class CancellationWindowClosedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.CANCELLATION_WINDOW_CLOSED

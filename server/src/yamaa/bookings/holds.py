@@ -10,7 +10,11 @@ from yamaa.bookings.errors import BookingAlreadyPaidError, HoldEndedError
 from yamaa.bookings.lifecycle import lock_booking, release_places
 from yamaa.catalog import capacity
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingStatus, CancellationReason
+from yamaa.models.catalog import ActivitySession
+from yamaa.models.packages import CreditReason
 from yamaa.models.users import User
+from yamaa.packages.credits import adjust_credits
+from yamaa.packages.purchases import lock_ownerships
 
 HOLD_DURATION = timedelta(minutes=10)
 
@@ -36,20 +40,31 @@ async def place_hold(
     """
     if replaced_hold:
         await release_places(
-            db_session, booking.session, replaced_hold, CancellationReason.HOLD_REPLACED
+            db_session,
+            booking.session,
+            replaced_hold,
+            CancellationReason.HOLD_REPLACED,
+            booking.created_at,
         )
         booking.hold_expires_at = replaced_hold.hold_expires_at
     else:
         booking.hold_expires_at = booking.created_at + HOLD_DURATION
-    await reserve_places(db_session, booking)
-    db_session.add(booking)
+    await reserve_places(db_session, booking, booking.created_at)
 
 
-async def reserve_places(db_session: AsyncSession, booking: Booking) -> None:
-    """Make the new or expired booking a hold on places of the locked booking.session."""
+async def reserve_places(
+    db_session: AsyncSession, booking: Booking, current_time: datetime
+) -> None:
+    """Make the new or expired booking a hold in its locked session, and take its credits."""
     await capacity.adjust_counters(db_session, booking.session, held=booking.qty)
     booking.status = BookingStatus.PENDING_PAYMENT
     booking.cancellation_reason = None
+    db_session.add(booking)
+    if ownership_id := booking.package_ownership_id:
+        change = -booking.credits_used
+        await adjust_credits(
+            db_session, ownership_id, change, CreditReason.BOOKED, current_time, booking.id
+        )
 
 
 def check_unpaid(booking: Booking) -> None:
@@ -64,13 +79,16 @@ def check_payable(booking: Booking, current_time: datetime) -> None:
         raise HoldEndedError(f"hold of booking {booking.id} has ended")
 
 
-async def release_user_hold(db_session: AsyncSession, user: User, booking_id: UUID) -> Booking:
+async def release_user_hold(
+    db_session: AsyncSession, user: User, booking_id: UUID, current_time: datetime
+) -> None:
     """Give up user's hold. Releasing a hold that has already ended changes nothing."""
-    booking = await lock_booking(db_session, user.id, booking_id)
+    booking = await lock_booking(db_session, booking_id, Booking.user_id == user.id)
     check_unpaid(booking)
     if booking.status is BookingStatus.PENDING_PAYMENT:
-        await release_places(db_session, booking.session, booking, CancellationReason.HOLD_RELEASED)
-    return booking
+        await release_places(
+            db_session, booking.session, booking, CancellationReason.HOLD_RELEASED, current_time
+        )
 
 
 async def expire_overdue_holds(
@@ -81,14 +99,34 @@ async def expire_overdue_holds(
     if not await db_session.scalar(select(exists().where(is_overdue))):
         return
     session = await capacity.lock_session(db_session, session_id)
-    for booking in await db_session.scalars(select(Booking).where(is_overdue)):
-        await release_places(db_session, session, booking, CancellationReason.HOLD_EXPIRED)
+    await expire_holds_of_locked_session(db_session, session, current_time)
 
 
-async def void_expired_holds(db_session: AsyncSession, session_id: UUID) -> None:
-    """Mark the expired holds of a locked session as released, so a late capture is refunded."""
+async def expire_holds_of_locked_session(
+    db_session: AsyncSession,
+    session: ActivitySession,
+    current_time: datetime,
+    other_ownership_id: UUID | None = None,
+) -> None:
+    """Release the overdue holds of session.
+
+    other_ownership_id is a package that the caller changes next. It is locked together with the
+    packages of the holds, to keep the lock order.
+    """
+    is_overdue = (Booking.session_id == session.id) & build_overdue_condition(current_time)
+    overdue_holds = (await db_session.scalars(select(Booking).where(is_overdue))).all()
+    ownership_ids = [hold.package_ownership_id for hold in overdue_holds]
+    await lock_ownerships(db_session, [other_ownership_id, *ownership_ids])
+    for hold in overdue_holds:
+        await release_places(
+            db_session, session, hold, CancellationReason.HOLD_EXPIRED, current_time
+        )
+
+
+async def void_expired_holds(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Mark the expired holds that match condition as released, so a late capture is refunded."""
     await db_session.execute(
         update(Booking)
-        .filter_by(session_id=session_id, cancellation_reason=CancellationReason.HOLD_EXPIRED)
+        .where(condition, Booking.cancellation_reason == CancellationReason.HOLD_EXPIRED)
         .values(cancellation_reason=CancellationReason.HOLD_RELEASED)
     )

@@ -1,9 +1,9 @@
 """Confirmation and cancellation, the two changes that every kind of booking goes through."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -13,13 +13,17 @@ from yamaa.core.database import lock_row
 from yamaa.core.errors import NotFoundError
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
 from yamaa.models.catalog import ActivitySession
+from yamaa.models.packages import CreditReason
 from yamaa.models.users import User
+from yamaa.packages.credits import adjust_credits
 
 
-async def lock_booking(db_session: AsyncSession, user_id: UUID, booking_id: UUID) -> Booking:
-    """Lock the session of user_id's booking, then the booking, and return both as one object."""
+async def lock_booking(
+    db_session: AsyncSession, booking_id: UUID, *conditions: ColumnElement[bool]
+) -> Booking:
+    """Lock the session of a booking that meets conditions, then the booking, and return it."""
     session_id = await db_session.scalar(
-        select(Booking.session_id).where(Booking.id == booking_id, Booking.user_id == user_id)
+        select(Booking.session_id).where(Booking.id == booking_id, *conditions)
     )
     if session_id is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")
@@ -43,15 +47,28 @@ async def confirm_booking(
 
 
 async def release_places(
-    db_session: AsyncSession, session: ActivitySession, booking: Booking, reason: CancellationReason
+    db_session: AsyncSession,
+    session: ActivitySession,
+    booking: Booking,
+    reason: CancellationReason,
+    current_time: datetime,
 ) -> None:
-    """Cancel the held booking and return its places to its locked session."""
-    await capacity.adjust_counters(db_session, session, held=-booking.qty)
+    """End an active booking of the locked session, and return its places and credits."""
+    if booking.status is BookingStatus.PENDING_PAYMENT:
+        await capacity.adjust_counters(db_session, session, held=-booking.qty)
+        credit_reason = CreditReason.HOLD_ENDED
+    else:
+        await capacity.adjust_counters(db_session, session, booked=-booking.qty)
+        await db_session.execute(delete(Reminder).filter_by(booking_id=booking.id))
+        credit_reason = CreditReason.BOOKING_CANCELLED
     booking.status = BookingStatus.CANCELLED
     booking.cancellation_reason = reason
+    if ownership_id := booking.package_ownership_id:
+        await adjust_credits(
+            db_session, ownership_id, booking.credits_used, credit_reason, current_time, booking.id
+        )
 
 
 def mark_refunded(booking: Booking) -> None:
-    """Record a successful refund. A booking that keeps its places was paid twice and stays."""
-    if booking.status is BookingStatus.CANCELLED:
-        booking.status = BookingStatus.REFUNDED
+    """Record that the refund of the cancelled booking's primary payment succeeded."""
+    booking.status = BookingStatus.REFUNDED

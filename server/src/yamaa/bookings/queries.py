@@ -4,23 +4,27 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from yamaa.bookings.schemas import BookingListQuery, BookingTab
 from yamaa.core.errors import NotFoundError
 from yamaa.core.pagination import fetch_page
-from yamaa.models.bookings import ACTIVE_STATUSES, Booking, BookingStatus, CancellationReason
+from yamaa.models.bookings import ACTIVE_STATUSES, Booking, CancellationReason
 from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.payments import Payment
 from yamaa.models.users import User
 
-SELECT_BOOKINGS_WITH_ACTIVITY = (
+SELECT_BOOKING_DETAILS = (
     select(Booking)
     .join(Booking.session)
     .options(
         contains_eager(Booking.session)
         .joinedload(ActivitySession.activity)
-        .joinedload(Activity.area)
+        .joinedload(Activity.area),
+        joinedload(Booking.package_ownership),
+        joinedload(Booking.payment).joinedload(Payment.refund),
     )
+    .execution_options(populate_existing=True)
 )
 
 
@@ -33,11 +37,11 @@ def build_tab_condition(tab: BookingTab, current_time: datetime) -> ColumnElemen
             return is_active & (ActivitySession.ends_at < current_time)
         case BookingTab.CANCELLED:
             # To the user, a replaced hold and its replacement are one booking, unless the
-            # replaced one was paid and refunded.
+            # replaced one was paid, which gives it a refund to show.
             is_not_replaced = Booking.cancellation_reason.is_distinct_from(
                 CancellationReason.HOLD_REPLACED
             )
-            return (~is_active & is_not_replaced) | (Booking.status == BookingStatus.REFUNDED)
+            return ~is_active & (is_not_replaced | Booking.payment.has())
 
 
 async def list_user_bookings(
@@ -45,7 +49,7 @@ async def list_user_bookings(
 ) -> tuple[Sequence[Booking], str | None]:
     return await fetch_page(
         db_session,
-        SELECT_BOOKINGS_WITH_ACTIVITY.where(
+        SELECT_BOOKING_DETAILS.where(
             Booking.user_id == user.id, build_tab_condition(query.tab, current_time)
         ),
         query,
@@ -57,7 +61,7 @@ async def list_user_bookings(
 
 async def get_user_booking(db_session: AsyncSession, user: User, booking_id: UUID) -> Booking:
     booking = await db_session.scalar(
-        SELECT_BOOKINGS_WITH_ACTIVITY.where(Booking.id == booking_id, Booking.user_id == user.id)
+        SELECT_BOOKING_DETAILS.where(Booking.id == booking_id, Booking.user_id == user.id)
     )
     if booking is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")
@@ -68,7 +72,7 @@ async def find_booking_by_idempotency_key(
     db_session: AsyncSession, user: User, idempotency_key: str
 ) -> Booking | None:
     return await db_session.scalar(
-        SELECT_BOOKINGS_WITH_ACTIVITY.where(
+        SELECT_BOOKING_DETAILS.where(
             Booking.user_id == user.id, Booking.idempotency_key == idempotency_key
         )
     )

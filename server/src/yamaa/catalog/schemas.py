@@ -66,6 +66,24 @@ class SessionSummary(ApiModel):
     duration_min: int
 
 
+class ActivityLabel(ApiModel):
+    id: UUID
+    title_en: str
+    title_ar: str
+
+
+class SessionLabel(SessionSummary):
+    activity: ActivityLabel
+
+
+class BookingLabel(ApiModel):
+    """What names a booking on a receipt or in a list."""
+
+    id: UUID
+    qty: int
+    session: SessionLabel
+
+
 class SessionOffer(SessionSummary):
     price_fils: int
     capacity: int
@@ -78,10 +96,7 @@ class SessionOption(SessionOffer):
     )
 
 
-class ActivitySummary(ApiModel):
-    id: UUID
-    title_en: str
-    title_ar: str
+class ActivitySummary(ActivityLabel):
     category: Category
     sport: Sport | None
     audience: Audience

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.bookings import holds, lifecycle
+from yamaa.bookings import holds, lifecycle, limits
 from yamaa.bookings.queries import find_booking_by_idempotency_key
 from yamaa.catalog.capacity import lock_session
 from yamaa.checkout import quotes
@@ -14,6 +14,7 @@ from yamaa.core.idempotency import check_same_request, hash_request
 from yamaa.dependencies import AppContext
 from yamaa.models.bookings import Booking
 from yamaa.models.users import User
+from yamaa.packages.purchases import lock_ownerships
 
 
 async def create_booking(
@@ -32,23 +33,32 @@ async def create_booking(
         return existing_booking
 
     session = await lock_session(db_session, request.session_id)
-    quote = await quotes.create_quote(db_session, user, session, request.qty, current_time)
+    usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
+    held_ownership_id = usage.session_hold.package_ownership_id if usage.session_hold else None
+    await lock_ownerships(db_session, [request.package_ownership_id, held_ownership_id])
+    quote = await quotes.create_quote(db_session, user, session, usage, request, current_time)
     if refusal := quotes.find_quote_refusal(quote, context.adapters, current_time):
         raise refusal
     if quote.total_fils != request.expected_total_fils:
         raise PriceChangedError(f"expectedTotalFils differs from the total, {quote.total_fils}")
 
+    saving = quote.applied_saving
     booking = Booking(
         id=uuid4(),
         user_id=user.id,
         session=session,
         qty=quote.qty,
         amount_fils=quote.total_fils,
+        discount_fils=quote.subtotal_fils - quote.total_fils,
+        package_ownership_id=saving.ownership.id if saving else None,
+        package_ownership=saving.ownership if saving else None,
+        credits_used=saving.credits_used if saving else 0,
+        payment=None,
         idempotency_key=idempotency_key,
         request_hash=hash_request(request),
         created_at=current_time,
     )
-    await holds.place_hold(db_session, booking, replaced_hold=quote.usage.session_hold)
+    await holds.place_hold(db_session, booking, replaced_hold=usage.session_hold)
     if booking.amount_fils == 0:
         await lifecycle.confirm_booking(db_session, user, booking, context.settings.ticket_keys)
     return booking

@@ -4,15 +4,32 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.adapters import Adapters
-from yamaa.bookings.holds import check_payable
+from yamaa.bookings import holds
 from yamaa.bookings.queries import get_user_booking
 from yamaa.checkout.schemas import PaymentStartRequest
 from yamaa.core.database import lock_row
+from yamaa.core.errors import ValidationFailedError
 from yamaa.core.idempotency import check_same_request, hash_request
-from yamaa.models.payments import Payment
+from yamaa.models.payments import PayableItem, Payment
 from yamaa.models.users import User
+from yamaa.packages import purchases
+from yamaa.packages.queries import get_user_ownership
 from yamaa.payments.attempts import create_attempt
 from yamaa.payments.gateway_calls import check_method_available
+
+
+async def get_payable_item(
+    db_session: AsyncSession, user: User, request: PaymentStartRequest, current_time: datetime
+) -> PayableItem:
+    if request.booking_id and not request.package_ownership_id:
+        booking = await get_user_booking(db_session, user, request.booking_id)
+        holds.check_payable(booking, current_time)
+        return booking
+    if request.package_ownership_id and not request.booking_id:
+        ownership = await get_user_ownership(db_session, user, request.package_ownership_id)
+        purchases.check_payable(ownership, current_time)
+        return ownership
+    raise ValidationFailedError("exactly one of bookingId and packageOwnershipId is required")
 
 
 async def get_or_create_payment(
@@ -33,9 +50,8 @@ async def get_or_create_payment(
         return existing_payment, False
 
     check_method_available(adapters, request.method)
-    booking = await get_user_booking(db_session, user, request.booking_id)
-    check_payable(booking, current_time)
+    item = await get_payable_item(db_session, user, request, current_time)
     payment = create_attempt(
-        db_session, booking, request.method, idempotency_key, hash_request(request), current_time
+        db_session, item, request.method, idempotency_key, hash_request(request), current_time
     )
     return payment, True

@@ -1,7 +1,8 @@
 """The price of a booking and whether it can be made. Quotes and bookings share these rules."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,12 +11,24 @@ from yamaa.bookings import limits
 from yamaa.bookings.deadlines import get_cancellation_deadline
 from yamaa.catalog.eligibility import find_sale_refusal
 from yamaa.catalog.errors import SessionFullError
+from yamaa.catalog.queries import get_published_session
 from yamaa.catalog.schemas import ActivitySummary, SessionOffer
-from yamaa.checkout.schemas import QuoteResponse
+from yamaa.checkout.schemas import (
+    BookingSelection,
+    PackageOption,
+    PackageQuote,
+    QuoteRequest,
+    QuoteResponse,
+)
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import ApiError
 from yamaa.models.catalog import ActivitySession
+from yamaa.models.packages import Package
 from yamaa.models.users import User
+from yamaa.packages import pricing
+from yamaa.packages.errors import PackageNotApplicableError, PackageNotOnSaleError
+from yamaa.packages.queries import build_ownership_response
+from yamaa.packages.validity import calculate_expiry
 from yamaa.payments.errors import PaymentMethodUnavailableError
 
 
@@ -25,10 +38,29 @@ class Quote:
     session: ActivitySession
     usage: limits.BookingUsage
     qty: int
+    # The eligible packages, largest saving first.
+    savings: list[pricing.PackageSaving]
+    package_ownership_id: UUID | None
+
+    @property
+    def preselected_ownership_id(self) -> UUID | None:
+        return self.savings[0].ownership.id if self.savings else None
+
+    @property
+    def applied_saving(self) -> pricing.PackageSaving | None:
+        for saving in self.savings:
+            if saving.ownership.id == self.package_ownership_id:
+                return saving
+        return None
+
+    @property
+    def subtotal_fils(self) -> int:
+        return self.session.price_fils * self.qty
 
     @property
     def total_fils(self) -> int:
-        return self.session.price_fils * self.qty
+        saving = self.applied_saving
+        return self.subtotal_fils - (saving.discount_fils if saving else 0)
 
     @property
     def available_place_count(self) -> int:
@@ -38,10 +70,29 @@ class Quote:
 
 
 async def create_quote(
-    db_session: AsyncSession, user: User, session: ActivitySession, qty: int, current_time: datetime
+    db_session: AsyncSession,
+    user: User,
+    session: ActivitySession,
+    usage: limits.BookingUsage,
+    selection: BookingSelection,
+    current_time: datetime,
 ) -> Quote:
+    savings = await pricing.list_savings(
+        db_session, user.id, session, selection.qty, usage.session_hold, current_time
+    )
+    return Quote(user, session, usage, selection.qty, savings, selection.package_ownership_id)
+
+
+async def preview_booking(
+    db_session: AsyncSession, user: User, request: QuoteRequest, current_time: datetime
+) -> Quote:
+    """Return the quote for request without locking any row."""
+    session = await get_published_session(db_session, request.session_id)
     usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
-    return Quote(user, session, usage, qty)
+    quote = await create_quote(db_session, user, session, usage, request, current_time)
+    if request.use_preselected_package and request.package_ownership_id is None:
+        return replace(quote, package_ownership_id=quote.preselected_ownership_id)
+    return quote
 
 
 def find_quote_refusal(quote: Quote, adapters: Adapters, current_time: datetime) -> ApiError | None:
@@ -53,21 +104,53 @@ def find_quote_refusal(quote: Quote, adapters: Adapters, current_time: datetime)
         return SessionFullError(quote.qty, quote.available_place_count)
     if quote.total_fils == 0:
         return None
+    if quote.package_ownership_id and quote.applied_saving is None:
+        return PackageNotApplicableError("packageOwnershipId is not eligible for this booking")
     if not adapters.payment_gateways:
         return PaymentMethodUnavailableError("no payment gateway is configured")
     return limits.find_hold_limit_refusal(quote.usage, current_time)
 
 
+def build_package_option(saving: pricing.PackageSaving, current_time: datetime) -> PackageOption:
+    return PackageOption(
+        ownership=build_ownership_response(saving.ownership, current_time),
+        discount_fils=saving.discount_fils,
+        credits_used=saving.credits_used,
+    )
+
+
 def build_quote_response(quote: Quote, adapters: Adapters, current_time: datetime) -> QuoteResponse:
     refusal = find_quote_refusal(quote, adapters, current_time)
     allowed_place_count = limits.MAX_PLACES_PER_SESSION - quote.usage.booked_place_count
+    applied = quote.applied_saving
     return QuoteResponse(
         activity=ActivitySummary.model_validate(quote.session.activity),
         session=SessionOffer.model_validate(quote.session),
         qty=quote.qty,
         max_qty=min(quote.available_place_count, allowed_place_count),
+        package_options=[build_package_option(saving, current_time) for saving in quote.savings],
+        preselected_ownership_id=quote.preselected_ownership_id,
+        applied_package=build_package_option(applied, current_time) if applied else None,
+        subtotal_fils=quote.subtotal_fils,
         total_fils=quote.total_fils,
         payment_methods=list(adapters.payment_gateways),
         cancellable_until=get_cancellation_deadline(quote.session.starts_at, current_time),
+        refusal=Refusal.from_error(refusal) if refusal else None,
+    )
+
+
+def build_package_quote(
+    package: Package, adapters: Adapters, current_time: datetime
+) -> PackageQuote:
+    refusal: ApiError | None = None
+    if not package.on_sale:
+        refusal = PackageNotOnSaleError(f"package {package.id} is not on sale")
+    elif not adapters.payment_gateways:
+        refusal = PaymentMethodUnavailableError("no payment gateway is configured")
+    return PackageQuote(
+        package=package,
+        total_fils=package.price_fils,
+        expires_at=calculate_expiry(current_time, package.valid_days),
+        payment_methods=list(adapters.payment_gateways),
         refusal=Refusal.from_error(refusal) if refusal else None,
     )

@@ -8,11 +8,25 @@ from yamaa.catalog.schemas import ActivitySummary, SessionOffer
 from yamaa.core.error_responses import Refusal
 from yamaa.core.schemas import ApiModel
 from yamaa.models.payments import PaymentMethod
+from yamaa.packages.schemas import OwnershipResponse, PackageResponse
 
 
-class QuoteRequest(ApiModel):
+class BookingSelection(ApiModel):
     session_id: UUID
     qty: int = Field(ge=1, le=MAX_PLACES_PER_SESSION)
+    package_ownership_id: UUID | None = Field(default=None, description="The package to apply.")
+
+
+class QuoteRequest(BookingSelection):
+    use_preselected_package: bool = Field(
+        default=False, description="Without `packageOwnershipId`, apply the preselected package."
+    )
+
+
+class PackageOption(ApiModel):
+    ownership: OwnershipResponse
+    discount_fils: int = Field(description="What this package would save.")
+    credits_used: int
 
 
 class QuoteResponse(ApiModel):
@@ -20,16 +34,31 @@ class QuoteResponse(ApiModel):
     session: SessionOffer
     qty: int
     max_qty: int = Field(description="The most places that the caller can book now.")
+    package_options: list[PackageOption] = Field(description="Eligible; largest saving first.")
+    preselected_ownership_id: UUID | None = Field(description="The option that saves most.")
+    applied_package: PackageOption | None = Field(description="The discount line of this quote.")
+    subtotal_fils: int = Field(description="`qty` times the session's price.")
     total_fils: int
     payment_methods: list[PaymentMethod]
     cancellable_until: datetime | None = Field(description="Null once cancellation is closed.")
     refusal: Refusal | None = Field(description="Why this booking would be refused.")
 
 
-class BookingRequest(QuoteRequest):
+class PackageQuote(ApiModel):
+    package: PackageResponse
+    total_fils: int
+    expires_at: datetime = Field(description="The last valid instant, if it is paid now.")
+    payment_methods: list[PaymentMethod]
+    refusal: Refusal | None = Field(description="Why this purchase would be refused.")
+
+
+class BookingRequest(BookingSelection):
     expected_total_fils: int = Field(ge=0, description="The total that the user saw.")
 
 
 class PaymentStartRequest(ApiModel):
-    booking_id: UUID
+    """Has exactly one of `bookingId` and `packageOwnershipId`."""
+
+    booking_id: UUID | None = None
+    package_ownership_id: UUID | None = None
     method: PaymentMethod

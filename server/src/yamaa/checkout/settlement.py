@@ -1,103 +1,128 @@
-"""What a gateway's result means for the booking. Each capture ends in a ticket or a refund."""
+"""What a gateway's result means. Each capture ends in a ticket, a package or a refund."""
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.adapters.payment_gateway import PaymentOutcome, RefundOutcome
-from yamaa.bookings import holds, lifecycle, limits
-from yamaa.catalog.eligibility import find_sale_refusal
+from yamaa.adapters.payment_gateway import PaymentOutcome, PaymentResult
+from yamaa.bookings import holds, lifecycle
+from yamaa.checkout.late_captures import can_restore_hold
 from yamaa.core.database import lock_row
 from yamaa.core.settings import Settings
-from yamaa.models.bookings import (
-    ACTIVE_STATUSES,
-    BOOKED_STATUSES,
-    Booking,
-    BookingStatus,
-    CancellationReason,
-)
-from yamaa.models.payments import Payment, PaymentStatus, Refund, RefundReason
+from yamaa.models.bookings import Booking, BookingStatus
+from yamaa.models.notifications import NotificationKind
+from yamaa.models.packages import PackageOwnership, PurchaseStatus
+from yamaa.models.payments import PayableItem, Payment, RefundReason, RefundStatus
 from yamaa.models.users import User
+from yamaa.notifications.creation import notify_owner
+from yamaa.packages import purchases
 from yamaa.payments import attempts, refunds
+
+
+async def lock_item(db_session: AsyncSession, payment: Payment) -> PayableItem:
+    """Lock what payment is for: a booking with its session, or a package purchase."""
+    if payment.booking_id:
+        return await lifecycle.lock_booking(db_session, payment.booking_id)
+    assert payment.package_ownership_id, "ck_payments_one_item requires one of the two ids"
+    return await lock_row(db_session, PackageOwnership, payment.package_ownership_id)
+
+
+async def lock_item_and_payment(
+    db_session: AsyncSession, payment: Payment
+) -> tuple[PayableItem, Payment]:
+    item = await lock_item(db_session, payment)
+    return item, await lock_row(db_session, Payment, payment.id)
 
 
 async def settle_payment(
     db_session: AsyncSession,
     settings: Settings,
     payment: Payment,
-    outcome: PaymentOutcome,
+    result: PaymentResult,
     current_time: datetime,
 ) -> None:
-    """Apply outcome to payment. Repeated and out-of-order outcomes are safe."""
-    if outcome is PaymentOutcome.CAPTURED:
-        await settle_capture(db_session, settings, payment, current_time)
-    elif failure_reason := attempts.FAILURE_REASON_BY_OUTCOME.get(outcome):
+    """Apply result to payment. Repeated and out-of-order results are safe."""
+    if result.outcome is PaymentOutcome.CAPTURED:
+        await settle_capture(db_session, settings, payment, result, current_time)
+    else:
         payment = await lock_row(db_session, Payment, payment.id)
-        attempts.mark_failed(payment, failure_reason, current_time)
+        attempts.record_unpaid_result(payment, result, current_time)
 
 
 async def settle_capture(
-    db_session: AsyncSession, settings: Settings, payment: Payment, current_time: datetime
+    db_session: AsyncSession,
+    settings: Settings,
+    payment: Payment,
+    result: PaymentResult,
+    current_time: datetime,
 ) -> None:
     user = await lock_row(db_session, User, payment.user_id)
-    booking = await lifecycle.lock_booking(db_session, user.id, payment.booking_id)
-    # The result must not depend on which holds the worker has already expired.
-    await holds.expire_overdue_holds(db_session, booking.session_id, current_time)
+    item = await lock_item(db_session, payment)
+    if isinstance(item, Booking):
+        # The result must not depend on which holds the worker has already expired.
+        await holds.expire_holds_of_locked_session(
+            db_session, item.session, current_time, item.package_ownership_id
+        )
     payment = await lock_row(db_session, Payment, payment.id)
-    if attempts.was_captured(payment):
+    if not attempts.record_capture(payment, result, current_time):
         return
-    attempts.mark_captured(payment, current_time)
 
-    if await can_restore_hold(db_session, user, booking, current_time):
-        await holds.reserve_places(db_session, booking)
-
-    if booking.status is BookingStatus.PENDING_PAYMENT:
-        await lifecycle.confirm_booking(db_session, user, booking, settings.ticket_keys)
-    elif booking.status in BOOKED_STATUSES:
-        refunds.queue_refund(db_session, payment, RefundReason.DUPLICATE_CAPTURE, current_time)
-    else:
-        refunds.queue_refund(db_session, payment, RefundReason.LATE_CAPTURE, current_time)
+    if await attempts.lock_primary_payment(db_session, item):
+        refund_capture(db_session, item, payment, RefundReason.DUPLICATE_CAPTURE, current_time)
+        return
+    payment.is_primary = True
+    if not await deliver_item(db_session, settings, user, item, current_time):
+        refund_capture(db_session, item, payment, RefundReason.LATE_CAPTURE, current_time)
 
 
-async def can_restore_hold(
-    db_session: AsyncSession, user: User, booking: Booking, current_time: datetime
+async def deliver_item(
+    db_session: AsyncSession,
+    settings: Settings,
+    user: User,
+    item: PayableItem,
+    current_time: datetime,
 ) -> bool:
-    """Return whether booking expired, could be made again now, and has not been made again."""
-    if booking.cancellation_reason is not CancellationReason.HOLD_EXPIRED:
+    """Give user the paid, locked item. Return False if it is no longer available."""
+    if isinstance(item, PackageOwnership):
+        if item.purchase_status is not PurchaseStatus.PENDING_PAYMENT:
+            return False
+        await purchases.activate_purchase(db_session, item, current_time)
+        return True
+
+    if await can_restore_hold(db_session, user, item, current_time):
+        await holds.reserve_places(db_session, item, current_time)
+    if item.status is not BookingStatus.PENDING_PAYMENT:
         return False
-    session = booking.session
-    if find_sale_refusal(user, session, current_time) or booking.qty > session.spots_left:
-        return False
-    usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
-    if limits.find_place_limit_refusal(usage, booking.qty):
-        return False
-    return not await has_booked_again(db_session, booking)
+    await lifecycle.confirm_booking(db_session, user, item, settings.ticket_keys)
+    return True
 
 
-async def has_booked_again(db_session: AsyncSession, booking: Booking) -> bool:
-    """Return whether booking's user made or paid another booking of its session after it."""
-    was_paid_later = exists().where(
-        Payment.booking_id == Booking.id,
-        Payment.status == PaymentStatus.CAPTURED,
-        Payment.updated_at > booking.created_at,
-        ~Payment.refund.has(),
-    )
-    has_later_booking = exists().where(
-        Booking.user_id == booking.user_id,
-        Booking.session_id == booking.session_id,
-        Booking.status.in_(ACTIVE_STATUSES),
-        (Booking.created_at > booking.created_at) | was_paid_later,
-    )
-    return bool(await db_session.scalar(select(has_later_booking)))
+def refund_capture(
+    db_session: AsyncSession,
+    item: PayableItem,
+    payment: Payment,
+    reason: RefundReason,
+    current_time: datetime,
+) -> None:
+    """Return a capture that bought nothing, and tell its payer."""
+    refunds.queue_refund(db_session, None, payment, reason, current_time)
+    kind = NotificationKind(reason)
+    notify_owner(db_session, item, kind, current_time, refund_fils=payment.amount_fils)
 
 
 async def settle_refund(
-    db_session: AsyncSession, refund: Refund, outcome: RefundOutcome, current_time: datetime
+    db_session: AsyncSession,
+    actor: User | None,
+    item: PayableItem,
+    payment: Payment,
+    status: RefundStatus,
+    current_time: datetime,
 ) -> None:
-    """Apply outcome to refund, which must be loaded with its payment."""
-    booking = await lock_row(db_session, Booking, refund.payment.booking_id)
-    payment = await lock_row(db_session, Payment, refund.payment_id)
-    await refunds.record_refund_outcome(db_session, payment, refund.id, outcome, current_time)
-    if outcome is RefundOutcome.SUCCEEDED:
-        lifecycle.mark_refunded(booking)
+    """Give the refund of the locked item's locked payment a new status."""
+    await refunds.change_refund_status(db_session, actor, payment, status, current_time)
+    if status is not RefundStatus.SUCCEEDED:
+        return
+    if isinstance(item, Booking) and payment.is_primary:
+        lifecycle.mark_refunded(item)
+    kind = NotificationKind.REFUND_SUCCEEDED
+    notify_owner(db_session, item, kind, current_time, refund_fils=payment.amount_fils)

@@ -35,9 +35,20 @@ class ErrorCode(StrEnum):
     EXPIRED_HOLD_LIMIT_EXCEEDED = auto()
     HOLD_ENDED = auto()
     BOOKING_ALREADY_PAID = auto()
+    CANCELLATION_WINDOW_CLOSED = auto()
+    # Packages
+    PACKAGE_NOT_ON_SALE = auto()
+    PACKAGE_CHANGED = auto()
+    PACKAGE_NOT_APPLICABLE = auto()
+    PACKAGE_ALREADY_PAID = auto()
+    PACKAGE_ALREADY_USED = auto()
+    PURCHASE_ENDED = auto()
     # Payment
     PAYMENT_METHOD_UNAVAILABLE = auto()
     INVALID_WEBHOOK = auto()
+    PAYMENT_NOT_CAPTURED = auto()
+    PAYMENT_ACTION_UNAVAILABLE = auto()
+    INQUIRY_FAILED = auto()
     # Catalogue editing
     EDIT_CONFLICT = auto()
     TITLE_REQUIRED = auto()
@@ -46,7 +57,6 @@ class ErrorCode(StrEnum):
     BOOKER_EXCLUDED = auto()
     ACTIVITY_HAS_BOOKINGS = auto()
     SESSION_HAS_BOOKINGS = auto()
-    SESSION_NOT_MOVABLE = auto()
     SESSION_NOT_EDITABLE = auto()
     CAPACITY_BELOW_TAKEN = auto()
     SESSION_IN_PAST = auto()

@@ -3,9 +3,11 @@
 import base64
 from collections.abc import Callable, Sequence
 from datetime import datetime
-from typing import Generic, TypeVar
+from operator import attrgetter
+from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
+from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,6 +26,9 @@ sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[AwareDatetime, UUID])
 class PageQuery(ApiModel):
     cursor: str | None = Field(default=None, max_length=200)
     limit: int = Field(default=20, ge=1, le=MAX_PAGE_SIZE)
+
+
+PageParameters = Annotated[PageQuery, Query()]
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -64,3 +69,18 @@ async def fetch_page(
     items = rows[: query.limit]
     has_next_page = len(rows) > query.limit
     return items, encode_cursor(get_sort_key(items[-1])) if has_next_page else None
+
+
+async def fetch_newest_first(
+    db_session: AsyncSession, statement: Select[ItemT], query: PageQuery
+) -> tuple[Sequence[ItemT], str | None]:
+    """Return a page of statement, whose model must have `created_at` and `id` columns."""
+    model = statement.column_descriptions[0]["entity"]
+    return await fetch_page(
+        db_session,
+        statement,
+        query,
+        sort_columns=(model.created_at, model.id),
+        get_sort_key=attrgetter("created_at", "id"),
+        descending=True,
+    )

@@ -32,6 +32,12 @@ def extract_digits(text: str) -> str:
     return "".join(str(int(character)) for character in text if character.isdecimal())
 
 
+def normalize_code(text: str) -> str:
+    """Return the letters of text in upper case and its digits in ASCII, without separators."""
+    characters = (character for character in text.upper() if character.isalnum())
+    return "".join(extract_digits(character) or character for character in characters)
+
+
 Name = Annotated[
     str, AfterValidator(normalize_line), StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)
 ]

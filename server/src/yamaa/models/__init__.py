@@ -7,6 +7,8 @@ from yamaa.models import (
     catalog,
     creation_requests,
     favourites,
+    notifications,
+    packages,
     payments,
     users,
 )
@@ -20,6 +22,8 @@ __all__ = [
     "catalog",
     "creation_requests",
     "favourites",
+    "notifications",
+    "packages",
     "payments",
     "users",
 ]

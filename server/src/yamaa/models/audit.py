@@ -12,6 +12,12 @@ from yamaa.models.base import Base, PrimaryKey
 class AuditAction(StrEnum):
     ROLE_CHANGED = auto()
     PRICE_CHANGED = auto()
+    PACKAGE_PRICE_CHANGED = auto()
+    BOOKING_CANCELLED = auto()
+    SESSION_CANCELLED = auto()
+    REFUND_CHANGED = auto()
+    PAYMENT_VERIFIED = auto()
+    PAYMENT_VOIDED = auto()
 
 
 class AuditEntry(Base):
@@ -19,7 +25,7 @@ class AuditEntry(Base):
     __table_args__ = (Index(None, "created_at", "id"),)
 
     id: Mapped[PrimaryKey]
-    # NULL for a server command.
+    # NULL for a server command or a job.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     action: Mapped[AuditAction]
     # The fields of the action's model in yamaa.audit.log.

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
@@ -7,6 +8,11 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yamaa.models.base import Base, PrimaryKey
 from yamaa.models.catalog import ActivitySession
+from yamaa.models.packages import PackageOwnership
+from yamaa.models.users import User
+
+if TYPE_CHECKING:
+    from yamaa.models.payments import Payment
 
 
 class BookingStatus(StrEnum):
@@ -28,6 +34,10 @@ class CancellationReason(StrEnum):
     HOLD_EXPIRED = auto()
     HOLD_RELEASED = auto()
     HOLD_REPLACED = auto()
+    USER_CANCELLED = auto()
+    STAFF_CANCELLED = auto()
+    SESSION_CANCELLED = auto()
+    PAYMENT_VOIDED = auto()
 
 
 class Booking(Base):
@@ -35,6 +45,8 @@ class Booking(Base):
     __table_args__ = (
         CheckConstraint("qty > 0", "positive_qty"),
         CheckConstraint("amount_fils >= 0 AND discount_fils >= 0", "non_negative_amounts"),
+        CheckConstraint("credits_used BETWEEN 0 AND qty", "credits_within_qty"),
+        Index(None, "created_at", "id"),
         UniqueConstraint("user_id", "idempotency_key"),
         Index(
             "uq_bookings_hold",
@@ -53,6 +65,13 @@ class Booking(Base):
     # The total to pay, after discount_fils.
     amount_fils: Mapped[int]
     discount_fils: Mapped[int] = mapped_column(default=0)
+    package_ownership_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("package_ownerships.id"), index=True
+    )
+    # Part of the frozen price, so it keeps its value after the credits are returned.
+    credits_used: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Whether staff changed the time or the venue after the booking was made.
+    has_session_changed: Mapped[bool] = mapped_column(default=False, server_default="false")
     status: Mapped[BookingStatus]
     hold_expires_at: Mapped[datetime]
     cancellation_reason: Mapped[CancellationReason | None]
@@ -62,7 +81,14 @@ class Booking(Base):
     request_hash: Mapped[str]
     created_at: Mapped[datetime]
 
+    user: Mapped[User] = relationship(lazy="raise", innerjoin=True)
     session: Mapped[ActivitySession] = relationship(lazy="raise", innerjoin=True)
+    package_ownership: Mapped[PackageOwnership | None] = relationship(lazy="raise")
+    payment: Mapped["Payment | None"] = relationship(
+        primaryjoin="and_(Payment.booking_id == Booking.id, Payment.is_primary)",
+        lazy="raise",
+        viewonly=True,
+    )
 
 
 class Reminder(Base):

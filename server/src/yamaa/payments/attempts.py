@@ -1,16 +1,25 @@
 """State changes of a payment attempt. What a capture buys is decided in yamaa.checkout."""
 
+from dataclasses import asdict
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.adapters.payment_gateway import PaymentOutcome, PaymentPage
+from yamaa.adapters.payment_gateway import GatewayIds, PaymentOutcome, PaymentPage, PaymentResult
 from yamaa.core.database import lock_row
 from yamaa.core.random_codes import generate_readable_code
 from yamaa.models.bookings import Booking
-from yamaa.models.payments import Payment, PaymentFailureReason, PaymentMethod, PaymentStatus
+from yamaa.models.payments import (
+    CaptureVerification,
+    PayableItem,
+    Payment,
+    PaymentFailureReason,
+    PaymentMethod,
+    PaymentStatus,
+    build_item_columns,
+)
 
 REFERENCE_PREFIX = "YM"
 REFERENCE_RANDOM_LENGTH = 10
@@ -18,6 +27,8 @@ REFERENCE_RANDOM_LENGTH = 10
 MIN_INQUIRY_INTERVAL = timedelta(seconds=30)
 MAX_INQUIRY_INTERVAL = timedelta(hours=2)
 INQUIRY_PERIOD = timedelta(hours=48)
+# An open page can still capture after a failure, so inquiries continue for at least this long.
+MAX_PAGE_LIFETIME = timedelta(hours=1)
 
 FAILURE_REASON_BY_OUTCOME = {
     PaymentOutcome.DECLINED: PaymentFailureReason.DECLINED,
@@ -27,7 +38,7 @@ FAILURE_REASON_BY_OUTCOME = {
 
 def create_attempt(
     db_session: AsyncSession,
-    booking: Booking,
+    item: PayableItem,
     method: PaymentMethod,
     idempotency_key: str,
     request_hash: str,
@@ -35,10 +46,10 @@ def create_attempt(
 ) -> Payment:
     payment = Payment(
         id=uuid4(),
-        user_id=booking.user_id,
-        booking_id=booking.id,
+        user_id=item.user_id,
+        **build_item_columns(item),
         method=method,
-        amount_fils=booking.amount_fils,
+        amount_fils=item.amount_fils if isinstance(item, Booking) else item.price_fils,
         status=PaymentStatus.INITIATED,
         reference=REFERENCE_PREFIX + generate_readable_code(REFERENCE_RANDOM_LENGTH),
         next_inquiry_at=current_time + MIN_INQUIRY_INTERVAL,
@@ -57,10 +68,11 @@ async def record_page(
     """Store the gateway's page. With page None, fail the attempt, because nobody can pay it."""
     payment = await lock_row(db_session, Payment, payment_id)
     if page:
-        payment.gateway_ref = page.gateway_ref
+        store_gateway_ids(payment, GatewayIds(page.gateway_ref))
         payment.page_url = page.url
-    elif payment.page_url is None:
+    elif payment.page_url is None and payment.status is PaymentStatus.INITIATED:
         mark_failed(payment, PaymentFailureReason.GATEWAY_UNAVAILABLE, current_time)
+        payment.next_inquiry_at = None
 
 
 def mark_failed(payment: Payment, reason: PaymentFailureReason, current_time: datetime) -> None:
@@ -68,7 +80,6 @@ def mark_failed(payment: Payment, reason: PaymentFailureReason, current_time: da
     if payment.status is PaymentStatus.INITIATED:
         payment.status = PaymentStatus.FAILED
         payment.failure_reason = reason
-        payment.next_inquiry_at = None
         payment.updated_at = current_time
 
 
@@ -76,11 +87,80 @@ def was_captured(payment: Payment) -> bool:
     return payment.status in (PaymentStatus.CAPTURED, PaymentStatus.REFUNDED)
 
 
-def mark_captured(payment: Payment, current_time: datetime) -> None:
-    payment.status = PaymentStatus.CAPTURED
-    payment.failure_reason = None
+def store_gateway_ids(payment: Payment, ids: GatewayIds) -> None:
+    for column, value in asdict(ids).items():
+        if value:
+            setattr(payment, column, value)
+
+
+def record_capture(payment: Payment, result: PaymentResult, current_time: datetime) -> bool:
+    """Store the captured result in the locked payment, and return whether the capture is new."""
+    is_new = not was_captured(payment)
+    was_voided = payment.failure_reason is PaymentFailureReason.VOIDED
+    if not result.is_verified and (was_voided or not is_new):
+        return False
+
+    store_gateway_ids(payment, result.ids)
+    if result.is_verified:
+        mark_verified(payment)
+    else:
+        payment.verification = CaptureVerification.PENDING
+        payment.next_inquiry_at = current_time + MIN_INQUIRY_INTERVAL
+    if is_new:
+        payment.status = PaymentStatus.CAPTURED
+        payment.failure_reason = None
+        payment.updated_at = current_time
+    return is_new
+
+
+def record_unpaid_result(payment: Payment, result: PaymentResult, current_time: datetime) -> None:
+    """Store a failed or unresolved result in the locked payment. It never undoes a capture."""
+    if not was_captured(payment):
+        store_gateway_ids(payment, result.ids)
+    failure_reason = FAILURE_REASON_BY_OUTCOME.get(result.outcome)
+    if failure_reason is None:
+        if not result.is_verified and payment.next_inquiry_at:
+            payment.next_inquiry_at = current_time
+        return
+
+    mark_failed(payment, failure_reason, current_time)
+    if not result.is_verified:
+        return
+    if payment.verification is CaptureVerification.PENDING:
+        payment.verification = CaptureVerification.MISMATCH
+    if current_time - payment.created_at >= MAX_PAGE_LIFETIME:
+        payment.next_inquiry_at = None
+
+
+def mark_verified(payment: Payment) -> None:
+    payment.verification = CaptureVerification.VERIFIED
     payment.next_inquiry_at = None
+
+
+def mark_voided(payment: Payment, current_time: datetime) -> None:
+    """Undo the unverified capture of the locked payment. Scheduled inquiries continue."""
+    payment.status = PaymentStatus.FAILED
+    payment.failure_reason = PaymentFailureReason.VOIDED
+    payment.verification = None
+    payment.is_primary = False
     payment.updated_at = current_time
+
+
+async def lock_primary_payment(db_session: AsyncSession, item: PayableItem) -> Payment | None:
+    """Lock and return the first capture for the locked item, if it has one."""
+    return await db_session.scalar(
+        select(Payment)
+        .filter_by(is_primary=True, **build_item_columns(item))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+def matches_attempt(result: PaymentResult, payment: Payment) -> bool:
+    """Return whether result is about payment. Only a capture must state its amount."""
+    if result.amount_fils is None and result.outcome is not PaymentOutcome.CAPTURED:
+        return result.reference == payment.reference
+    return (result.reference, result.amount_fils) == (payment.reference, payment.amount_fils)
 
 
 def calculate_next_inquiry_time(created_at: datetime, current_time: datetime) -> datetime | None:
@@ -91,11 +171,13 @@ def calculate_next_inquiry_time(created_at: datetime, current_time: datetime) ->
     return current_time + min(max(age / 2, MIN_INQUIRY_INTERVAL), MAX_INQUIRY_INTERVAL)
 
 
-async def claim_due_inquiry(db_session: AsyncSession, current_time: datetime) -> Payment | None:
+async def claim_due_inquiry(
+    db_session: AsyncSession, method: PaymentMethod, current_time: datetime
+) -> Payment | None:
     """Return one attempt that is due for an inquiry, after scheduling its next one."""
     payment = await db_session.scalar(
         select(Payment)
-        .where(Payment.next_inquiry_at <= current_time)
+        .where(Payment.next_inquiry_at <= current_time, Payment.method == method)
         .order_by(Payment.next_inquiry_at)
         .limit(1)
         .with_for_update(key_share=True, skip_locked=True)

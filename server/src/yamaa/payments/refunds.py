@@ -1,15 +1,14 @@
 """State changes of a refund."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from yamaa.adapters.payment_gateway import RefundOutcome
-from yamaa.core.database import lock_row
+from yamaa.audit.log import RefundChange, record_action
 from yamaa.models.payments import (
+    CaptureVerification,
     Payment,
     PaymentMethod,
     PaymentStatus,
@@ -17,41 +16,55 @@ from yamaa.models.payments import (
     RefundReason,
     RefundStatus,
 )
+from yamaa.models.users import User
 
 POLL_INTERVAL = timedelta(minutes=15)
 
-STATUS_BY_OUTCOME = {
-    RefundOutcome.SUCCEEDED: RefundStatus.SUCCEEDED,
-    RefundOutcome.FAILED: RefundStatus.FAILED,
-    RefundOutcome.SUBMITTED: RefundStatus.SUBMITTED,
-}
-
-
-def queue_refund(
-    db_session: AsyncSession, payment: Payment, reason: RefundReason, current_time: datetime
-) -> None:
-    db_session.add(
-        Refund(
-            payment_id=payment.id,
-            status=RefundStatus.QUEUED,
-            reason=reason,
-            due_at=current_time,
-            created_at=current_time,
-            updated_at=current_time,
-        )
-    )
+DELAY_BY_STATUS = {RefundStatus.QUEUED: timedelta(), RefundStatus.SUBMITTED: POLL_INTERVAL}
 
 
 def set_refund_status(refund: Refund, status: RefundStatus, current_time: datetime) -> None:
     refund.status = status
-    refund.due_at = current_time + POLL_INTERVAL if status is RefundStatus.SUBMITTED else None
+    refund.due_at = current_time + DELAY_BY_STATUS[status] if status in DELAY_BY_STATUS else None
     refund.updated_at = current_time
 
 
+def build_audit_details(payment: Payment, refund: Refund) -> RefundChange:
+    return RefundChange(
+        payment_id=payment.id,
+        amount_fils=payment.amount_fils,
+        reason=refund.reason,
+        status=refund.status,
+    )
+
+
+def queue_refund(
+    db_session: AsyncSession,
+    actor: User | None,
+    payment: Payment,
+    reason: RefundReason,
+    current_time: datetime,
+) -> None:
+    refund = Refund(payment_id=payment.id, reason=reason, created_at=current_time)
+    set_refund_status(refund, RefundStatus.QUEUED, current_time)
+    db_session.add(refund)
+    record_action(db_session, actor, build_audit_details(payment, refund), current_time)
+
+
+async def has_refund(db_session: AsyncSession, payment: Payment) -> bool:
+    return bool(await db_session.scalar(select(exists().where(Refund.payment_id == payment.id))))
+
+
+async def lock_refund(db_session: AsyncSession, payment: Payment) -> Refund:
+    """Lock the refund of payment, which must have one."""
+    statement = select(Refund).filter_by(payment_id=payment.id).with_for_update(key_share=True)
+    return (await db_session.scalars(statement.execution_options(populate_existing=True))).one()
+
+
 async def claim_due_refund(
-    db_session: AsyncSession, methods: list[PaymentMethod], current_time: datetime
+    db_session: AsyncSession, method: PaymentMethod, current_time: datetime
 ) -> Refund | None:
-    """Return one refund to send or poll, of a payment that used one of methods.
+    """Return one refund to send or poll, of a verified capture that used method.
 
     A queued refund becomes `unknown` here, before the gateway is called, so that a crash during
     the call cannot lead to a second refund.
@@ -60,31 +73,41 @@ async def claim_due_refund(
         select(Refund)
         .join(Refund.payment)
         .options(contains_eager(Refund.payment))
-        .where(Refund.due_at <= current_time, Payment.method.in_(methods))
+        .where(
+            Refund.due_at <= current_time,
+            Payment.method == method,
+            Payment.verification == CaptureVerification.VERIFIED,
+        )
         .order_by(Refund.due_at)
         .limit(1)
         .with_for_update(key_share=True, skip_locked=True, of=Refund)
     )
-    if refund:
-        is_queued = refund.status is RefundStatus.QUEUED
-        set_refund_status(
-            refund, RefundStatus.UNKNOWN if is_queued else refund.status, current_time
-        )
+    if refund is None:
+        return None
+    if refund.status is RefundStatus.QUEUED:
+        set_refund_status(refund, RefundStatus.UNKNOWN, current_time)
+    else:
+        refund.due_at = current_time + POLL_INTERVAL
     return refund
 
 
-async def record_refund_outcome(
+async def change_refund_status(
     db_session: AsyncSession,
+    actor: User | None,
     payment: Payment,
-    refund_id: UUID,
-    outcome: RefundOutcome,
+    status: RefundStatus,
     current_time: datetime,
 ) -> None:
-    """Store the gateway's outcome for the refund of the locked payment."""
-    refund = await lock_row(db_session, Refund, refund_id)
-    if refund.status is RefundStatus.SUCCEEDED:
-        return
-    set_refund_status(refund, STATUS_BY_OUTCOME[outcome], current_time)
-    if outcome is RefundOutcome.SUCCEEDED:
+    """Store status, from the gateway or from actor, for the refund of the locked payment."""
+    refund = await lock_refund(db_session, payment)
+    set_refund_status(refund, status, current_time)
+    if status is RefundStatus.SUCCEEDED:
         payment.status = PaymentStatus.REFUNDED
-        payment.updated_at = current_time
+    record_action(db_session, actor, build_audit_details(payment, refund), current_time)
+
+
+async def discard_queued_refund(db_session: AsyncSession, payment: Payment) -> None:
+    """Delete the refund of a voided payment. Its capture was unverified, so it was never sent."""
+    await db_session.execute(
+        delete(Refund).filter_by(payment_id=payment.id, status=RefundStatus.QUEUED)
+    )

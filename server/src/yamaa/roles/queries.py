@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.core.pagination import fetch_page
+from yamaa.core.pagination import fetch_newest_first
 from yamaa.core.text import extract_digits
 from yamaa.core.text_search import build_search_condition
 from yamaa.models.catalog import Coach
@@ -35,13 +35,6 @@ async def list_users(db_session: AsyncSession, query: UserListQuery) -> ManagedU
     statement = select(User).where(build_user_search_condition(query.search))
     if query.role:
         statement = statement.where(User.role == query.role)
-    users, next_cursor = await fetch_page(
-        db_session,
-        statement,
-        query,
-        sort_columns=(User.created_at, User.id),
-        get_sort_key=lambda user: (user.created_at, user.id),
-        descending=True,
-    )
+    users, next_cursor = await fetch_newest_first(db_session, statement, query)
     items = await build_managed_users(db_session, users)
     return ManagedUserPage(items=items, next_cursor=next_cursor)

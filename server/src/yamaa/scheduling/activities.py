@@ -16,8 +16,21 @@ from yamaa.core.database import lock_row
 from yamaa.core.versioning import apply_edit
 from yamaa.models.bookings import ACTIVE_STATUSES, Booking
 from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.notifications import NotificationKind
 from yamaa.models.users import User
+from yamaa.packages.purchases import lock_ownerships
+from yamaa.scheduling.booker_updates import announce_change
 from yamaa.scheduling.errors import BookerExcludedError
+
+VENUE_COLUMNS = (
+    "area_id",
+    "venue_name_en",
+    "venue_name_ar",
+    "venue_address_en",
+    "venue_address_ar",
+    "lat",
+    "lng",
+)
 
 
 async def lock_sessions(
@@ -26,19 +39,25 @@ async def lock_sessions(
     """Lock the sessions that match condition, and release their overdue holds."""
     select_ids = select(ActivitySession.id).where(condition).order_by(ActivitySession.id)
     await db_session.execute(select_ids.with_for_update(key_share=True))
-    overdue_session_ids = await db_session.scalars(
-        select_ids.join(Booking).where(holds.build_overdue_condition(current_time)).distinct()
+    select_overdue_holds = (
+        select(Booking)
+        .join(Booking.session)
+        .where(condition, holds.build_overdue_condition(current_time))
     )
-    for session_id in overdue_session_ids:
+    overdue_holds = (await db_session.scalars(select_overdue_holds)).all()
+    await lock_ownerships(db_session, (hold.package_ownership_id for hold in overdue_holds))
+    for session_id in {hold.session_id for hold in overdue_holds}:
         await holds.expire_overdue_holds(db_session, session_id, current_time)
+
+
+def build_unfinished_condition(activity: Activity, current_time: datetime) -> ColumnElement[bool]:
+    return (ActivitySession.activity_id == activity.id) & (ActivitySession.ends_at > current_time)
 
 
 async def check_bookers_eligible(
     db_session: AsyncSession, activity: Activity, current_time: datetime
 ) -> None:
-    is_unfinished = (ActivitySession.activity_id == activity.id) & (
-        ActivitySession.ends_at > current_time
-    )
+    is_unfinished = build_unfinished_condition(activity, current_time)
     # A checkout reads the activity under its session's lock. It has therefore either committed
     # a booking that the query below returns, or it waits and reads the edited activity.
     await lock_sessions(db_session, is_unfinished, current_time)
@@ -68,6 +87,14 @@ async def update_activity(
     if activity.published:
         check_publishable(body)
     values = body.model_dump(by_alias=False, exclude={"version"})
+    # Filling in an empty column, such as a pin or a translation, describes the same venue.
+    known_venue_columns = {column for column in VENUE_COLUMNS if getattr(activity, column)}
     changed_columns = apply_edit(activity, body.version, values)
     if changed_columns & {"audience", "age_min"}:
         await check_bookers_eligible(db_session, activity, current_time)
+    if changed_columns & known_venue_columns:
+        is_unfinished = build_unfinished_condition(activity, current_time)
+        await lock_sessions(db_session, is_unfinished, current_time)
+        await announce_change(
+            db_session, is_unfinished, NotificationKind.VENUE_CHANGED, current_time
+        )

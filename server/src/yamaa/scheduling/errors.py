@@ -18,11 +18,6 @@ class SessionHasBookingsError(ApiError):
     code = ErrorCode.SESSION_HAS_BOOKINGS
 
 
-class SessionNotMovableError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = ErrorCode.SESSION_NOT_MOVABLE
-
-
 class SessionNotEditableError(ApiError):
     status = HTTPStatus.CONFLICT
     code = ErrorCode.SESSION_NOT_EDITABLE

@@ -10,6 +10,7 @@ from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date
 from yamaa.core.pagination import fetch_page
 from yamaa.models.bookings import BOOKED_STATUSES, Booking
 from yamaa.models.catalog import ActivitySession, SessionStatus
+from yamaa.payments.attention import count_attention_payments
 from yamaa.scheduling.schemas import (
     MAX_DURATION_MIN,
     DaySchedule,
@@ -86,4 +87,5 @@ async def get_day_schedule(
         session_count=len(counted_sessions),
         places_sold=sum(session.booked for session in counted_sessions),
         sales_fils=sales_fils or 0,
+        attention_count=await count_attention_payments(db_session, current_time),
     )

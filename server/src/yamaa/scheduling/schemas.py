@@ -68,8 +68,16 @@ class StaffSession(SessionOffer):
     status: SessionStatus
     booked: int = Field(description="Confirmed places.")
     held_count: int = Field(description="Places that await payment.")
-    taken_count: int = Field(description="The minimum capacity. Above 0, the time is fixed.")
+    taken_count: int = Field(description="The minimum capacity.")
     version: int
+
+
+class SessionCancellationPreview(ApiModel):
+    person_count: int = Field(description="Accounts that a cancellation or a move notifies.")
+    place_count: int = Field(description="Confirmed places.")
+    hold_count: int = Field(description="Unpaid bookings that would end.")
+    refund_fils: int
+    credits: int
 
 
 class StaffSessionQuery(PageQuery):
@@ -93,3 +101,6 @@ class DaySchedule(ApiModel):
     session_count: int
     places_sold: int
     sales_fils: int = Field(description="What the confirmed bookings cost when they were made.")
+    attention_count: int = Field(
+        description="Refunds and unconfirmed captures, of any day, that staff must decide."
+    )

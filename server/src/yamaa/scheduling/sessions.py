@@ -13,13 +13,13 @@ from yamaa.bookings import holds
 from yamaa.core.database import lock_row
 from yamaa.core.versioning import apply_edit
 from yamaa.models.catalog import Activity, ActivitySession, SessionStatus
+from yamaa.models.notifications import NotificationKind
 from yamaa.models.users import User
 from yamaa.realtime.publisher import mark_session_changed
-from yamaa.scheduling import queries, recurrence
+from yamaa.scheduling import booker_updates, queries, recurrence
 from yamaa.scheduling.errors import (
     CapacityBelowTakenError,
     SessionNotEditableError,
-    SessionNotMovableError,
 )
 from yamaa.scheduling.schemas import SessionsInput, SessionTerms, SessionUpdate
 
@@ -63,8 +63,6 @@ def check_edited_session(
         raise CapacityBelowTakenError(
             f"capacity is below the {session.taken_count} places taken", minimum=session.taken_count
         ).attach_fields("capacity")
-    if changed_columns & TIME_COLUMNS and session.taken_count > 0:
-        raise SessionNotMovableError(f"session {session.id} has places taken")
     if "starts_at" in changed_columns:
         recurrence.check_future_start(session.starts_at, current_time)
 
@@ -78,6 +76,7 @@ async def update_session(
 ) -> None:
     session = await lock_session_for_edit(db_session, session_id, current_time)
     old_price_fils = session.price_fils
+    has_taken_place = session.booked > 0 and session.ends_at <= current_time
     values = extract_terms(body)
     starts_at = recurrence.build_start_time(body.day, body.time)
     # body.time has no seconds, so a start within the same minute is not a move.
@@ -87,7 +86,16 @@ async def update_session(
     check_edited_session(session, changed_columns, current_time)
 
     if changed_columns & TIME_COLUMNS:
-        await holds.void_expired_holds(db_session, session.id)
+        if has_taken_place:
+            raise SessionNotEditableError(f"session {session.id} has bookings and has ended")
+        await booker_updates.announce_change(
+            db_session,
+            ActivitySession.id == session.id,
+            NotificationKind.TIME_CHANGED,
+            current_time,
+        )
+    if "starts_at" in changed_columns:
+        await booker_updates.move_reminders(db_session, session)
     if "price_fils" in changed_columns:
         change = PriceChange(
             activity_id=session.activity_id,

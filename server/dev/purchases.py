@@ -1,0 +1,36 @@
+"""Paid rows that involve no gateway, for the demo data and for fixtures."""
+
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.adapters.payment_gateway import GatewayIds, PaymentOutcome, PaymentResult
+from yamaa.models.packages import Package, PackageOwnership
+from yamaa.models.payments import PayableItem, Payment, PaymentMethod
+from yamaa.models.users import User
+from yamaa.packages import purchases
+from yamaa.packages.schemas import PurchaseRequest
+from yamaa.payments import attempts
+
+
+def add_captured_payment(db_session: AsyncSession, item: PayableItem) -> Payment:
+    paid_at = item.created_at
+    payment = attempts.create_attempt(
+        db_session, item, PaymentMethod.KNET, item.idempotency_key, item.request_hash, paid_at
+    )
+    ids = GatewayIds(gateway_ref=f"TEST-{payment.reference}")
+    result = PaymentResult(payment.reference, payment.amount_fils, PaymentOutcome.CAPTURED, ids)
+    attempts.record_capture(payment, result, paid_at)
+    payment.is_primary = True
+    return payment
+
+
+async def buy_package(
+    db_session: AsyncSession, user: User, package: Package, paid_at: datetime
+) -> PackageOwnership:
+    request = PurchaseRequest(package_id=package.id, version=package.version)
+    ownership = await purchases.create_purchase(db_session, user, request, uuid4().hex, paid_at)
+    add_captured_payment(db_session, ownership)
+    await purchases.activate_purchase(db_session, ownership, paid_at)
+    return ownership

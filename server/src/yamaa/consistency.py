@@ -1,0 +1,91 @@
+"""The invariants of places, credits and money, for `yamaa check-consistency`.
+
+Each check is one statement, so it reads one snapshot and is safe on a live database. The SQL
+shares no code with the modules whose writes it checks.
+"""
+
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+BOOKED = "('confirmed', 'checked_in', 'no_show')"
+ENDED = "('cancelled', 'refunded')"
+# The captures whose money the operator keeps.
+KEPT_PAYMENTS = """(
+    SELECT * FROM payments
+    WHERE status = 'captured' AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id)
+)"""
+
+# Each query returns the rows that violate an invariant; its columns fill the message.
+QUERY_BY_MESSAGE = {
+    "session {id}: booked is {booked} and held_count is {held_count}, "
+    "but its bookings give {booked_sum} and {held_sum}": f"""
+        SELECT * FROM (
+            SELECT s.id, s.booked, s.held_count,
+                coalesce(sum(b.qty) FILTER (WHERE b.status IN {BOOKED}), 0) AS booked_sum,
+                coalesce(sum(b.qty) FILTER (WHERE b.status = 'pending_payment'), 0) AS held_sum
+            FROM activity_sessions s LEFT JOIN bookings b ON b.session_id = s.id
+            GROUP BY s.id
+        ) totals
+        WHERE booked <> booked_sum OR held_count <> held_sum
+    """,
+    "booking {id}: is {status} in a cancelled session": f"""
+        SELECT b.id, b.status
+        FROM bookings b JOIN activity_sessions s ON s.id = b.session_id
+        WHERE s.status = 'cancelled' AND b.status NOT IN {ENDED}
+    """,
+    "package ownership {id}: credits_left is {credits_left}, but its ledger gives {balance}": """
+        SELECT o.id, o.credits_left, coalesce(sum(e.change), 0) AS balance
+        FROM package_ownerships o LEFT JOIN credit_entries e ON e.package_ownership_id = o.id
+        GROUP BY o.id
+        HAVING o.credits_left <> coalesce(sum(e.change), 0)
+    """,
+    "booking {id}: is {status} with credits_used {credits_used}, "
+    "but its ledger entries total {total}": f"""
+        SELECT b.id, b.status, b.credits_used, coalesce(sum(e.change), 0) AS total
+        FROM bookings b LEFT JOIN credit_entries e ON e.booking_id = b.id
+        GROUP BY b.id
+        HAVING coalesce(sum(e.change), 0)
+            <> CASE WHEN b.status IN {ENDED} THEN 0 ELSE -b.credits_used END
+    """,
+    "booking {id}: is {status}, but its package is {purchase_status}": f"""
+        SELECT b.id, b.status, o.purchase_status
+        FROM bookings b JOIN package_ownerships o ON o.id = b.package_ownership_id
+        WHERE b.status NOT IN {ENDED} AND o.purchase_status <> 'paid'
+    """,
+    "payment {reference}: is captured, but bought nothing and has no refund": f"""
+        SELECT p.reference
+        FROM {KEPT_PAYMENTS} p
+        LEFT JOIN bookings b ON b.id = p.booking_id
+        LEFT JOIN package_ownerships o ON o.id = p.package_ownership_id
+        WHERE NOT p.is_primary OR b.status NOT IN {BOOKED} OR o.purchase_status <> 'paid'
+    """,
+    "booking {id}: costs {amount_fils} fils, but {paid_fils} fils are paid": f"""
+        SELECT b.id, b.amount_fils, coalesce(sum(p.amount_fils), 0) AS paid_fils
+        FROM bookings b LEFT JOIN {KEPT_PAYMENTS} p ON p.booking_id = b.id
+        WHERE b.status IN {BOOKED}
+        GROUP BY b.id
+        HAVING b.amount_fils <> coalesce(sum(p.amount_fils), 0)
+    """,
+    "package ownership {id}: costs {price_fils} fils, but {paid_fils} fils are paid": f"""
+        SELECT o.id, o.price_fils, coalesce(sum(p.amount_fils), 0) AS paid_fils
+        FROM package_ownerships o LEFT JOIN {KEPT_PAYMENTS} p ON p.package_ownership_id = o.id
+        WHERE o.purchase_status = 'paid'
+        GROUP BY o.id
+        HAVING o.price_fils <> coalesce(sum(p.amount_fils), 0)
+    """,
+    "payment {reference}: is {status}, but its refund is {refund_status}": """
+        SELECT p.reference, p.status, coalesce(r.status, 'missing') AS refund_status
+        FROM payments p LEFT JOIN refunds r ON r.payment_id = p.id
+        WHERE (p.status = 'refunded') <> (r.status IS NOT DISTINCT FROM 'succeeded')
+            OR (r.id IS NOT NULL AND p.status IN ('initiated', 'failed'))
+    """,
+}
+
+
+async def find_violations(db_session: AsyncSession) -> list[str]:
+    """Return one message for each row that violates an invariant."""
+    violations: list[str] = []
+    for message, query in QUERY_BY_MESSAGE.items():
+        rows = await db_session.execute(text(query))
+        violations.extend(message.format_map(row) for row in rows.mappings())
+    return violations

@@ -1,0 +1,35 @@
+"""Notifications are written in the transaction of the change that they report."""
+
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
+from yamaa.models.payments import PayableItem, build_item_columns
+
+KINDS_WITHOUT_MESSAGE = {NotificationKind.REFUND_SUCCEEDED}
+
+
+def notify_owner(
+    db_session: AsyncSession,
+    item: PayableItem,
+    kind: NotificationKind,
+    current_time: datetime,
+    *,
+    refund_fils: int = 0,
+    returned_credits: int = 0,
+) -> None:
+    """Tell item's user about an event of kind. The worker sends the SMS or e-mail."""
+    has_message = kind not in KINDS_WITHOUT_MESSAGE
+    db_session.add(
+        Notification(
+            **build_item_columns(item),
+            user_id=item.user_id,
+            kind=kind,
+            refund_fils=refund_fils,
+            returned_credits=returned_credits,
+            message_status=MessageStatus.PENDING if has_message else MessageStatus.SKIPPED,
+            message_due_at=current_time if has_message else None,
+            created_at=current_time,
+        )
+    )
