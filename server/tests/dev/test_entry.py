@@ -94,3 +94,15 @@ async def test_panel_state_shows_sent_message(dev_client):
 
     [message] = read_json(await dev_client.get("/dev/state"))["messages"]
     assert message["text"].startswith("Your Yamaa code is")
+
+
+async def test_fixtures_give_user_active_membership(dev_client):
+    user = read_json(await dev_client.get("/me"))
+    overrides = {"discountPct": 20, "categories": ["art"]}
+    package = read_json(await dev_client.post("/dev/packages", json=overrides))
+
+    body = {"userId": user["id"], "packageId": package["id"]}
+    read_json(await dev_client.post("/dev/package-ownerships", json=body))
+
+    [ownership] = read_json(await dev_client.get("/package-ownerships"))["items"]
+    assert (ownership["type"], ownership["status"]) == ("membership", "active")
