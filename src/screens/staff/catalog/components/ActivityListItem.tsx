@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {ActivityRow} from '../../../../components/activity/ActivityRow';
 import {TouchableCard} from '../../../../components/layout/Card';
-import {Badge} from '../../../../components/primitives/Badge';
+import {AppText} from '../../../../components/primitives/AppText';
 import {Icon} from '../../../../components/primitives/Icon';
 import {formatDayAndMonth, getLocalizedText, joinDetails} from '../../../../i18n/formatters';
 import type {StaffActivityListing} from '../../../../services/generated/models';
@@ -30,9 +30,11 @@ export function ActivityListItem({
         activity={activity}
         details={[scheduleText]}
         trailing={<Icon name="forward" size={16} color="outline" />}>
-        <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+        <View className="flex-row items-center gap-2 pt-0.5">
           <PublicationBadge isPublished={activity.published} />
-          <Badge label={getLocalizedText(activity.area, 'name')} />
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+            {getLocalizedText(activity.area, 'name')}
+          </AppText>
         </View>
       </ActivityRow>
     </TouchableCard>
