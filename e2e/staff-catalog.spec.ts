@@ -22,6 +22,13 @@ function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', {name, exact: true}).fill(text);
 }
 
+async function signOut(page: Page) {
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+  await expect(page.getByRole('tablist')).toBeHidden();
+}
+
 test('a participant sees the activity that staff published from an empty database', async ({
   api,
   page,
@@ -41,6 +48,8 @@ test('a participant sees the activity that staff published from an empty databas
   await pressButton(page, 'Save');
   await pressButton(page, 'Publish');
   await expect(page.getByRole('button', {name: 'Unpublish'})).toBeVisible();
+  await pressButton(page, 'Back');
+  await signOut(page);
 
   await openApp(page, '/', (await createUser(api)).token);
   const card = page.getByRole('button', {name: 'Sunset padel'}).first();
@@ -145,6 +154,14 @@ test('a deleted session leaves the list of its activity', async ({api, page}) =>
   await pressButton(page, 'Yes, delete');
 
   await expect(page.getByText('No upcoming sessions')).toBeVisible();
+});
+
+test('signing out of the console leads to Welcome', async ({api, page, t}) => {
+  await openApp(page, '/staff/today', (await createStaffUser(api)).token);
+
+  await signOut(page);
+
+  await expect(page.getByRole('button', {name: t('auth.phone.continue')})).toBeVisible();
 });
 
 test('the app restarts in the console', async ({api, page}) => {

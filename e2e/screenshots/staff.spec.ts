@@ -30,6 +30,16 @@ test.describe('with demo data', () => {
     await page.getByRole('button', {name: t('staff.today.nextWeek')}).click();
     await expect(sessionCard).toBeVisible();
     await saveScreenshot('staff/schedule');
+    await openSheet(page, t('staff.today.chooseDay'));
+    await saveScreenshot('staff/schedule-calendar');
+    await closeSheet(page);
+
+    await page.getByRole('button', {name: t('staff.session.new')}).click();
+    await expect(
+      page.getByRole('button', {name: t('staff.activity.published')}).first(),
+    ).toBeVisible();
+    await saveScreenshot('staff/session-choose-activity');
+    await page.getByRole('button', {name: t('common.back'), exact: true}).click();
 
     await sessionCard.click();
     await expect(page.getByText(t('staff.session.statusLabel'))).toBeVisible();

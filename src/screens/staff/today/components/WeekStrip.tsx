@@ -31,12 +31,14 @@ function DayButton({day, isSelected, isToday, onPress}: DayButtonProps) {
       hitSlop={2}
       onPress={onPress}
       className={clsx(
-        'min-h-14 flex-1 items-center justify-center rounded-[18px] border',
+        'min-h-14 shrink grow items-center justify-center rounded-[18px] border',
         isSelected ? 'bg-action' : 'bg-surface',
         isToday || isSelected ? 'border-action' : 'border-surface',
       )}>
       <AppText
         variant="caption"
+        align="center"
+        className="min-w-[30px]"
         color={isSelected ? 'onAction' : 'textSecondary'}
         numberOfLines={1}
         adjustsFontSizeToFit>
