@@ -10,14 +10,15 @@ import CalendarAdd from 'iconsax-react-nativejs/dist/esm/CalendarAdd';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
 import Card from 'iconsax-react-nativejs/dist/esm/Card';
+import CardReceive from 'iconsax-react-nativejs/dist/esm/CardReceive';
 import Cards from 'iconsax-react-nativejs/dist/esm/Cards';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
-import Chart2 from 'iconsax-react-nativejs/dist/esm/Chart2';
+import Chart1 from 'iconsax-react-nativejs/dist/esm/Chart1';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
-import Crown1 from 'iconsax-react-nativejs/dist/esm/Crown1';
+import Crown from 'iconsax-react-nativejs/dist/esm/Crown';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import DocumentDownload from 'iconsax-react-nativejs/dist/esm/DocumentDownload';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
@@ -41,7 +42,6 @@ import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import Man from 'iconsax-react-nativejs/dist/esm/Man';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
-import MoneyRecive from 'iconsax-react-nativejs/dist/esm/MoneyRecive';
 import Moon from 'iconsax-react-nativejs/dist/esm/Moon';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import People from 'iconsax-react-nativejs/dist/esm/People';
@@ -79,14 +79,14 @@ export const ICONS = {
   camera: Camera,
   card: Card,
   cards: Cards,
-  chart: Chart2,
+  chart: Chart1,
   checkCircle: TickCircle,
   clock: Clock,
   closeCircle: CloseCircle,
   coffee: Coffee,
   collapse: ArrowUp2,
   credit: TicketStar,
-  crown: Crown1,
+  crown: Crown,
   document: DocumentText,
   download: DocumentDownload,
   edit: Edit2,
@@ -117,7 +117,7 @@ export const ICONS = {
   qrCode: ScanBarcode,
   receipt: ReceiptText,
   refresh: RefreshCircle,
-  refund: MoneyRecive,
+  refund: CardReceive,
   repeat: Repeat,
   scan: Scan,
   search: SearchNormal1,
