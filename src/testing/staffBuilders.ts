@@ -21,5 +21,5 @@ export function buildStaffSession(overrides: Partial<StaffSession> = {}): StaffS
 }
 
 export function buildDaySchedule(sessions: StaffSession[]): DaySchedule {
-  return {sessions, sessionCount: sessions.length, placesSold: 0, salesFils: 0};
+  return {sessions, sessionCount: sessions.length, placesSold: 0, salesFils: 0, attentionCount: 0};
 }

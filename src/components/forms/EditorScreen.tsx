@@ -24,14 +24,26 @@ import {OfflineBanner} from '../feedback/OfflineBanner';
 import {ActionBar} from '../layout/ActionBar';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
+import {ConfirmSheet} from '../sheets/ConfirmSheet';
 import {LeaveGuard} from '../sheets/LeaveGuard';
+import {useSheet} from '../sheets/useSheet';
 import {FormScrollView} from './FormScrollView';
+
+/** A question that the user answers before values for which `isRequired` is true are saved. */
+interface SaveConfirmation<Output> {
+  isRequired: (values: Output) => boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  details?: ReactNode;
+}
 
 interface EditorScreenProps<Values extends FieldValues, Output, Result> {
   title: string;
   headerAction?: ReactNode;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
+  confirmation?: SaveConfirmation<Output>;
   saveValues: (values: Output, headers: IdempotencyHeaders) => Promise<Result>;
   /** Leaves the screen, which no longer asks about unsaved changes. */
   onSaved: (result: Result) => void;
@@ -45,7 +57,7 @@ interface EditorScreenProps<Values extends FieldValues, Output, Result> {
 /** The props of a component that creates a form and renders it in an EditorScreen. */
 export interface EditorProps<Values extends FieldValues, Output, Result> extends Pick<
   EditorScreenProps<Values, Output, Result>,
-  'title' | 'submitLabel' | 'saveValues' | 'onSaved' | 'onReload'
+  'title' | 'submitLabel' | 'confirmation' | 'saveValues' | 'onSaved' | 'onReload'
 > {
   defaultValues: Values;
 }
@@ -56,6 +68,7 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
   headerAction,
   form,
   submitLabel,
+  confirmation,
   saveValues,
   onSaved,
   onReload,
@@ -65,6 +78,7 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
+  const confirmationSheet = useSheet();
   const {isDirty} = useFormState({control: form.control});
   const [saved, setSaved] = useState<{result: Result}>();
   const {mutate, isPending, error} = useIdempotentMutation({
@@ -83,12 +97,21 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
       .find(name => form.getValues(name) !== undefined);
   }
 
-  const submitForm = form.handleSubmit(values => {
-    Keyboard.dismiss();
+  function sendValues(values: Output) {
+    confirmationSheet.close();
     mutate(values, result => {
       void queryClient.invalidateQueries();
       setSaved({result});
     });
+  }
+
+  const submitForm = form.handleSubmit(values => {
+    Keyboard.dismiss();
+    if (confirmation?.isRequired(values)) {
+      confirmationSheet.open();
+    } else {
+      sendValues(values);
+    }
   });
 
   // An effect, so that LeaveGuard is inactive before `onSaved` navigates.
@@ -135,6 +158,18 @@ export function EditorScreen<Values extends FieldValues, Output, Result>({
           onPress={submitForm}
         />
       </ActionBar>
+      {confirmation && (
+        <ConfirmSheet
+          {...confirmationSheet.props}
+          title={confirmation.title}
+          message={confirmation.message}
+          confirmLabel={confirmation.confirmLabel}
+          dismissLabel={t('editor.discard.dismiss')}
+          onConfirm={form.handleSubmit(sendValues)}
+          isBusy={isPending}>
+          {confirmation.details}
+        </ConfirmSheet>
+      )}
       <LeaveGuard
         isActive={isDirty && !saved}
         title={t('editor.discard.title')}

@@ -16,6 +16,7 @@ interface ConfirmSheetProps extends SheetControlProps {
   onConfirm: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
+  isConfirmDisabled?: boolean;
   error?: ApiError | null;
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive,
   isBusy,
+  isConfirmDisabled,
   error,
   children,
   ...sheetProps
@@ -43,6 +45,7 @@ export function ConfirmSheet({
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isBusy}
+            isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
           <Button

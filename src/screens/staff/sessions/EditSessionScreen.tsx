@@ -7,7 +7,6 @@ import {Banner} from '../../../components/feedback/Banner';
 import {showToast} from '../../../components/feedback/toast';
 import {EditorLoader} from '../../../components/forms/EditorLoader';
 import {EditorScreen} from '../../../components/forms/EditorScreen';
-import {Card} from '../../../components/layout/Card';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import type {StaffSession} from '../../../services/generated/models';
@@ -17,7 +16,7 @@ import {formatDinars} from '../../../utils/money';
 import {buildTimeOfDay} from '../../../utils/timeOfDay';
 import {SalesFields} from './components/SalesFields';
 import {SessionActivityCard} from './components/SessionActivityCard';
-import {SessionTimeRows} from './components/SessionTimeRows';
+import {TimeChange} from './components/TimeChange';
 import {TimeFields} from './components/TimeFields';
 import {
   NO_REPEAT,
@@ -26,6 +25,8 @@ import {
   type SessionFormValues,
   sessionSchema,
 } from './sessionSchema';
+
+const TIME_FIELDS = ['day', 'time', 'durationMin'] as const;
 
 function buildFormValues(session: StaffSession): SessionFormValues {
   return {
@@ -41,10 +42,16 @@ function buildFormValues(session: StaffSession): SessionFormValues {
 function EditSessionForm({session, onReload}: {session: StaffSession; onReload: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const hasBookers = session.takenCount > 0;
+  const defaultValues = buildFormValues(session);
   const form: SessionForm = useForm({
     resolver: zodResolver(sessionSchema),
-    defaultValues: buildFormValues(session),
+    defaultValues,
   });
+
+  function hasTimeChanged(values: SessionFormOutput) {
+    return TIME_FIELDS.some(field => String(values[field]) !== defaultValues[field]);
+  }
 
   function saveSession({day, time, durationMin, capacity, priceFils}: SessionFormOutput) {
     const {id, version} = session;
@@ -60,19 +67,20 @@ function EditSessionForm({session, onReload}: {session: StaffSession; onReload: 
     <EditorScreen
       title={t('staff.session.edit')}
       form={form}
+      confirmation={{
+        isRequired: values => hasBookers && hasTimeChanged(values),
+        title: t('staff.session.move.title'),
+        message: t('staff.session.move.message'),
+        confirmLabel: t('staff.session.move.confirm'),
+        details: <TimeChange form={form} previousValues={defaultValues} />,
+      }}
       saveValues={saveSession}
       onSaved={finishEdit}
       onReload={onReload}>
       <SessionActivityCard activity={session.activity} />
       <SectionHeader title={t('staff.session.timeSection')} />
-      {session.takenCount === 0 ? (
-        <TimeFields form={form} />
-      ) : (
-        <Card className="gap-3 p-4">
-          <SessionTimeRows session={session} />
-          <Banner tone="info" icon="lock" message={t('refusals.session_not_movable')} />
-        </Card>
-      )}
+      {hasBookers && <Banner tone="info" icon="bell" message={t('staff.session.move.notice')} />}
+      <TimeFields form={form} />
       <SalesFields form={form} takenCount={session.takenCount} />
     </EditorScreen>
   );

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
+import {Banner} from '../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {ActionBar} from '../../../components/layout/ActionBar';
 import {Card, Divider} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/layout/DetailRow';
+import {MenuCard} from '../../../components/layout/MenuRow';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
@@ -17,6 +19,7 @@ import type {RootStackScreenProps} from '../../../navigation/types';
 import {deleteSession, useGetStaffSession} from '../../../services/generated/staff';
 import {DeleteButton} from '../components/DeleteButton';
 import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {CancelSessionRow} from './components/CancelSessionRow';
 import {OccupancyCard} from './components/OccupancyCard';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {SessionTimeRows} from './components/SessionTimeRows';
@@ -44,7 +47,8 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
       <ScreenHeader
         title={t('staff.session.title')}
         action={
-          session.takenCount === 0 && (
+          session.takenCount === 0 &&
+          session.status !== 'cancelled' && (
             <DeleteButton recordType="session" deleteRecord={() => deleteSession(sessionId)} />
           )
         }
@@ -53,7 +57,11 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
         <OfflineBanner savedAt={dataUpdatedAt} message={t('staff.offline')} />
         {!isOffline && <ErrorBanner error={error} onRetry={refetch} />}
         <SessionActivityCard activity={session.activity} />
-        <OccupancyCard session={session} />
+        {session.status === 'cancelled' ? (
+          <Banner tone="danger" icon="closeCircle" message={t('staff.session.cancel.notice')} />
+        ) : (
+          <OccupancyCard session={session} />
+        )}
         <Card className="gap-3 p-4">
           <SessionTimeRows session={session} />
           <Divider />
@@ -71,6 +79,11 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
             value={t(`staff.session.status.${session.status}`)}
           />
         </Card>
+        {session.status === 'scheduled' && (
+          <MenuCard>
+            <CancelSessionRow sessionId={sessionId} />
+          </MenuCard>
+        )}
         {session.takenCount > 0 && (
           <AppText variant="caption" color="textSecondary" align="center">
             {t('staff.session.delete.unavailable')}

@@ -1,5 +1,6 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
+import {buildRefusal} from '../../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../../testing/fakeNetwork';
 import {renderApp} from '../../../testing/renderApp';
 import {buildStaffActivity, buildStaffSession, STAFF_USER} from '../../../testing/staffBuilders';
@@ -42,10 +43,44 @@ it.each([
   expect(getRequestBodies('put', SESSION_URL)).toMatchObject([{time: expectedTime}]);
 });
 
-it('offers no time picker once places are taken', async () => {
-  await renderEditSession(buildStaffSession({takenCount: 1}));
+describe('a booked session', () => {
+  beforeEach(() => renderEditSession(buildStaffSession({takenCount: 1})));
 
-  expect(screen.queryByRole('button', {name: /Start time/})).not.toBeOnTheScreen();
+  it('is not moved before a confirmation', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Duration'), '60');
+    await pressSave();
+
+    expect(await screen.findByText(/Everyone who booked is told the new time/)).toBeOnTheScreen();
+    expect(getRequestBodies('put', SESSION_URL)).toEqual([]);
+  });
+
+  it('is moved after the confirmation', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Duration'), '60');
+    await pressSave();
+    await userEvent.press(await screen.findByRole('button', {name: 'Move and notify'}));
+
+    expect(getRequestBodies('put', SESSION_URL)).toMatchObject([{durationMin: 60}]);
+  });
+
+  it('changes price without a confirmation', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Price'), '7');
+    await pressSave();
+
+    expect(getRequestBodies('put', SESSION_URL)).toMatchObject([{priceFils: 7000}]);
+  });
+});
+
+it('saves over the latest version after an edit conflict', async () => {
+  fakeApi.onPut(SESSION_URL).reply(409, buildRefusal('edit_conflict'));
+  await renderEditSession();
+  await pressSave();
+  fakeApi.onGet(SESSION_URL).reply(200, buildStaffSession({version: 2, capacity: 12}));
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Load latest'}));
+  await screen.findByDisplayValue('12');
+  await pressSave();
+
+  expect(getRequestBodies('put', SESSION_URL)[1]).toMatchObject({version: 2, capacity: 12});
 });
 
 it('requires a weekday for a weekly repeat', async () => {

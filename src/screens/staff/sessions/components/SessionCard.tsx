@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {TouchableCard} from '../../../../components/layout/Card';
+import {Icon} from '../../../../components/primitives/Icon';
 import type {StaffSession} from '../../../../services/generated/models';
 import {useLiveCounts} from '../hooks/useLiveCounts';
 import {OccupancyRing} from './Occupancy';
@@ -17,7 +18,11 @@ export function SessionCard({session, children}: {session: StaffSession; childre
       onPress={() => navigation.navigate('StaffSession', {sessionId: session.id})}
       className="flex-row items-center gap-3 p-3">
       <View className="flex-1">{children}</View>
-      <OccupancyRing session={session} size={30} />
+      {session.status === 'cancelled' ? (
+        <Icon name="closeCircle" size={30} color="danger" isFilled />
+      ) : (
+        <OccupancyRing session={session} size={30} />
+      )}
     </TouchableCard>
   );
 }
