@@ -33,7 +33,7 @@ test('checkout, failure and success', async ({api, page, saveScreenshot, t}) => 
 
   await page.getByRole('button', {name: t('common.retry')}).click();
   await completeGatewayPage(page);
-  await expect(page.getByText(t('checkout.success.title'))).toBeVisible();
+  await expect(page.getByText(t('checkout.success.title_booking'))).toBeVisible();
   await saveScreenshot('checkout/success');
 });
 
@@ -94,6 +94,6 @@ test('attempts that outlive their hold', async ({api, page, saveScreenshot, t}) 
   await saveScreenshot('checkout/confirming');
 
   await api.post(latePayment.pageUrl, {form: {outcome: 'captured'}});
-  await expect(page.getByText(t('checkout.refund.reasons.late_capture'))).toBeVisible();
+  await expect(page.getByText(t('checkout.refund.reasons.booking.late_capture'))).toBeVisible();
   await saveScreenshot('checkout/refund');
 });

@@ -16,12 +16,18 @@ import favouritesAr from '../../translations/favourites/ar.json';
 import favouritesEn from '../../translations/favourites/en.json';
 import homeAr from '../../translations/home/ar.json';
 import homeEn from '../../translations/home/en.json';
+import packagesAr from '../../translations/packages/ar.json';
+import packagesEn from '../../translations/packages/en.json';
+import paymentsAr from '../../translations/payments/ar.json';
+import paymentsEn from '../../translations/payments/en.json';
 import profileAr from '../../translations/profile/ar.json';
 import profileEn from '../../translations/profile/en.json';
 import refusalsAr from '../../translations/refusals/ar.json';
 import refusalsEn from '../../translations/refusals/en.json';
 import staffAr from '../../translations/staff/ar.json';
 import staffEn from '../../translations/staff/en.json';
+import staffSalesAr from '../../translations/staffSales/ar.json';
+import staffSalesEn from '../../translations/staffSales/en.json';
 
 /** The words that every screen shares, and one section for each area of the app. */
 export const resources = {
@@ -36,9 +42,12 @@ export const resources = {
       coaches: coachesEn,
       favourites: favouritesEn,
       home: homeEn,
+      packages: packagesEn,
+      payments: paymentsEn,
       profile: profileEn,
       refusals: refusalsEn,
       staff: staffEn,
+      staffSales: staffSalesEn,
     },
   },
   ar: {
@@ -52,9 +61,12 @@ export const resources = {
       coaches: coachesAr,
       favourites: favouritesAr,
       home: homeAr,
+      packages: packagesAr,
+      payments: paymentsAr,
       profile: profileAr,
       refusals: refusalsAr,
       staff: staffAr,
+      staffSales: staffSalesAr,
     },
   },
 };

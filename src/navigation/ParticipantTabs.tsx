@@ -13,6 +13,7 @@ const Tab = createBottomTabNavigator<ParticipantTabParamList>();
 const ICON_BY_ROUTE: Record<keyof ParticipantTabParamList, IconName> = {
   Discover: 'home',
   Bookings: 'ticket',
+  Packages: 'gift',
   Profile: 'user',
 };
 

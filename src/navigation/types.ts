@@ -8,6 +8,7 @@ import type {StaffStackParamList} from './staff/routes';
 export type ParticipantTabParamList = {
   Discover: undefined;
   Bookings: undefined;
+  Packages: undefined;
   Profile: undefined;
 };
 

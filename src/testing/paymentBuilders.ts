@@ -3,7 +3,13 @@ import {buildActivity, buildBooking, buildSession, CURRENT_TIME} from './builder
 
 /** An unpaid booking whose hold has 10 minutes left at CURRENT_TIME. */
 export function buildHold(overrides: Partial<BookingResponse> = {}): BookingResponse {
-  return buildBooking({status: 'pending_payment', ticket: null, ...overrides});
+  return buildBooking({
+    status: 'pending_payment',
+    ticket: null,
+    paymentId: null,
+    cancellationReturn: null,
+    ...overrides,
+  });
 }
 
 export function buildQuote(overrides: Partial<QuoteResponse> = {}): QuoteResponse {
@@ -12,6 +18,10 @@ export function buildQuote(overrides: Partial<QuoteResponse> = {}): QuoteRespons
     session: buildSession(),
     qty: 1,
     maxQty: 6,
+    packageOptions: [],
+    preselectedOwnershipId: null,
+    appliedPackage: null,
+    subtotalFils: overrides.totalFils ?? 5000,
     totalFils: 5000,
     paymentMethods: ['knet', 'card'],
     cancellableUntil: '2027-01-14T16:30:00Z',
@@ -24,11 +34,19 @@ export function buildPayment(overrides: Partial<PaymentResponse> = {}): PaymentR
   return {
     id: 'payment-1',
     bookingId: 'booking-1',
+    booking: {id: 'booking-1', qty: 1, session: {...buildSession(), activity: buildActivity()}},
+    packageOwnershipId: null,
+    packageOwnership: null,
     method: 'knet',
     amountFils: 5000,
     status: 'initiated',
     failureReason: null,
     reference: 'YM84K2P7',
+    gatewayRef: null,
+    transactionId: null,
+    bankReference: null,
+    authorizationCode: null,
+    createdAt: CURRENT_TIME,
     updatedAt: CURRENT_TIME,
     refund: null,
     pageUrl: 'https://gateway.test/pay',

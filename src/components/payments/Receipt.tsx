@@ -2,11 +2,24 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {formatDateTime, formatMoney} from '../../i18n/formatters';
-import type {PaymentResponse} from '../../services/generated/models';
+import type {Receipt as ReceiptResponse} from '../../services/generated/models';
 import {DetailRow} from '../layout/DetailRow';
 
+const GATEWAY_ID_FIELDS = [
+  'gatewayRef',
+  'transactionId',
+  'bankReference',
+  'authorizationCode',
+] as const;
+
+interface ReceiptProps {
+  payment: ReceiptResponse;
+  /** Adds the ids that the gateway and the bank have given to `payment`. */
+  hasGatewayIds?: boolean;
+}
+
 /** The rows of one payment attempt, for use inside a card. */
-export function Receipt({payment}: {payment: PaymentResponse}) {
+export function Receipt({payment, hasGatewayIds = false}: ReceiptProps) {
   const {t} = useTranslation();
 
   return (
@@ -18,6 +31,15 @@ export function Receipt({payment}: {payment: PaymentResponse}) {
       />
       <DetailRow label={t('checkout.receipt.reference')} value={payment.reference} />
       <DetailRow label={t('checkout.receipt.time')} value={formatDateTime(payment.updatedAt)} />
+      {hasGatewayIds &&
+        GATEWAY_ID_FIELDS.map(field => {
+          const value = payment[field];
+          return (
+            value !== null && (
+              <DetailRow key={field} label={t(`payments.gatewayIds.${field}`)} value={value} />
+            )
+          );
+        })}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {invalidatePaths} from '../../services/queryClient';
 import {PERSISTED_QUERY_OPTIONS} from '../../services/queryPersistence';
 import {getServerTime} from '../../services/serverClock';
 import {hasUsableTicket} from '../../utils/bookingState';
+import {invalidateOwnerships} from '../packages/ownershipCache';
 
 const DETAIL_QUERY_KEY = ['/bookings/:id'];
 
@@ -54,5 +55,6 @@ export function recordBookingChange(queryClient: QueryClient, booking: BookingRe
   if (booking.status !== previousStatus) {
     void queryClient.invalidateQueries({queryKey: getListBookingsQueryKey()});
     void invalidatePaths(queryClient, ['/activities']);
+    invalidateOwnerships(queryClient);
   }
 }

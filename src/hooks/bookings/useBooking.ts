@@ -3,14 +3,8 @@ import {useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-que
 import {getBooking} from '../../services/generated/bookings';
 import type {BookingResponse} from '../../services/generated/models';
 import {PERSISTED_QUERY_OPTIONS} from '../../services/queryPersistence';
+import {getRefundPollInterval, getUnpaidPollInterval} from '../payments/pollIntervals';
 import {getBookingQueryKey, recordBookingChange} from './bookingCache';
-
-const HOLD_POLL_INTERVAL_MS = 3000;
-
-/** A hold is polled, because the server can confirm or expire it at any time. */
-export function getHoldPollInterval(booking: BookingResponse | undefined): number | false {
-  return booking?.status === 'pending_payment' && HOLD_POLL_INTERVAL_MS;
-}
 
 export function useBooking(bookingId: string): UseQueryResult<BookingResponse> {
   const queryClient = useQueryClient();
@@ -23,6 +17,7 @@ export function useBooking(bookingId: string): UseQueryResult<BookingResponse> {
       recordBookingChange(queryClient, booking);
       return booking;
     },
-    refetchInterval: query => getHoldPollInterval(query.state.data),
+    refetchInterval: ({state: {data: booking}}) =>
+      booking && (getUnpaidPollInterval(booking) || getRefundPollInterval(booking.refund)),
   });
 }

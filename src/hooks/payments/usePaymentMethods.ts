@@ -1,16 +1,26 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 
-import {type ApiError} from '../../services/apiError';
-import {useGetQuote} from '../../services/generated/checkout';
-import type {BookingResponse, PaymentMethod} from '../../services/generated/models';
+import {getPackageQuote, getQuote} from '../../services/generated/checkout';
+import type {PaymentMethod} from '../../services/generated/models';
+import type {Order} from '../../utils/order';
 
-/** Returns the query of the methods with which the hold `booking` can be paid. */
-export function usePaymentMethods(booking: BookingResponse): UseQueryResult<PaymentMethod[]> {
-  return useGetQuote<PaymentMethod[], ApiError>(
-    {sessionId: booking.session.id, qty: booking.qty},
-    {query: {select: quote => quote.paymentMethods}},
-  );
+/** Returns the query of the methods with which `order` can be paid. */
+export function usePaymentMethods(order: Order): UseQueryResult<PaymentMethod[]> {
+  const params =
+    order.kind === 'booking'
+      ? {sessionId: order.booking.session.id, qty: order.booking.qty}
+      : {packageId: order.ownership.packageId};
+
+  return useQuery({
+    queryKey: ['/quote', params, 'paymentMethods'],
+    async queryFn({signal}) {
+      const quote = await (params.packageId === undefined
+        ? getQuote(params, undefined, signal)
+        : getPackageQuote(params.packageId, undefined, signal));
+      return quote.paymentMethods;
+    },
+  });
 }
 
 /** Returns the user's choice among `methods`, by default the first, and its setter. */

@@ -20,7 +20,7 @@ export async function startResumablePayment(
   return payment;
 }
 
-/** Starts an attempt to pay for an existing hold. */
+/** Starts an attempt to pay for an existing hold or package purchase. */
 export function usePaymentStart(): IdempotentMutation<PaymentStartRequest, PaymentResponse> {
   const queryClient = useQueryClient();
 

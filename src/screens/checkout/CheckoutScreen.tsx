@@ -10,7 +10,7 @@ import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetQuote} from '../../services/generated/checkout';
 import type {BookingResponse} from '../../services/generated/models';
 import {CheckoutForm} from './components/CheckoutForm';
-import {SuccessView} from './components/SuccessView';
+import {NothingDueView} from './components/SuccessView';
 import {type CheckoutInput, useCheckout} from './hooks/useCheckout';
 
 const MAX_QTY = 10;
@@ -73,7 +73,7 @@ export function CheckoutScreen({navigation, route}: RootStackScreenProps<'Checko
   }
 
   if (confirmedBooking) {
-    return <SuccessView booking={confirmedBooking} />;
+    return <NothingDueView booking={confirmedBooking} />;
   }
   return (
     <Screen>

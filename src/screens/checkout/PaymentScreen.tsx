@@ -13,14 +13,14 @@ import {PendingView} from './components/PendingView';
 import {RefundView} from './components/RefundView';
 import {SuccessView} from './components/SuccessView';
 
-function PaymentResult({payment, booking}: PaymentAttempt) {
+function PaymentResult({payment, order}: PaymentAttempt) {
   if (payment.refund) {
-    return <RefundView payment={payment} booking={booking} refund={payment.refund} />;
+    return <RefundView payment={payment} order={order} refund={payment.refund} />;
   }
   if (payment.status === 'captured') {
-    return <SuccessView payment={payment} booking={booking} />;
+    return <SuccessView payment={payment} order={order} />;
   }
-  return <FailureView payment={payment} booking={booking} />;
+  return <FailureView payment={payment} order={order} />;
 }
 
 export function PaymentScreen({route}: RootStackScreenProps<'Payment'>) {

@@ -15,6 +15,10 @@ const APPEARANCE_BY_STATE: Record<BookingState, {icon: IconName; tone?: Tone}> =
   hold_expired: {icon: 'timer'},
   hold_released: {icon: 'closeCircle'},
   hold_replaced: {icon: 'repeat'},
+  user_cancelled: {icon: 'closeCircle', tone: 'danger'},
+  staff_cancelled: {icon: 'closeCircle', tone: 'danger'},
+  session_cancelled: {icon: 'closeCircle', tone: 'danger'},
+  payment_voided: {icon: 'closeCircle', tone: 'danger'},
 };
 
 export function BookingStateBadge({state}: {state: BookingState}) {

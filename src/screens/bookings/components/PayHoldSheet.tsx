@@ -19,7 +19,12 @@ export function PayHoldSheet({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const paymentStart = usePaymentStart();
-  const {data: methods = [], error, isPending, refetch} = usePaymentMethods(booking);
+  const {
+    data: methods = [],
+    error,
+    isPending,
+    refetch,
+  } = usePaymentMethods({kind: 'booking', booking});
   const [method, setMethod] = useSelectedMethod(methods);
 
   function openPaymentPage() {

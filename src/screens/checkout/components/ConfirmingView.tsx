@@ -6,23 +6,26 @@ import {ActivityIndicator} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {Receipt} from '../../../components/payments/Receipt';
-import {useHoldSecondsLeft} from '../../../hooks/bookings/useHoldSecondsLeft';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
+import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {isOrderPayable} from '../../../utils/order';
 import {ResultLayout} from './ResultLayout';
 
 const SLOW_RESULT_DELAY_MS = 15_000;
+const CLOCK_INTERVAL_MS = 1000;
 
 interface ConfirmingViewProps extends PaymentAttempt {
   onReopenPage: () => void;
 }
 
-export function ConfirmingView({payment, booking, onReopenPage}: ConfirmingViewProps) {
+export function ConfirmingView({payment, order, onReopenPage}: ConfirmingViewProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useNavigation<RootStackScreenProps<'Payment'>['navigation']>();
-  const canReopenPage = useHoldSecondsLeft(booking) > 0 && payment.pageUrl !== null;
+  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const canReopenPage = isOrderPayable(order, currentTime) && payment.pageUrl !== null;
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
@@ -33,8 +36,10 @@ export function ConfirmingView({payment, booking, onReopenPage}: ConfirmingViewP
   const actions = (
     <>
       <Button
-        label={t('checkout.confirming.openBookings')}
-        onPress={() => navigation.popTo('Tabs', {screen: 'Bookings'})}
+        label={t('checkout.openTab', {context: order.kind})}
+        onPress={() =>
+          navigation.popTo('Tabs', {screen: order.kind === 'booking' ? 'Bookings' : 'Packages'})
+        }
       />
       {canReopenPage && (
         <Button
@@ -51,7 +56,11 @@ export function ConfirmingView({payment, booking, onReopenPage}: ConfirmingViewP
       tone="accent"
       icon="clock"
       title={t('checkout.confirming.title')}
-      message={t(isSlow ? 'checkout.confirming.slow' : 'checkout.confirming.message')}
+      message={
+        isSlow
+          ? t('checkout.confirming.slow', {context: order.kind})
+          : t('checkout.confirming.message')
+      }
       details={<Receipt payment={payment} />}
       actions={isSlow && actions}>
       <OfflineBanner message={t('checkout.confirming.offline')} />

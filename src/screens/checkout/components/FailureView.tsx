@@ -7,24 +7,31 @@ import {Banner} from '../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {Receipt} from '../../../components/payments/Receipt';
-import {useHoldSecondsLeft} from '../../../hooks/bookings/useHoldSecondsLeft';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
 import {usePaymentMethods} from '../../../hooks/payments/usePaymentMethods';
 import {usePaymentStart} from '../../../hooks/payments/usePaymentStart';
+import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import type {PaymentMethod} from '../../../services/generated/models';
+import {isOrderFulfilled, isOrderPayable, type Order} from '../../../utils/order';
 import {HoldCountdownCard} from './HoldCountdownCard';
 import {NextStepButton} from './NextStepButton';
 import {ResultLayout} from './ResultLayout';
 
-function RetryActions({payment, booking}: PaymentAttempt) {
+const CLOCK_INTERVAL_MS = 1000;
+
+function RetryActions({payment, order}: PaymentAttempt) {
   const {t} = useTranslation();
   const navigation = useNavigation<RootStackScreenProps<'Payment'>['navigation']>();
   const isOffline = useIsOffline();
   const paymentStart = usePaymentStart();
   const [pressedMethod, setPressedMethod] = useState<PaymentMethod>();
-  const otherMethod = usePaymentMethods(booking).data?.find(method => method !== payment.method);
+  const otherMethod = usePaymentMethods(order).data?.find(method => method !== payment.method);
+  const orderReference =
+    order.kind === 'booking'
+      ? {bookingId: order.booking.id}
+      : {packageOwnershipId: order.ownership.id};
 
   function getButtonProps(method: PaymentMethod) {
     return {
@@ -32,7 +39,7 @@ function RetryActions({payment, booking}: PaymentAttempt) {
       isDisabled: isOffline || (paymentStart.isPending && method !== pressedMethod),
       onPress() {
         setPressedMethod(method);
-        paymentStart.mutate({bookingId: booking.id, method}, ({id}) =>
+        paymentStart.mutate({...orderReference, method}, ({id}) =>
           navigation.setParams({paymentId: id}),
         );
       },
@@ -55,10 +62,32 @@ function RetryActions({payment, booking}: PaymentAttempt) {
   );
 }
 
-export function FailureView({payment, booking}: PaymentAttempt) {
+function OrderStatus({order}: {order: Order}) {
   const {t} = useTranslation();
-  const secondsLeft = useHoldSecondsLeft(booking);
-  const isHeld = secondsLeft > 0;
+
+  if (isOrderFulfilled(order)) {
+    return (
+      <Banner
+        tone="success"
+        icon="checkCircle"
+        message={t('checkout.failure.alreadyPaid', {context: order.kind})}
+      />
+    );
+  }
+  if (order.kind === 'booking') {
+    return <HoldCountdownCard booking={order.booking} />;
+  }
+  return (
+    order.ownership.status === 'cancelled' && (
+      <Banner tone="warning" icon="timer" message={t('refusals.purchase_ended')} />
+    )
+  );
+}
+
+export function FailureView({payment, order}: PaymentAttempt) {
+  const {t} = useTranslation();
+  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const isPayable = isOrderPayable(order, currentTime);
   const reason = t(`checkout.failure.reasons.${payment.failureReason ?? 'declined'}`);
 
   return (
@@ -66,20 +95,16 @@ export function FailureView({payment, booking}: PaymentAttempt) {
       tone="danger"
       icon="closeCircle"
       title={t('checkout.failure.title')}
-      message={isHeld ? `${reason}\n${t('checkout.failure.hint')}` : reason}
+      message={isPayable ? `${reason}\n${t('checkout.failure.hint')}` : reason}
       details={<Receipt payment={payment} />}
       actions={
-        isHeld ? (
-          <RetryActions payment={payment} booking={booking} />
+        isPayable ? (
+          <RetryActions payment={payment} order={order} />
         ) : (
-          <NextStepButton booking={booking} />
+          <NextStepButton order={order} />
         )
       }>
-      {booking.ticket ? (
-        <Banner tone="success" icon="checkCircle" message={t('checkout.failure.alreadyPaid')} />
-      ) : (
-        <HoldCountdownCard secondsLeft={secondsLeft} expiresAt={booking.holdExpiresAt} />
-      )}
+      <OrderStatus order={order} />
     </ResultLayout>
   );
 }

@@ -25,7 +25,7 @@ interface GatewayViewProps extends PaymentAttempt {
   onReturn: () => void;
 }
 
-export function GatewayView({payment, booking, pageUrl, onReturn}: GatewayViewProps) {
+export function GatewayView({payment, order, pageUrl, onReturn}: GatewayViewProps) {
   const {t} = useTranslation();
   const {PaymentPage} = useDeviceServices();
   const paddingBottom = useSafeBottomInset();
@@ -36,7 +36,7 @@ export function GatewayView({payment, booking, pageUrl, onReturn}: GatewayViewPr
       <ScreenHeader title={t('checkout.page.title')} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-gutter pb-3">
         <IconLabel icon="lock" label={formatMoney(payment.amountFils)} />
-        <HoldTimer booking={booking} />
+        {order.kind === 'booking' && <HoldTimer booking={order.booking} />}
       </View>
       <Divider />
       <View className="flex-1" style={{paddingBottom}}>

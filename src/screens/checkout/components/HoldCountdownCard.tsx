@@ -5,19 +5,16 @@ import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/primitives/AppText';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {ProgressRing} from '../../../components/primitives/ProgressRing';
+import {useHoldSecondsLeft} from '../../../hooks/bookings/useHoldSecondsLeft';
 import {formatTime} from '../../../i18n/formatters';
+import type {BookingResponse} from '../../../services/generated/models';
 import {formatCountdown} from '../../../utils/countdown';
 
 const HOLD_DURATION_SECONDS = 600;
 
-export function HoldCountdownCard({
-  secondsLeft,
-  expiresAt,
-}: {
-  secondsLeft: number;
-  expiresAt: string;
-}) {
+export function HoldCountdownCard({booking}: {booking: BookingResponse}) {
   const {t} = useTranslation();
+  const secondsLeft = useHoldSecondsLeft(booking);
   const stage = secondsLeft > 0 ? 'active' : 'ended';
 
   return (
@@ -38,7 +35,7 @@ export function HoldCountdownCard({
       <View aria-live="polite" className="flex-1 gap-0.5">
         <AppText variant="label">{t(`checkout.hold.${stage}.title`)}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {t(`checkout.hold.${stage}.message`, {time: formatTime(expiresAt)})}
+          {t(`checkout.hold.${stage}.message`, {time: formatTime(booking.holdExpiresAt)})}
         </AppText>
       </View>
     </Card>

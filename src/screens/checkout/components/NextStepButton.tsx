@@ -3,13 +3,22 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
 import type {RootStackScreenProps} from '../../../navigation/types';
-import type {BookingResponse} from '../../../services/generated/models';
+import type {Order} from '../../../utils/order';
 
-/** Leads to the ticket of `booking`, or else back to its activity. The result leaves the stack. */
-export function NextStepButton({booking}: {booking: BookingResponse}) {
+/** Leads to what `order` bought, or else back to where it is sold. The result leaves the stack. */
+export function NextStepButton({order}: {order: Order}) {
   const {t} = useTranslation();
   const navigation = useNavigation<RootStackScreenProps<'Checkout' | 'Payment'>['navigation']>();
 
+  if (order.kind === 'package') {
+    return (
+      <Button
+        label={t('checkout.openTab', {context: order.kind})}
+        onPress={() => navigation.popTo('Tabs', {screen: 'Packages'})}
+      />
+    );
+  }
+  const {booking} = order;
   if (booking.ticket) {
     return (
       <Button

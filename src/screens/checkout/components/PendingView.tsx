@@ -5,7 +5,7 @@ import {LeaveGuard} from '../../../components/sheets/LeaveGuard';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
 import {getServerTime} from '../../../services/serverClock';
 import {clearPendingPayment} from '../../../store/pendingPaymentStore';
-import {getBookingState} from '../../../utils/bookingState';
+import {isOrderPayable} from '../../../utils/order';
 import {ConfirmingView} from './ConfirmingView';
 import {GatewayView} from './GatewayView';
 
@@ -14,8 +14,8 @@ export function PendingView({onReturn, ...attempt}: PaymentAttempt & {onReturn: 
   const {t} = useTranslation();
   const {pageUrl} = attempt.payment;
   // An open page outlives its hold, but an attempt resumed after the hold does not open one.
-  const [isPageOpen, setIsPageOpen] = useState(
-    () => getBookingState(attempt.booking, getServerTime()) === 'pending_payment',
+  const [isPageOpen, setIsPageOpen] = useState(() =>
+    isOrderPayable(attempt.order, getServerTime()),
   );
 
   function closePage() {
@@ -33,7 +33,7 @@ export function PendingView({onReturn, ...attempt}: PaymentAttempt & {onReturn: 
       <LeaveGuard
         isActive
         title={t('checkout.leave.title')}
-        message={t('checkout.leave.message')}
+        message={t('checkout.leave.message', {context: attempt.order.kind})}
         confirmLabel={t('checkout.leave.confirm')}
         dismissLabel={t('checkout.leave.dismiss')}
         onLeave={clearPendingPayment}

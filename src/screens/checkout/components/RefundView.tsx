@@ -7,12 +7,16 @@ import type {RefundResponse} from '../../../services/generated/models';
 import {NextStepButton} from './NextStepButton';
 import {ResultLayout} from './ResultLayout';
 
-/** Reports a capture that bought nothing and is being returned. */
-export function RefundView({payment, booking, refund}: PaymentAttempt & {refund: RefundResponse}) {
+/** Reports a capture that is being returned. */
+export function RefundView({payment, order, refund}: PaymentAttempt & {refund: RefundResponse}) {
   const {t} = useTranslation();
   const stage = refund.status === 'succeeded' ? 'complete' : 'pending';
+  const cause =
+    refund.reason === 'late_capture' || refund.reason === 'duplicate_capture'
+      ? refund.reason
+      : 'cancelled';
   const sentences = [
-    t(`checkout.refund.reasons.${refund.reason}`),
+    t(`checkout.refund.reasons.${order.kind}.${cause}`),
     t(`checkout.refund.${stage}.message`, {amount: formatMoney(payment.amountFils)}),
   ];
 
@@ -23,7 +27,7 @@ export function RefundView({payment, booking, refund}: PaymentAttempt & {refund:
       title={t(`checkout.refund.${stage}.title`)}
       message={sentences.join(' ')}
       details={<Receipt payment={payment} />}
-      actions={<NextStepButton booking={booking} />}
+      actions={<NextStepButton order={order} />}
     />
   );
 }

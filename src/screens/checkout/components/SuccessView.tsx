@@ -1,33 +1,60 @@
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../../components/layout/Card';
+import {OwnershipCard} from '../../../components/packages/OwnershipCard';
 import {Receipt} from '../../../components/payments/Receipt';
-import type {BookingResponse, PaymentResponse} from '../../../services/generated/models';
+import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
+import type {BookingResponse} from '../../../services/generated/models';
+import {useGetPackageOwnership} from '../../../services/generated/packages';
 import {NextStepButton} from './NextStepButton';
 import {ResultLayout} from './ResultLayout';
 import {SessionRow} from './SessionRow';
 
-interface SuccessViewProps {
-  booking: BookingResponse;
-  /** Undefined if nothing was due. */
-  payment?: PaymentResponse;
+function BookedSessionRow({booking}: {booking: BookingResponse}) {
+  return <SessionRow activity={booking.activity} session={booking.session} qty={booking.qty} />;
 }
 
-export function SuccessView({booking, payment}: SuccessViewProps) {
+/** Appears once it is refetched, because a cached balance predates the booking. */
+function UsedPackageCard({ownershipId}: {ownershipId: string}) {
+  const query = useGetPackageOwnership(ownershipId);
+  return query.isSuccess && query.isFetchedAfterMount && <OwnershipCard ownership={query.data} />;
+}
+
+/** Reports a booking that was confirmed without a payment. */
+export function NothingDueView({booking}: {booking: BookingResponse}) {
   const {t} = useTranslation();
-  const sessionRow = (
-    <SessionRow activity={booking.activity} session={booking.session} qty={booking.qty} />
-  );
 
   return (
     <ResultLayout
       tone="success"
       icon="checkCircle"
-      title={t('checkout.success.title')}
-      message={t(payment ? 'checkout.success.paid' : 'checkout.success.free')}
-      details={payment ? <Receipt payment={payment} /> : sessionRow}
-      actions={<NextStepButton booking={booking} />}>
-      {payment && <Card className="p-3">{sessionRow}</Card>}
+      title={t('checkout.success.title', {context: 'booking'})}
+      message={t('checkout.success.free')}
+      details={<BookedSessionRow booking={booking} />}
+      actions={<NextStepButton order={{kind: 'booking', booking}} />}>
+      {booking.packageOwnership && <UsedPackageCard ownershipId={booking.packageOwnership.id} />}
+    </ResultLayout>
+  );
+}
+
+export function SuccessView({payment, order}: PaymentAttempt) {
+  const {t} = useTranslation();
+
+  return (
+    <ResultLayout
+      tone="success"
+      icon="checkCircle"
+      title={t('checkout.success.title', {context: order.kind})}
+      message={t('checkout.success.paid', {context: order.kind})}
+      details={<Receipt payment={payment} />}
+      actions={<NextStepButton order={order} />}>
+      {order.kind === 'booking' ? (
+        <Card className="p-3">
+          <BookedSessionRow booking={order.booking} />
+        </Card>
+      ) : (
+        <OwnershipCard ownership={order.ownership} />
+      )}
     </ResultLayout>
   );
 }
