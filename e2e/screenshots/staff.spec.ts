@@ -1,22 +1,11 @@
-import type {Page} from '@playwright/test';
-
 import {expect, test} from '../support/fixtures';
 import {failRequests, openApp, stallRequests} from '../support/phone';
 import {createSession, createStaffUser, createUser, DEMO_PHONES, getToken} from '../support/server';
+import {closeSheet, openSheet} from '../support/sheets';
 
 const LONG_TITLE =
   'Sunset padel social night for beginners and returning players, with coaching, music and dinner on the Salmiya waterfront';
 const TIME_PATTERN = /\d:\d\d/;
-
-async function openSheet(page: Page, buttonName: string | RegExp) {
-  await page.getByRole('button', {name: buttonName}).click();
-  await expect(page.getByRole('dialog')).toBeInViewport({ratio: 0.95});
-}
-
-async function closeSheet(page: Page) {
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 test.describe('with demo data', () => {
   test.use({demoData: true});

@@ -15,6 +15,12 @@ export type StaffStackParamList = {
   NewSession: {activityId: string; day?: string};
   StaffSession: {sessionId: string};
   EditSession: {sessionId: string};
+  PackageEditor: {packageId: string} | undefined;
+  SessionBookings: {sessionId: string};
+  Sales: undefined;
+  Attention: undefined;
+  StaffBooking: {bookingId: string};
+  StaffPayment: {paymentId: string};
   Users: undefined;
 };
 
@@ -29,5 +35,11 @@ export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
   NewSession: 'staff/activities/:activityId/new-session',
   StaffSession: 'staff/sessions/:sessionId',
   EditSession: 'staff/sessions/:sessionId/edit',
+  PackageEditor: 'staff/package-editor',
+  SessionBookings: 'staff/sessions/:sessionId/bookings',
+  Sales: 'staff/sales',
+  Attention: 'staff/attention',
+  StaffBooking: 'staff/bookings/:bookingId',
+  StaffPayment: 'staff/payments/:paymentId',
   Users: 'staff/users',
 };

@@ -1,6 +1,12 @@
 import {ActivityEditorScreen} from '../../screens/activityEditor/ActivityEditorScreen';
 import {CoachEditorScreen} from '../../screens/coachEditor/CoachEditorScreen';
 import {StaffActivityScreen} from '../../screens/staff/catalog/StaffActivityScreen';
+import {PackageEditorScreen} from '../../screens/staff/packages/PackageEditorScreen';
+import {AttentionScreen} from '../../screens/staff/sales/AttentionScreen';
+import {SalesScreen} from '../../screens/staff/sales/SalesScreen';
+import {SessionBookingsScreen} from '../../screens/staff/sales/SessionBookingsScreen';
+import {StaffBookingScreen} from '../../screens/staff/sales/StaffBookingScreen';
+import {StaffPaymentScreen} from '../../screens/staff/sales/StaffPaymentScreen';
 import {ChooseActivityScreen} from '../../screens/staff/sessions/ChooseActivityScreen';
 import {EditSessionScreen} from '../../screens/staff/sessions/EditSessionScreen';
 import {NewSessionScreen} from '../../screens/staff/sessions/NewSessionScreen';
@@ -20,6 +26,12 @@ export const staffScreens = (
     <Stack.Screen name="NewSession" component={NewSessionScreen} />
     <Stack.Screen name="StaffSession" component={StaffSessionScreen} />
     <Stack.Screen name="EditSession" component={EditSessionScreen} />
+    <Stack.Screen name="PackageEditor" component={PackageEditorScreen} />
+    <Stack.Screen name="SessionBookings" component={SessionBookingsScreen} />
+    <Stack.Screen name="Sales" component={SalesScreen} />
+    <Stack.Screen name="Attention" component={AttentionScreen} />
+    <Stack.Screen name="StaffBooking" component={StaffBookingScreen} />
+    <Stack.Screen name="StaffPayment" component={StaffPaymentScreen} />
     <Stack.Screen name="Users" component={UsersScreen} />
   </Stack.Group>
 );

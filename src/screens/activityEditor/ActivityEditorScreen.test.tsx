@@ -14,6 +14,7 @@ async function renderEditor(imageKeys = [], saveResponse = [500]) {
   const activity = buildActivity({images: imageKeys.map(buildImage)});
   fakeApi.onGet(ACTIVITY_URL).reply(200, {...activity, featured: false, version: 3});
   fakeApi.onPut(ACTIVITY_URL).reply(...saveResponse);
+  fakeApi.onGet(`${ACTIVITY_URL}/sessions`).reply(200, {items: [], nextCursor: null});
   fakeApi.onGet('/areas').reply(200, [buildArea()]);
   fakeApi.onGet('/coaches').reply(200, []);
   const deviceServices = await renderApp(

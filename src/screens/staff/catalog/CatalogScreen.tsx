@@ -9,9 +9,14 @@ import {Screen} from '../../../components/layout/Screen';
 import {TabHeader} from '../../../components/layout/TabHeader';
 import {ActivityList} from './components/ActivityList';
 import {CoachList} from './components/CoachList';
+import {PackageList} from './components/PackageList';
 
-const SECTIONS = ['activities', 'coaches'] as const;
-const EDITOR_ROUTE_BY_SECTION = {activities: 'ActivityEditor', coaches: 'CoachEditor'} as const;
+const SECTIONS = ['activities', 'packages', 'coaches'] as const;
+const EDITOR_ROUTE_BY_SECTION = {
+  activities: 'ActivityEditor',
+  packages: 'PackageEditor',
+  coaches: 'CoachEditor',
+} as const;
 
 export function CatalogScreen() {
   const {t} = useTranslation();
@@ -42,6 +47,7 @@ export function CatalogScreen() {
       {section === 'activities' && (
         <ActivityList onSelect={activityId => navigation.navigate('StaffActivity', {activityId})} />
       )}
+      {section === 'packages' && <PackageList />}
       {section === 'coaches' && <CoachList />}
     </Screen>
   );

@@ -2,23 +2,18 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
 import {Banner} from '../../../components/feedback/Banner';
-import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
-import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {ActionBar} from '../../../components/layout/ActionBar';
 import {Card, Divider} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/layout/DetailRow';
-import {MenuCard} from '../../../components/layout/MenuRow';
-import {Screen} from '../../../components/layout/Screen';
-import {ScreenHeader} from '../../../components/layout/ScreenHeader';
-import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {MenuCard, MenuRow} from '../../../components/layout/MenuRow';
 import {AppText} from '../../../components/primitives/AppText';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
-import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
 import {formatPrice} from '../../../i18n/formatters';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {deleteSession, useGetStaffSession} from '../../../services/generated/staff';
 import {DeleteButton} from '../components/DeleteButton';
 import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {RecordScreen} from '../components/RecordScreen';
 import {CancelSessionRow} from './components/CancelSessionRow';
 import {OccupancyCard} from './components/OccupancyCard';
 import {SessionActivityCard} from './components/SessionActivityCard';
@@ -29,77 +24,79 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
   const {t} = useTranslation();
   const {sessionId} = route.params;
   const isOffline = useIsOffline();
-  const {
-    data: session,
-    dataUpdatedAt,
-    error,
-    refetch,
-  } = useGetStaffSession(sessionId, {
+  const query = useGetStaffSession(sessionId, {
     query: {refetchInterval: ({state}) => getHoldPollInterval(state.data ? [state.data] : [])},
   });
-  const refreshControl = useRefreshControl(refetch);
+  const session = query.data;
 
   if (!session) {
-    return <RecordPlaceholder title={t('staff.session.title')} error={error} onRetry={refetch} />;
+    return (
+      <RecordPlaceholder
+        title={t('staff.session.title')}
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    );
   }
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('staff.session.title')}
-        action={
-          session.takenCount === 0 &&
-          session.status !== 'cancelled' && (
-            <DeleteButton recordType="session" deleteRecord={() => deleteSession(sessionId)} />
-          )
-        }
-      />
-      <ScreenScrollView refreshControl={refreshControl}>
-        <OfflineBanner savedAt={dataUpdatedAt} message={t('staff.offline')} />
-        {!isOffline && <ErrorBanner error={error} onRetry={refetch} />}
-        <SessionActivityCard activity={session.activity} />
-        {session.status === 'cancelled' ? (
-          <Banner tone="danger" icon="closeCircle" message={t('staff.session.cancel.notice')} />
-        ) : (
-          <OccupancyCard session={session} />
-        )}
-        <Card className="gap-3 p-4">
-          <SessionTimeRows session={session} />
-          <Divider />
-          <DetailRow
-            label={t('staff.session.capacity')}
-            value={t('units.places', {count: session.capacity})}
-          />
-          <DetailRow
-            label={t('staff.session.price')}
-            value={formatPrice(session.priceFils)}
-            valueColor="accent"
-          />
-          <DetailRow
-            label={t('staff.session.statusLabel')}
-            value={t(`staff.session.status.${session.status}`)}
-          />
-        </Card>
-        {session.status === 'scheduled' && (
-          <MenuCard>
-            <CancelSessionRow sessionId={sessionId} />
-          </MenuCard>
-        )}
-        {session.takenCount > 0 && (
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('staff.session.delete.unavailable')}
-          </AppText>
-        )}
-      </ScreenScrollView>
-      {session.status === 'scheduled' && (
-        <ActionBar>
-          <Button
-            icon="edit"
-            label={t('staff.session.edit')}
-            isDisabled={isOffline}
-            onPress={() => navigation.navigate('EditSession', {sessionId})}
-          />
-        </ActionBar>
+    <RecordScreen
+      title={t('staff.session.title')}
+      query={query}
+      headerAction={
+        session.takenCount === 0 &&
+        session.status !== 'cancelled' && (
+          <DeleteButton recordType="session" deleteRecord={() => deleteSession(sessionId)} />
+        )
+      }
+      footer={
+        session.status === 'scheduled' && (
+          <ActionBar>
+            <Button
+              icon="edit"
+              label={t('staff.session.edit')}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('EditSession', {sessionId})}
+            />
+          </ActionBar>
+        )
+      }>
+      <SessionActivityCard activity={session.activity} />
+      {session.status === 'cancelled' ? (
+        <Banner tone="danger" icon="closeCircle" message={t('staff.session.cancel.notice')} />
+      ) : (
+        <OccupancyCard session={session} />
       )}
-    </Screen>
+      <Card className="gap-3 p-4">
+        <SessionTimeRows session={session} />
+        <Divider />
+        <DetailRow
+          label={t('staff.session.capacity')}
+          value={t('units.places', {count: session.capacity})}
+        />
+        <DetailRow
+          label={t('staff.session.price')}
+          value={formatPrice(session.priceFils)}
+          valueColor="accent"
+        />
+        <DetailRow
+          label={t('staff.session.statusLabel')}
+          value={t(`staff.session.status.${session.status}`)}
+        />
+      </Card>
+      <MenuCard>
+        <MenuRow
+          icon="ticket"
+          tone="brand"
+          label={t('staffSales.bookings.title')}
+          onPress={() => navigation.navigate('SessionBookings', {sessionId})}
+        />
+        {session.status === 'scheduled' && <CancelSessionRow sessionId={sessionId} />}
+      </MenuCard>
+      {session.takenCount > 0 && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('staff.session.delete.unavailable')}
+        </AppText>
+      )}
+    </RecordScreen>
   );
 }

@@ -17,6 +17,7 @@ import {getKuwaitDay, MINUTE_MS} from '../../../utils/kuwaitTime';
 import {getHoldPollInterval} from '../sessions/hooks/useLiveCounts';
 import {DayTotals} from './components/DayTotals';
 import {EmptySchedule} from './components/EmptySchedule';
+import {SalesShortcuts} from './components/SalesShortcuts';
 import {ScheduleCard} from './components/ScheduleCard';
 import {WeekStrip} from './components/WeekStrip';
 
@@ -69,6 +70,7 @@ export function TodayScreen() {
             />
             {schedule && <OfflineBanner savedAt={dataUpdatedAt} />}
             {schedule && schedule.sessions.length > 0 && <DayTotals schedule={schedule} />}
+            <SalesShortcuts attentionCount={schedule?.attentionCount ?? 0} />
           </View>
         }
         skeleton={<RowsSkeleton />}

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {ErrorBanner} from '../../../../components/feedback/ErrorBanner';
 import {Skeleton, SkeletonBlock} from '../../../../components/feedback/Skeleton';
 import {DetailRow} from '../../../../components/layout/DetailRow';
 import {MenuRow} from '../../../../components/layout/MenuRow';
 import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
+import {SheetDetails} from '../../../../components/sheets/SheetDetails';
 import {useIsOffline} from '../../../../hooks/connectivity/useIsOffline';
 import {formatMoney} from '../../../../i18n/formatters';
 import type {SessionCancellationPreview} from '../../../../services/generated/models';
@@ -17,7 +17,7 @@ function CancellationPreview({preview}: {preview: SessionCancellationPreview}) {
   const {personCount, placeCount, holdCount, credits, refundFils} = preview;
 
   return (
-    <View className="gap-2 rounded-input bg-background p-4">
+    <SheetDetails>
       <DetailRow label={t('staff.session.cancel.people')} value={String(personCount)} />
       <DetailRow label={t('staff.session.cancel.places')} value={String(placeCount)} />
       {holdCount > 0 && (
@@ -29,7 +29,7 @@ function CancellationPreview({preview}: {preview: SessionCancellationPreview}) {
         value={formatMoney(refundFils)}
         valueColor="accent"
       />
-    </View>
+    </SheetDetails>
   );
 }
 

@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {DetailRow} from '../../../../components/layout/DetailRow';
+import {SheetDetails} from '../../../../components/sheets/SheetDetails';
 import {formatDate, formatDuration, formatTime, joinDetails} from '../../../../i18n/formatters';
 import {extractDigits} from '../../../../utils/text';
 import {convertToInstant} from '../../../../utils/timeOfDay';
@@ -33,13 +33,13 @@ export function TimeChange({
   });
 
   return (
-    <View className="gap-2 rounded-input bg-background p-4">
+    <SheetDetails>
       <DetailRow label={t('staff.session.move.from')} value={formatTimeValues(previousValues)} />
       <DetailRow
         label={t('staff.session.move.to')}
         value={formatTimeValues({day, time, durationMin})}
         valueColor="accent"
       />
-    </View>
+    </SheetDetails>
   );
 }

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../../components/primitives/AppText';
 import {Avatar} from '../../../../components/primitives/Avatar';
 import {Badge} from '../../../../components/primitives/Badge';
-import type {ManagedUser, Role} from '../../../../services/generated/models';
+import type {Customer, Role} from '../../../../services/generated/models';
 import type {Tone} from '../../../../theme/colors';
 import {formatPhone} from '../../../../utils/phone';
 import {isolateDirection} from '../../../../utils/text';
@@ -12,9 +12,10 @@ import {isolateDirection} from '../../../../utils/text';
 const TONE_BY_ROLE: Record<Role, Tone> = {participant: 'info', coach: 'brand', staff: 'accent'};
 
 /** A user's name and contacts, with a badge for a coach or staff, for use inside a card. */
-export function UserRow({user}: {user: ManagedUser}) {
+export function UserRow({user}: {user: Customer & {role?: Role}}) {
   const {t} = useTranslation();
-  const tone = TONE_BY_ROLE[user.role];
+  const {role = 'participant'} = user;
+  const tone = TONE_BY_ROLE[role];
   const contacts = [user.phone && formatPhone(user.phone), user.email].filter(
     contact => contact !== null,
   );
@@ -32,9 +33,7 @@ export function UserRow({user}: {user: ManagedUser}) {
           </AppText>
         ))}
       </View>
-      {user.role !== 'participant' && (
-        <Badge tone={tone} label={t(`staff.roles.${user.role}.name`)} />
-      )}
+      {role !== 'participant' && <Badge tone={tone} label={t(`staff.roles.${role}.name`)} />}
     </View>
   );
 }

@@ -1,0 +1,38 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
+import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
+
+interface RecordScreenProps {
+  title: string;
+  query: Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'refetch'>;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The screen of a loaded record, with pull to refresh and banners for a failed refresh. */
+export function RecordScreen({title, query, headerAction, footer, children}: RecordScreenProps) {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} action={headerAction} />
+      <ScreenScrollView refreshControl={refreshControl}>
+        <OfflineBanner savedAt={query.dataUpdatedAt} message={t('staff.offline')} />
+        {!isOffline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+        {children}
+      </ScreenScrollView>
+      {footer}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {AppText} from '../../../components/primitives/AppText';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {useGetStaffBooking} from '../../../services/generated/staff';
+import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {RecordScreen} from '../components/RecordScreen';
+import {BookingSummaryCard} from './components/BookingSummaryCard';
+import {CustomerCard} from './components/CustomerCard';
+import {PaymentCard} from './components/PaymentCard';
+import {getPaymentPollInterval} from './paymentPolling';
+
+export function StaffBookingScreen({route}: RootStackScreenProps<'StaffBooking'>) {
+  const {t} = useTranslation();
+  const query = useGetStaffBooking(route.params.bookingId, {
+    query: {refetchInterval: ({state}) => getPaymentPollInterval(state.data?.payments ?? [])},
+  });
+  const booking = query.data;
+  const title = t('staffSales.booking.title');
+
+  if (!booking) {
+    return <RecordPlaceholder title={title} error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <RecordScreen title={title} query={query}>
+      <CustomerCard customer={booking.user} />
+      <BookingSummaryCard booking={booking} />
+      <SectionHeader title={t('staffSales.booking.attempts')} />
+      {booking.payments.length === 0 && (
+        <AppText color="textSecondary">{t('staffSales.booking.noAttempts')}</AppText>
+      )}
+      {booking.payments.map(payment => (
+        <PaymentCard key={payment.id} payment={payment} />
+      ))}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+
+import {MenuCard, MenuRow} from '../../../components/layout/MenuRow';
+import type {RootStackScreenProps} from '../../../navigation/types';
+import {useGetStaffPayment} from '../../../services/generated/staff';
+import {RecordPlaceholder} from '../components/RecordPlaceholder';
+import {RecordScreen} from '../components/RecordScreen';
+import {CustomerCard} from './components/CustomerCard';
+import {PaymentCard} from './components/PaymentCard';
+import {getPaymentPollInterval} from './paymentPolling';
+
+export function StaffPaymentScreen({navigation, route}: RootStackScreenProps<'StaffPayment'>) {
+  const {t} = useTranslation();
+  const query = useGetStaffPayment(route.params.paymentId, {
+    query: {refetchInterval: ({state}) => getPaymentPollInterval(state.data ? [state.data] : [])},
+  });
+  const payment = query.data;
+  const title = t('staffSales.payment.title');
+
+  if (!payment) {
+    return <RecordPlaceholder title={title} error={query.error} onRetry={query.refetch} />;
+  }
+  const {booking} = payment;
+  return (
+    <RecordScreen title={title} query={query}>
+      <CustomerCard customer={payment.user} />
+      <PaymentCard key={payment.id} payment={payment} />
+      {booking && (
+        <MenuCard>
+          <MenuRow
+            icon="ticket"
+            tone="brand"
+            label={t('staffSales.payment.openBooking')}
+            onPress={() => navigation.navigate('StaffBooking', {bookingId: booking.id})}
+          />
+        </MenuCard>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card, Divider} from '../../../../components/layout/Card';
+import {DetailRow} from '../../../../components/layout/DetailRow';
+import {MenuRow} from '../../../../components/layout/MenuRow';
+import {AppText} from '../../../../components/primitives/AppText';
+import {
+  formatDateTime,
+  formatPrice,
+  getLocalizedText,
+  joinDetails,
+} from '../../../../i18n/formatters';
+import type {StaffBooking} from '../../../../services/generated/models';
+import {formatTicketCode} from '../../../../utils/ticketCode';
+import {CancelBookingRow} from './CancelBookingRow';
+import {StaffBookingBadge} from './StaffBookingBadge';
+
+export function BookingSummaryCard({booking}: {booking: StaffBooking}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {
+    session,
+    ticketCode,
+    packageOwnership,
+    creditsUsed,
+    cancellationReason,
+    cancellationReturn,
+  } = booking;
+
+  return (
+    <Card className="px-4 pb-1 pt-4">
+      <View className="gap-2 pb-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <AppText variant="subheading" className="shrink">
+            {getLocalizedText(session.activity, 'title')}
+          </AppText>
+          <StaffBookingBadge booking={booking} />
+        </View>
+        {cancellationReason && (
+          <AppText color="textSecondary">
+            {t(`staffSales.cancellationReasons.${cancellationReason}`)}
+          </AppText>
+        )}
+        <DetailRow
+          label={t('staff.session.timeSection')}
+          value={formatDateTime(session.startsAt)}
+        />
+        <DetailRow label={t('staffSales.booking.places')} value={String(booking.qty)} />
+        {ticketCode !== null && (
+          <DetailRow
+            label={t('staffSales.booking.ticketCode')}
+            value={formatTicketCode(ticketCode)}
+          />
+        )}
+        {packageOwnership && (
+          <DetailRow
+            label={t('staffSales.booking.package')}
+            value={joinDetails([
+              getLocalizedText(packageOwnership, 'name'),
+              creditsUsed > 0 && t('units.credits', {count: creditsUsed}),
+            ])}
+          />
+        )}
+        <DetailRow
+          label={t('staffSales.booking.total')}
+          value={formatPrice(booking.amountFils)}
+          valueColor="accent"
+        />
+      </View>
+      <Divider />
+      <MenuRow
+        icon="calendar"
+        tone="accent"
+        label={t('staffSales.booking.openSession')}
+        onPress={() => navigation.navigate('StaffSession', {sessionId: session.id})}
+      />
+      {cancellationReturn && (
+        <>
+          <Divider />
+          <CancelBookingRow booking={booking} cancellationReturn={cancellationReturn} />
+        </>
+      )}
+    </Card>
+  );
+}
