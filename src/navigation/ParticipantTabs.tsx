@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {IconName} from '../components/primitives/icons';
 import {BookingsScreen} from '../screens/bookings/BookingsScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {PackagesScreen} from '../screens/packages/PackagesScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {ParticipantTabParamList} from './types';
@@ -31,6 +32,11 @@ export function ParticipantTabs() {
         name="Bookings"
         component={BookingsScreen}
         options={{title: t('tabs.bookings')}}
+      />
+      <Tab.Screen
+        name="Packages"
+        component={PackagesScreen}
+        options={{title: t('tabs.packages')}}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{title: t('tabs.profile')}} />
     </Tab.Navigator>

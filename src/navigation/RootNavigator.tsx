@@ -8,10 +8,15 @@ import {VerifyCodeScreen} from '../screens/auth/VerifyCodeScreen';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {TicketScreen} from '../screens/bookings/TicketScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
+import {PackageCheckoutScreen} from '../screens/checkout/PackageCheckoutScreen';
 import {PaymentScreen} from '../screens/checkout/PaymentScreen';
 import {CoachesScreen} from '../screens/coaches/CoachesScreen';
 import {CoachProfileScreen} from '../screens/coaches/CoachProfileScreen';
 import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
+import {CreditHistoryScreen} from '../screens/packages/CreditHistoryScreen';
+import {EndedPackagesScreen} from '../screens/packages/EndedPackagesScreen';
+import {PaymentHistoryScreen} from '../screens/payments/PaymentHistoryScreen';
+import {ReceiptScreen} from '../screens/payments/ReceiptScreen';
 import {useIsSignedIn} from '../store/authStore';
 import {usePreferencesStore} from '../store/preferencesStore';
 import {ParticipantTabs} from './ParticipantTabs';
@@ -45,6 +50,11 @@ export function RootNavigator() {
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
+        <Stack.Screen name="PackageCheckout" component={PackageCheckoutScreen} />
+        <Stack.Screen name="EndedPackages" component={EndedPackagesScreen} />
+        <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
+        <Stack.Screen name="PaymentHistory" component={PaymentHistoryScreen} />
+        <Stack.Screen name="Receipt" component={ReceiptScreen} />
       </Stack.Group>
       {staffScreens}
     </Stack.Navigator>

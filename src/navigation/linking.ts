@@ -8,13 +8,25 @@ export const linking: LinkingOptions<RootStackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: {screens: {Discover: 'discover', Bookings: 'bookings', Profile: 'profile'}},
+      Tabs: {
+        screens: {
+          Discover: 'discover',
+          Bookings: 'bookings',
+          Packages: 'packages',
+          Profile: 'profile',
+        },
+      },
       ActivityDetail: 'activities/:activityId',
       Coaches: 'coaches',
       CoachProfile: 'coaches/:coachId',
       Favourites: 'favourites',
       Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
       Payment: 'payments/:paymentId',
+      PackageCheckout: 'packages/:packageId/checkout',
+      EndedPackages: 'packages/ended',
+      CreditHistory: 'credits/:ownershipId',
+      PaymentHistory: 'receipts',
+      Receipt: 'receipts/:paymentId',
       Ticket: 'tickets/:bookingId',
       ...STAFF_PATHS,
     },

@@ -24,6 +24,11 @@ export type RootStackParamList = StaffStackParamList & {
   Favourites: undefined;
   Checkout: {sessionId: string; qty?: number};
   Payment: {paymentId: string};
+  PackageCheckout: {packageId: string};
+  EndedPackages: undefined;
+  CreditHistory: {ownershipId: string};
+  PaymentHistory: undefined;
+  Receipt: {paymentId: string};
   Ticket: {bookingId: string};
 };
 

@@ -1,4 +1,9 @@
-import type {BookingResponse, PaymentResponse, QuoteResponse} from '../services/generated/models';
+import type {
+  BookingResponse,
+  PaymentResponse,
+  QuoteResponse,
+  RefundResponse,
+} from '../services/generated/models';
 import {buildActivity, buildBooking, buildSession, CURRENT_TIME} from './builders';
 
 /** An unpaid booking whose hold has 10 minutes left at CURRENT_TIME. */
@@ -26,6 +31,16 @@ export function buildQuote(overrides: Partial<QuoteResponse> = {}): QuoteRespons
     paymentMethods: ['knet', 'card'],
     cancellableUntil: '2027-01-14T16:30:00Z',
     refusal: null,
+    ...overrides,
+  };
+}
+
+export function buildRefund(overrides: Partial<RefundResponse> = {}): RefundResponse {
+  return {
+    status: 'queued',
+    reason: 'user_cancelled',
+    createdAt: CURRENT_TIME,
+    updatedAt: CURRENT_TIME,
     ...overrides,
   };
 }

@@ -6,6 +6,8 @@ import type {
 
 export type BookingState = BookingStatus | CancellationReason;
 
+const HOLD_REASONS: CancellationReason[] = ['hold_expired', 'hold_released', 'hold_replaced'];
+
 /** Returns the status or the cancellation reason. An overdue hold counts as expired. */
 export function getBookingState(booking: BookingResponse, currentTime: number): BookingState {
   if (booking.status === 'pending_payment' && Date.parse(booking.holdExpiresAt) <= currentTime) {
@@ -13,6 +15,14 @@ export function getBookingState(booking: BookingResponse, currentTime: number): 
   }
   if (booking.status === 'cancelled') {
     return booking.cancellationReason ?? 'cancelled';
+  }
+  // A refunded hold was paid late, so its reason, which says that it was unpaid, does not apply.
+  if (
+    booking.status === 'refunded' &&
+    booking.cancellationReason &&
+    !HOLD_REASONS.includes(booking.cancellationReason)
+  ) {
+    return booking.cancellationReason;
   }
   return booking.status;
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {OpenInMapsButton} from '../../components/activity/OpenInMapsButton';
 import {Button} from '../../components/controls/Button';
+import {IconButton} from '../../components/controls/IconButton';
 import {Banner} from '../../components/feedback/Banner';
 import {ErrorState} from '../../components/feedback/ErrorState';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
@@ -17,7 +18,9 @@ import {useCurrentTime} from '../../hooks/time/useCurrentTime';
 import type {RootStackScreenProps} from '../../navigation/types';
 import type {BookingResponse} from '../../services/generated/models';
 import {getBookingState, hasUsableTicket} from '../../utils/bookingState';
+import {CancellationSection} from './components/CancellationSection';
 import {HoldCard} from './components/HoldCard';
+import {ReturnBanners} from './components/ReturnBanners';
 import {TicketCard} from './components/TicketCard';
 import {TicketQrCode} from './components/TicketQrCode';
 
@@ -44,6 +47,10 @@ function TicketContent({booking}: {booking: BookingResponse}) {
   }
   return (
     <>
+      {booking.hasSessionChanged && isUsable && (
+        <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
+      )}
+      <ReturnBanners booking={booking} />
       <TicketCard booking={booking} state={state}>
         {ticket ? (
           <TicketQrCode ticket={ticket} />
@@ -66,6 +73,9 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           }
         />
       )}
+      {state === 'confirmed' && isUsable && (
+        <CancellationSection booking={booking} currentTime={currentTime} />
+      )}
     </>
   );
 }
@@ -79,10 +89,11 @@ function TicketSkeleton() {
   );
 }
 
-export function TicketScreen({route}: RootStackScreenProps<'Ticket'>) {
+export function TicketScreen({navigation, route}: RootStackScreenProps<'Ticket'>) {
   const {t} = useTranslation();
   const {data: booking, dataUpdatedAt, error, refetch} = useBooking(route.params.bookingId);
   const refreshControl = useRefreshControl(refetch);
+  const paymentId = booking?.paymentId ?? null;
 
   function renderContent() {
     if (!booking) {
@@ -102,6 +113,15 @@ export function TicketScreen({route}: RootStackScreenProps<'Ticket'>) {
         title={t(
           booking?.ticket === null ? 'bookings.ticket.bookingTitle' : 'bookings.ticket.title',
         )}
+        action={
+          paymentId !== null && (
+            <IconButton
+              icon="receipt"
+              label={t('payments.receipt')}
+              onPress={() => navigation.navigate('Receipt', {paymentId})}
+            />
+          )
+        }
       />
       <ScreenScrollView refreshControl={refreshControl}>{renderContent()}</ScreenScrollView>
     </Screen>

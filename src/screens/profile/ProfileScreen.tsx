@@ -1,12 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {useAccount} from '../../hooks/auth/useAccount';
 import {useStaffMode} from '../../navigation/staff/useStaffMode';
+import {useIsSignedIn} from '../../store/authStore';
 import {ProfileLayout} from './components/ProfileLayout';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
   const {data: account} = useAccount();
   const {openConsole} = useStaffMode();
 
@@ -19,6 +23,16 @@ export function ProfileScreen() {
             tone="brand"
             label={t('profile.console.open')}
             onPress={openConsole}
+          />
+        </MenuCard>
+      )}
+      {isSignedIn && (
+        <MenuCard>
+          <MenuRow
+            icon="receipt"
+            tone="success"
+            label={t('payments.title')}
+            onPress={() => navigation.navigate('PaymentHistory')}
           />
         </MenuCard>
       )}

@@ -6,6 +6,7 @@ import type {BookingResponse} from '../../../services/generated/models';
 import type {BookingState} from '../../../utils/bookingState';
 import {BookingRow} from './BookingRow';
 import {BookingStateBadge} from './BookingStateBadge';
+import {ReturnBanners} from './ReturnBanners';
 
 export interface BookingCardProps {
   booking: BookingResponse;
@@ -21,7 +22,7 @@ export function BookingCard({
 
   return (
     <TouchableCard
-      className="p-3"
+      className="gap-2 p-3"
       onPress={() => navigation.navigate('Ticket', {bookingId: booking.id})}>
       <BookingRow
         booking={booking}
@@ -29,6 +30,7 @@ export function BookingCard({
         badge={<BookingStateBadge state={state} />}
         trailing={<Icon name="forward" size={16} />}
       />
+      <ReturnBanners booking={booking} />
     </TouchableCard>
   );
 }

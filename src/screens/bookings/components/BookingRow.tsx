@@ -4,8 +4,10 @@ import {View} from 'react-native';
 
 import {ActivityRow} from '../../../components/activity/ActivityRow';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {Badge} from '../../../components/primitives/Badge';
 import {formatRelativeDateTime, getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {BookingResponse} from '../../../services/generated/models';
+import {hasUsableTicket} from '../../../utils/bookingState';
 
 interface BookingRowProps {
   booking: BookingResponse;
@@ -27,6 +29,9 @@ export function BookingRow({booking, currentTime, badge, trailing}: BookingRowPr
     <ActivityRow activity={activity} details={details} trailing={trailing}>
       <View className="flex-row flex-wrap gap-1.5 pt-0.5">
         {badge}
+        {booking.hasSessionChanged && hasUsableTicket(booking, currentTime) && (
+          <Badge tone="warning" label={t('bookings.changed.badge')} />
+        )}
         <AudienceBadge audience={activity.audience} isSmall />
       </View>
     </ActivityRow>

@@ -46,6 +46,14 @@ function RetryActions({payment, order}: PaymentAttempt) {
     };
   }
 
+  if (paymentStart.error?.refusal?.code === 'purchase_ended') {
+    return (
+      <>
+        <ErrorBanner error={paymentStart.error} />
+        <NextStepButton order={order} />
+      </>
+    );
+  }
   return (
     <>
       <OfflineBanner message={t('checkout.offline')} />

@@ -1,0 +1,18 @@
+import {ErrorState} from '../../../components/feedback/ErrorState';
+import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
+import type {ApiError} from '../../../services/apiError';
+
+/** The body of a checkout whose first quote is loading or has failed. */
+export function QuotePlaceholder({error, onRetry}: {error: ApiError | null; onRetry: () => void}) {
+  if (error) {
+    return <ErrorState error={error} onRetry={onRetry} />;
+  }
+  return (
+    <Skeleton className="gap-4 px-gutter">
+      <SkeletonBlock className="h-40 rounded-card" />
+      <SkeletonBlock className="h-5 w-24 rounded-full" />
+      <SkeletonBlock className="h-14 rounded-card" />
+      <SkeletonBlock className="h-28 rounded-card" />
+    </Skeleton>
+  );
+}
