@@ -49,6 +49,7 @@ export async function findListing(api: APIRequestContext, titleEn: string) {
   return items.find(({activity}) => activity.titleEn === titleEn);
 }
 
+/** Applies the user's preselected package, if any. A total of zero confirms the booking. */
 export async function createHold(
   api: APIRequestContext,
   token: string,
@@ -56,8 +57,15 @@ export async function createHold(
   qty = 1,
 ) {
   const headers = buildHeaders(token);
-  const quote = await readJson(api.get('/quote', {headers, params: {sessionId, qty}}));
-  const data = {sessionId, qty, expectedTotalFils: quote.totalFils};
+  const quote = await readJson(
+    api.get('/quote', {headers, params: {sessionId, qty, usePreselectedPackage: true}}),
+  );
+  const data = {
+    sessionId,
+    qty,
+    packageOwnershipId: quote.preselectedOwnershipId,
+    expectedTotalFils: quote.totalFils,
+  };
   return readJson(api.post('/bookings', {headers, data}));
 }
 

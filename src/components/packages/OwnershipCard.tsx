@@ -31,6 +31,7 @@ interface OwnershipCardProps {
 export function OwnershipCard({ownership, action}: OwnershipCardProps) {
   const {t} = useTranslation();
   const {credits, creditsLeft} = ownership;
+  const isExpired = ownership.status === 'expired';
   const name = getLocalizedText(ownership, 'name');
 
   return (
@@ -60,9 +61,11 @@ export function OwnershipCard({ownership, action}: OwnershipCardProps) {
             <View className="gap-1">
               <Benefit
                 value={String(creditsLeft)}
-                label={t('packages.ofCreditsLeft', {count: credits})}
+                label={t(isExpired ? 'packages.ofCreditsUnused' : 'packages.ofCreditsLeft', {
+                  count: credits,
+                })}
               />
-              <CreditMeter credits={credits} creditsLeft={creditsLeft} />
+              {!isExpired && <CreditMeter credits={credits} creditsLeft={creditsLeft} />}
             </View>
           )}
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">

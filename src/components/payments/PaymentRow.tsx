@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 
-import {formatDateTime, formatMoney} from '../../i18n/formatters';
+import {formatMoney} from '../../i18n/formatters';
 import type {Receipt} from '../../services/generated/models';
 import {PackageIcon} from '../packages/PackageIcon';
 import {AppText} from '../primitives/AppText';
 import {IconTile} from '../primitives/IconTile';
 import {PaymentStateBadge} from './PaymentStateBadge';
 import {getPaymentTitle} from './paymentTitle';
+import {formatReceiptTime} from './receiptTime';
 
 /** The summary of one attempt, for use inside a card. */
 export function PaymentRow({payment}: {payment: Receipt}) {
@@ -22,7 +23,7 @@ export function PaymentRow({payment}: {payment: Receipt}) {
           {getPaymentTitle(payment)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatDateTime(payment.updatedAt)}
+          {formatReceiptTime(payment.updatedAt)}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1">
           <PaymentStateBadge payment={payment} />

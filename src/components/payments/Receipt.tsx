@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatDateTime, formatMoney} from '../../i18n/formatters';
+import {formatMoney} from '../../i18n/formatters';
 import type {Receipt as ReceiptResponse} from '../../services/generated/models';
 import {DetailRow} from '../layout/DetailRow';
+import {formatReceiptTime} from './receiptTime';
 
 const GATEWAY_ID_FIELDS = [
   'gatewayRef',
@@ -30,7 +31,7 @@ export function Receipt({payment, hasGatewayIds = false}: ReceiptProps) {
         value={t(`paymentMethods.${payment.method}`)}
       />
       <DetailRow label={t('checkout.receipt.reference')} value={payment.reference} />
-      <DetailRow label={t('checkout.receipt.time')} value={formatDateTime(payment.updatedAt)} />
+      <DetailRow label={t('checkout.receipt.time')} value={formatReceiptTime(payment.updatedAt)} />
       {hasGatewayIds &&
         GATEWAY_ID_FIELDS.map(field => {
           const value = payment[field];

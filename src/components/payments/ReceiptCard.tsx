@@ -10,6 +10,7 @@ import {AppText} from '../primitives/AppText';
 import {APPEARANCE_BY_PAYMENT_STATE} from './PaymentStateBadge';
 import {getPaymentTitle} from './paymentTitle';
 import {Receipt} from './Receipt';
+import {formatReceiptTime} from './receiptTime';
 import {ResultCard} from './ResultCard';
 
 function RefundRows({refund}: {refund: RefundResponse}) {
@@ -25,10 +26,13 @@ function RefundRows({refund}: {refund: RefundResponse}) {
         />
         <DetailRow
           label={t('payments.refund.startedAt')}
-          value={formatDateTime(refund.createdAt)}
+          value={formatReceiptTime(refund.createdAt)}
         />
         {refund.status === 'succeeded' && (
-          <DetailRow label={t('payments.refund.sentAt')} value={formatDateTime(refund.updatedAt)} />
+          <DetailRow
+            label={t('payments.refund.sentAt')}
+            value={formatReceiptTime(refund.updatedAt)}
+          />
         )}
       </View>
     </>

@@ -47,17 +47,15 @@ async function chooseMembership() {
 }
 
 function renderPackagePayment(paymentOverrides, status) {
-  fakeApi
-    .onGet('/payments/payment-1')
-    .reply(
-      200,
-      buildPayment({
-        booking: null,
-        bookingId: null,
-        packageOwnershipId: 'ownership-1',
-        ...paymentOverrides,
-      }),
-    );
+  fakeApi.onGet('/payments/payment-1').reply(
+    200,
+    buildPayment({
+      booking: null,
+      bookingId: null,
+      packageOwnershipId: 'ownership-1',
+      ...paymentOverrides,
+    }),
+  );
   fakeApi.onGet('/package-ownerships/ownership-1').reply(200, buildOwnership({status}));
   return renderApp('Payment', {paymentId: 'payment-1'});
 }
