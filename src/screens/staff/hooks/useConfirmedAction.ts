@@ -25,7 +25,9 @@ export function useConfirmedAction(
       showToast('success', successMessage);
     },
     // A refusal implies stale data, and a request that timed out may have taken effect.
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled() {
+      void queryClient.invalidateQueries();
+    },
   });
 
   function openConfirmation() {
