@@ -19,6 +19,7 @@ pytest_plugins = [
     "tests.support.clients",
     "tests.support.rows",
     "tests.support.checkout",
+    "tests.support.check_ins",
     "tests.support.packages",
     "tests.support.queries",
     "tests.support.sign_in",

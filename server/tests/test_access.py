@@ -35,6 +35,11 @@ SIGNED_IN_ROUTES = [
     "POST /auth/sign-out",
     "GET /me",
     "PATCH /me",
+    "PUT /me/push-token",
+    "GET /notifications",
+    "GET /notifications/unread-count",
+    "POST /notifications/read",
+    "GET /progress",
     "GET /quote",
     "GET /bookings",
     "POST /bookings",
@@ -53,6 +58,10 @@ SIGNED_IN_ROUTES = [
     "PUT /favourites/{target_type}/{target_id}",
     "DELETE /favourites/{target_type}/{target_id}",
 ]
+COACH_ROUTES = [
+    "GET /coach/sessions",
+    "GET /coach/sessions/{session_id}/roster",
+]
 STAFF_ROUTES = [
     "GET /staff/activities",
     "POST /staff/activities",
@@ -70,6 +79,11 @@ STAFF_ROUTES = [
     "GET /staff/sessions/{session_id}/cancellation-preview",
     "POST /staff/sessions/{session_id}/cancel",
     "GET /staff/schedule",
+    "GET /staff/rosters",
+    "GET /staff/sessions/{session_id}/roster",
+    "POST /staff/scans",
+    "POST /staff/bookings/{booking_id}/check-in",
+    "DELETE /staff/bookings/{booking_id}/check-in",
     "GET /staff/packages",
     "POST /staff/packages",
     "GET /staff/packages/{package_id}",
@@ -92,7 +106,7 @@ STAFF_ROUTES = [
     "GET /staff/users",
     "PUT /staff/users/{user_id}/role",
 ]
-HTTP_ROUTES = PUBLIC_ROUTES + SIGNED_IN_ROUTES + STAFF_ROUTES
+HTTP_ROUTES = PUBLIC_ROUTES + SIGNED_IN_ROUTES + COACH_ROUTES + STAFF_ROUTES
 
 
 def describe_route(route):
@@ -138,6 +152,11 @@ async def test_public_route_admits_everyone(get_denials, route):
 @pytest.mark.parametrize("route", SIGNED_IN_ROUTES)
 async def test_signed_in_route_refuses_only_guest(get_denials, route):
     assert await get_denials(route) == {"guest": 401}
+
+
+@pytest.mark.parametrize("route", COACH_ROUTES)
+async def test_coach_route_admits_coach_and_staff(get_denials, route):
+    assert await get_denials(route) == {"guest": 401, "participant": 403}
 
 
 @pytest.mark.parametrize("route", STAFF_ROUTES)

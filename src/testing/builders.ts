@@ -7,6 +7,7 @@ import type {
   OwnershipResponse,
   PackageResponse,
   Refusal,
+  RosterSession,
   SessionOption,
   UserResponse,
 } from '../services/generated/models';
@@ -28,6 +29,7 @@ export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
     dob: '1996-03-14',
     language: 'en',
     role: 'participant',
+    reminderLeadMin: 180,
     ...overrides,
   };
 }
@@ -105,6 +107,8 @@ export function buildBooking(overrides: Partial<BookingResponse> = {}): BookingR
     hasSessionChanged: false,
     holdExpiresAt: '2027-01-11T09:10:00Z',
     checkInOpensAt: '2027-01-15T15:30:00Z',
+    checkedInAt: null,
+    reminderAt: '2027-01-15T13:30:00Z',
     cancellableUntil: '2027-01-14T16:30:00Z',
     cancellationReturn: {
       refundFils: 5000,
@@ -144,6 +148,23 @@ export function buildOwnership(overrides: Partial<OwnershipResponse> = {}): Owne
     status: 'active',
     creditsLeft: 4,
     expiresAt: '2027-02-28T20:59:59.999999Z',
+    ...overrides,
+  };
+}
+
+/** By default, today from 12:30 to 2:00 PM, so check-in is open. */
+export function buildRosterSession(overrides: Partial<RosterSession> = {}): RosterSession {
+  return {
+    id: 'session-1',
+    startsAt: '2027-01-11T09:30:00Z',
+    endsAt: '2027-01-11T11:00:00Z',
+    checkInOpensAt: '2027-01-11T08:30:00Z',
+    durationMin: 90,
+    activity: buildActivity(),
+    status: 'scheduled',
+    capacity: 8,
+    booked: 1,
+    checkedInCount: 0,
     ...overrides,
   };
 }

@@ -1,7 +1,8 @@
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.gateway import FakeGateway
-from dev.fakes.senders import RecordingSender
+from dev.fakes.senders import RecordingPushSender, RecordingSender
 from yamaa.adapters import Adapters
+from yamaa.adapters.websocket_push import WebSocketPushSender
 from yamaa.core.settings import Settings
 from yamaa.models.payments import PaymentMethod
 
@@ -19,6 +20,9 @@ class Fakes:
             clock=self.clock,
             sms_sender=self.sender,
             email_sender=self.sender,
+            create_push_sender=lambda engine: RecordingPushSender(
+                self.sender, WebSocketPushSender(engine)
+            ),
             payment_gateways=dict.fromkeys(PaymentMethod, self.gateway),
         )
 

@@ -15,6 +15,8 @@ from yamaa.auth.router import router as auth_router
 from yamaa.bookings.router import router as bookings_router
 from yamaa.catalog.router import router as catalog_router
 from yamaa.catalog.staff_router import router as staff_catalog_router
+from yamaa.check_ins.coach_router import router as coach_router
+from yamaa.check_ins.staff_router import router as check_ins_router
 from yamaa.checkout.router import router as checkout_router
 from yamaa.core import error_responses
 from yamaa.core.errors import ApiError
@@ -24,14 +26,16 @@ from yamaa.customer_service.bookings_router import router as staff_bookings_rout
 from yamaa.customer_service.payments_router import router as staff_payments_router
 from yamaa.favourites.router import router as favourites_router
 from yamaa.health.router import router as health_router
+from yamaa.inbox.router import router as inbox_router
+from yamaa.live.listener import open_hub
+from yamaa.live.router import message_docs_router
+from yamaa.live.router import router as live_router
 from yamaa.media.files import MEDIA_PATH, MediaFiles
 from yamaa.media.router import router as media_router
 from yamaa.packages.router import router as packages_router
 from yamaa.packages.staff_router import router as staff_packages_router
 from yamaa.payments.router import router as payments_router
-from yamaa.realtime.hub import open_hub
-from yamaa.realtime.router import message_docs_router
-from yamaa.realtime.router import router as realtime_router
+from yamaa.progress.router import router as progress_router
 from yamaa.roles.router import router as roles_router
 from yamaa.runtime import open_app_context
 from yamaa.scheduling.router import router as scheduling_router
@@ -48,7 +52,10 @@ ROUTERS = (
     staff_payments_router,
     packages_router,
     favourites_router,
-    realtime_router,
+    inbox_router,
+    progress_router,
+    coach_router,
+    live_router,
 )
 STAFF_ROUTERS = (
     staff_catalog_router,
@@ -57,6 +64,7 @@ STAFF_ROUTERS = (
     roles_router,
     staff_packages_router,
     staff_bookings_router,
+    check_ins_router,
 )
 
 

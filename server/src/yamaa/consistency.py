@@ -28,6 +28,13 @@ QUERY_BY_MESSAGE = {
         ) totals
         WHERE booked <> booked_sum OR held_count <> held_sum
     """,
+    "session {id}: checked_in_count is {checked_in_count}, but its bookings give {total}": """
+        SELECT s.id, s.checked_in_count, coalesce(sum(b.qty), 0) AS total
+        FROM activity_sessions s
+        LEFT JOIN bookings b ON b.session_id = s.id AND b.status = 'checked_in'
+        GROUP BY s.id
+        HAVING s.checked_in_count <> coalesce(sum(b.qty), 0)
+    """,
     "booking {id}: is {status} in a cancelled session": f"""
         SELECT b.id, b.status
         FROM bookings b JOIN activity_sessions s ON s.id = b.session_id

@@ -10,6 +10,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from yamaa.adapters import Adapters
+from yamaa.adapters.push import PushSender
 from yamaa.core.settings import Settings
 
 
@@ -18,6 +19,7 @@ class AppContext:
     settings: Settings
     adapters: Adapters
     create_db_session: async_sessionmaker[AsyncSession]
+    push_sender: PushSender
 
 
 async def get_app_context(connection: HTTPConnection) -> AppContext:

@@ -8,9 +8,12 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from yamaa.auth.jobs import delete_expired_credentials
 from yamaa.bookings.jobs import expire_holds
+from yamaa.check_ins.jobs import complete_sessions
 from yamaa.checkout.jobs import process_refunds, reconcile_payments
 from yamaa.dependencies import AppContext
 from yamaa.notifications.jobs import send_notifications
+from yamaa.notifications.pushes import send_pushes
+from yamaa.reminders.jobs import send_reminders
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -19,6 +22,9 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     expire_holds: 5,
     process_refunds: 5,
     send_notifications: 5,
+    send_reminders: 5,
+    send_pushes: 2,
+    complete_sessions: 30,
     delete_expired_credentials: 3600,
 }
 

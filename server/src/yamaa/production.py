@@ -9,6 +9,7 @@ from yamaa.adapters.kannel import KannelSettings, KannelSmsSender
 from yamaa.adapters.knet import KnetGateway, KnetSettings
 from yamaa.adapters.payment_gateway import GATEWAY_TIMEOUT_SECONDS, PaymentGateway
 from yamaa.adapters.smtp import SmtpEmailSender, SmtpSettings
+from yamaa.adapters.websocket_push import WebSocketPushSender
 from yamaa.core.settings import EnvironmentSettings
 from yamaa.models.payments import PaymentMethod
 
@@ -39,5 +40,6 @@ def create_production_adapters() -> Adapters:
         clock=SystemClock(),
         sms_sender=KannelSmsSender(KannelSettings(), httpx.AsyncClient()),
         email_sender=SmtpEmailSender(SmtpSettings()),
+        create_push_sender=WebSocketPushSender,
         payment_gateways={method: create_gateway(name) for method, name in gateway_names.items()},
     )

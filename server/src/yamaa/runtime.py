@@ -23,8 +23,9 @@ async def open_app_context(settings: Settings, adapters: Adapters) -> AsyncItera
     create_db_session = async_sessionmaker(
         engine, expire_on_commit=False, sync_session_class=sync_session_class
     )
+    push_sender = adapters.create_push_sender(engine)
     try:
         async with run_in_background(publisher.publish_forever()):
-            yield AppContext(settings, adapters, create_db_session)
+            yield AppContext(settings, adapters, create_db_session, push_sender)
     finally:
         await engine.dispose()

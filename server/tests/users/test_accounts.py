@@ -15,6 +15,7 @@ async def test_sign_up_creates_participant_with_verified_phone(guest_client, sig
         "phone": PHONE,
         "email": None,
         "role": "participant",
+        "reminderLeadMin": 180,
     }
 
 

@@ -79,6 +79,19 @@ class PaymentVoid(AuditDetails):
     amount_fils: int
 
 
+class ManualCheckIn(AuditDetails):
+    action = AuditAction.CHECKED_IN_MANUALLY
+
+    booking_id: UUID
+
+
+class CheckInReversal(AuditDetails):
+    action = AuditAction.CHECK_IN_UNDONE
+
+    booking_id: UUID
+    checked_in_at: datetime
+
+
 def record_action(
     db_session: AsyncSession, actor: User | None, details: AuditDetails, current_time: datetime
 ) -> None:

@@ -58,6 +58,13 @@ async def require_staff_user(auth_session: CurrentAuthSession) -> User:
     return auth_session.user
 
 
+async def require_coach_user(auth_session: CurrentAuthSession) -> User:
+    """Admit staff too, because a staff account can have a coach profile."""
+    if auth_session.user.role not in (Role.COACH, Role.STAFF):
+        raise ForbiddenError(f"role is {auth_session.user.role}; the route requires coach or staff")
+    return auth_session.user
+
+
 async def get_optional_user(auth_session: OptionalAuthSession) -> User | None:
     return auth_session.user if auth_session else None
 
@@ -68,5 +75,6 @@ async def get_client_address(request: Request) -> str:
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
 StaffUser = Annotated[User, Depends(require_staff_user)]
+CoachUser = Annotated[User, Depends(require_coach_user)]
 OptionalUser = Annotated[User | None, Depends(get_optional_user)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -49,3 +49,9 @@ class SignUpRequiredResponse(ApiModel):
 class SignUpRequest(ApiModel):
     sign_up_token: str = Field(max_length=2000)
     profile: NewUserProfile
+
+
+class PushTokenRegistration(ApiModel):
+    push_token: str = Field(
+        pattern=r"^[A-Za-z0-9_:.-]{16,255}$", description="A random id of the app's installation."
+    )

@@ -1,9 +1,9 @@
 from datetime import datetime, timedelta
 
 from yamaa.models.bookings import Booking
+from yamaa.models.catalog import CHECK_IN_LEAD_TIME
 
 CANCELLATION_NOTICE = timedelta(hours=24)
-CHECK_IN_LEAD_TIME = timedelta(minutes=60)
 
 
 def get_cancellation_deadline(

@@ -12,7 +12,7 @@ from yamaa.catalog import capacity
 from yamaa.core.database import lock_row
 from yamaa.core.errors import NotFoundError
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
-from yamaa.models.catalog import ActivitySession
+from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.packages import CreditReason
 from yamaa.models.users import User
 from yamaa.packages.credits import adjust_credits
@@ -33,6 +33,12 @@ async def lock_booking(
     return booking
 
 
+def get_unscanned_status(session: ActivitySession) -> BookingStatus:
+    """Return the status of a valid ticket of session that is not checked in."""
+    is_completed = session.status is SessionStatus.COMPLETED
+    return BookingStatus.NO_SHOW if is_completed else BookingStatus.CONFIRMED
+
+
 async def confirm_booking(
     db_session: AsyncSession, user: User, booking: Booking, ticket_keys: TicketKeys
 ) -> None:
@@ -40,10 +46,12 @@ async def confirm_booking(
     await capacity.adjust_counters(
         db_session, booking.session, held=-booking.qty, booked=booking.qty
     )
-    booking.status = BookingStatus.CONFIRMED
+    booking.status = get_unscanned_status(booking.session)
     issue_ticket(booking, ticket_keys)
     send_at = booking.session.starts_at - timedelta(minutes=user.reminder_lead_min)
-    db_session.add(Reminder(booking_id=booking.id, send_at=send_at))
+    reminder = Reminder(booking_id=booking.id, send_at=send_at)
+    db_session.add(reminder)
+    set_committed_value(booking, "reminder", reminder)
 
 
 async def release_places(
@@ -58,11 +66,15 @@ async def release_places(
         await capacity.adjust_counters(db_session, session, held=-booking.qty)
         credit_reason = CreditReason.HOLD_ENDED
     else:
-        await capacity.adjust_counters(db_session, session, booked=-booking.qty)
+        checked_in_count = booking.qty if booking.checked_in_at else 0
+        await capacity.adjust_counters(
+            db_session, session, booked=-booking.qty, checked_in=-checked_in_count
+        )
         await db_session.execute(delete(Reminder).filter_by(booking_id=booking.id))
         credit_reason = CreditReason.BOOKING_CANCELLED
     booking.status = BookingStatus.CANCELLED
     booking.cancellation_reason = reason
+    booking.checked_in_at = None
     if ownership_id := booking.package_ownership_id:
         await adjust_credits(
             db_session, ownership_id, booking.credits_used, credit_reason, current_time, booking.id

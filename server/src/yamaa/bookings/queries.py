@@ -22,6 +22,7 @@ SELECT_BOOKING_DETAILS = (
         .joinedload(ActivitySession.activity)
         .joinedload(Activity.area),
         joinedload(Booking.package_ownership),
+        joinedload(Booking.reminder),
         joinedload(Booking.payment).joinedload(Payment.refund),
     )
     .execution_options(populate_existing=True)

@@ -54,6 +54,10 @@ class BookingResponse(ApiModel):
     has_session_changed: bool = Field(description="Staff changed the time or the venue.")
     hold_expires_at: datetime
     check_in_opens_at: datetime
+    checked_in_at: datetime | None
+    reminder_at: datetime | None = Field(
+        description="When the reminder is or was due. Null unless the status is `confirmed`."
+    )
     cancellable_until: datetime | None = Field(description="Null once cancellation is closed.")
     cancellation_return: CancellationReturn | None = Field(
         description="What `cancelBooking` returns now. Null unless confirmed and cancellable."

@@ -2,7 +2,9 @@
 
 import base64
 import hmac
+import re
 from collections.abc import Mapping
+from uuid import UUID
 
 from pydantic import SecretStr
 
@@ -13,6 +15,7 @@ from yamaa.models.bookings import BOOKED_STATUSES, Booking
 TICKET_CODE_LENGTH = 8
 # A shorter payload gives a coarser QR code, which scans faster.
 SIGNATURE_BYTE_COUNT = 18
+PAYLOAD_PATTERN = re.compile(r"\d+\.(?P<booking_id>[0-9a-f]{32})\.[\w-]+", re.ASCII)
 
 TicketKeys = Mapping[int, SecretStr]
 
@@ -23,9 +26,14 @@ def issue_ticket(booking: Booking, ticket_keys: TicketKeys) -> None:
 
 
 def build_ticket(booking: Booking, ticket_keys: TicketKeys) -> Ticket | None:
-    """Return the ticket of booking. Its payload is `<key version>.<booking id>.<HMAC>`."""
+    """Return the ticket of booking, unless it is void."""
+    return sign_ticket(booking, ticket_keys) if booking.status in BOOKED_STATUSES else None
+
+
+def sign_ticket(booking: Booking, ticket_keys: TicketKeys) -> Ticket | None:
+    """Return booking's valid or void ticket, with the payload `<key version>.<id>.<HMAC>`."""
     code, key_version = booking.ticket_code, booking.ticket_key_version
-    if booking.status not in BOOKED_STATUSES or code is None or key_version is None:
+    if code is None or key_version is None:
         return None
     if key_version not in ticket_keys:
         # The key was removed from the settings, for example after a leak.
@@ -35,3 +43,15 @@ def build_ticket(booking: Booking, ticket_keys: TicketKeys) -> Ticket | None:
     digest = hmac.digest(key, f"{prefix}.{code}".encode(), "sha256")
     signature = base64.urlsafe_b64encode(digest[:SIGNATURE_BYTE_COUNT]).decode()
     return Ticket(code=code, qr_payload=f"{prefix}.{signature}")
+
+
+def parse_booking_id(text: str) -> UUID | None:
+    """Return the unverified booking id in text, or None if text is not in a payload's format."""
+    match = PAYLOAD_PATTERN.fullmatch(text)
+    return UUID(match["booking_id"]) if match else None
+
+
+def is_payload_authentic(payload: str, booking: Booking, ticket_keys: TicketKeys) -> bool:
+    """Return whether payload, which parse_booking_id accepted, is that of booking's ticket."""
+    ticket = sign_ticket(booking, ticket_keys)
+    return ticket is not None and hmac.compare_digest(ticket.qr_payload, payload)

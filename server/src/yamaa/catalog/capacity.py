@@ -1,4 +1,4 @@
-"""The `booked` and `held_count` counters of a session. No other module writes them."""
+"""The place counters of a session. No other module writes them."""
 
 from uuid import UUID
 
@@ -25,15 +25,22 @@ async def lock_session(db_session: AsyncSession, session_id: UUID) -> ActivitySe
 
 
 async def adjust_counters(
-    db_session: AsyncSession, session: ActivitySession, *, held: int = 0, booked: int = 0
+    db_session: AsyncSession,
+    session: ActivitySession,
+    *,
+    held: int = 0,
+    booked: int = 0,
+    checked_in: int = 0,
 ) -> None:
-    """Add held and booked, which may be negative, to the counters of session."""
+    """Add held, booked and checked_in, which may be negative, to the counters of session."""
     added_place_count = held + booked
     updated_id = await db_session.scalar(
         update(ActivitySession)
         .where(ActivitySession.id == session.id, ActivitySession.spots_left >= added_place_count)
         .values(
-            held_count=ActivitySession.held_count + held, booked=ActivitySession.booked + booked
+            held_count=ActivitySession.held_count + held,
+            booked=ActivitySession.booked + booked,
+            checked_in_count=ActivitySession.checked_in_count + checked_in,
         )
         .returning(ActivitySession.id)
     )

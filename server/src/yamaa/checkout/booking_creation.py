@@ -54,6 +54,7 @@ async def create_booking(
         package_ownership=saving.ownership if saving else None,
         credits_used=saving.credits_used if saving else 0,
         payment=None,
+        reminder=None,
         idempotency_key=idempotency_key,
         request_hash=hash_request(request),
         created_at=current_time,

@@ -36,6 +36,10 @@ class ErrorCode(StrEnum):
     HOLD_ENDED = auto()
     BOOKING_ALREADY_PAID = auto()
     CANCELLATION_WINDOW_CLOSED = auto()
+    # Check-in
+    CHECK_IN_NOT_OPEN = auto()
+    CHECK_IN_CLOSED = auto()
+    TICKET_NOT_VALID = auto()
     # Packages
     PACKAGE_NOT_ON_SALE = auto()
     PACKAGE_CHANGED = auto()

@@ -19,6 +19,11 @@ def get_day_end(day: date) -> datetime:
     return datetime.combine(day, time.max, KUWAIT_TIMEZONE)
 
 
+def get_week_start(day: date) -> date:
+    """Return the Saturday that starts the week of day."""
+    return day - timedelta(days=(day.weekday() - calendar.SATURDAY) % 7)
+
+
 def get_weekend(today: date) -> tuple[date, date]:
     """Return the Friday and Saturday of the weekend that contains or follows today."""
     saturday = today + timedelta(days=(calendar.SATURDAY - today.weekday()) % 7)

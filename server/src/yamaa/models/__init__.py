@@ -10,6 +10,7 @@ from yamaa.models import (
     notifications,
     packages,
     payments,
+    scans,
     users,
 )
 from yamaa.models.base import Base
@@ -25,5 +26,6 @@ __all__ = [
     "notifications",
     "packages",
     "payments",
+    "scans",
     "users",
 ]

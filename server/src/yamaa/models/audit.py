@@ -18,6 +18,8 @@ class AuditAction(StrEnum):
     REFUND_CHANGED = auto()
     PAYMENT_VERIFIED = auto()
     PAYMENT_VOIDED = auto()
+    CHECKED_IN_MANUALLY = auto()
+    CHECK_IN_UNDONE = auto()
 
 
 class AuditEntry(Base):

@@ -34,5 +34,7 @@ class AuthSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+    # The token that this device registered, which its sign-out clears from the user.
+    push_token: Mapped[str | None]
 
     user: Mapped[User] = relationship(lazy="raise", innerjoin=True)

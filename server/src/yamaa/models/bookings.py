@@ -77,6 +77,7 @@ class Booking(Base):
     cancellation_reason: Mapped[CancellationReason | None]
     ticket_code: Mapped[str | None] = mapped_column(unique=True)
     ticket_key_version: Mapped[int | None]
+    checked_in_at: Mapped[datetime | None]
     idempotency_key: Mapped[str]
     request_hash: Mapped[str]
     created_at: Mapped[datetime]
@@ -89,6 +90,7 @@ class Booking(Base):
         lazy="raise",
         viewonly=True,
     )
+    reminder: Mapped["Reminder | None"] = relationship(lazy="raise", viewonly=True)
 
 
 class Reminder(Base):

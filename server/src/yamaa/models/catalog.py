@@ -2,12 +2,14 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yamaa.models.base import Base, PrimaryKey, Version, build_enum_type
+
+CHECK_IN_LEAD_TIME = timedelta(minutes=60)
 
 
 class Category(StrEnum):
@@ -141,10 +143,12 @@ class ActivitySession(Base):
     __table_args__ = (
         CheckConstraint("booked >= 0 AND held_count >= 0", "non_negative_counters"),
         CheckConstraint("booked + held_count <= capacity", "within_capacity"),
+        CheckConstraint("checked_in_count BETWEEN 0 AND booked", "checked_in_within_booked"),
         CheckConstraint("price_fils >= 0", "non_negative_price"),
         CheckConstraint("duration_min > 0", "positive_duration"),
         Index(None, "activity_id", "starts_at"),
         Index(None, "starts_at", "id"),
+        Index(None, "starts_at", postgresql_where=text("status = 'scheduled'")),
     )
 
     id: Mapped[PrimaryKey]
@@ -156,6 +160,8 @@ class ActivitySession(Base):
     booked: Mapped[int] = mapped_column(default=0)
     # Places of bookings that await payment.
     held_count: Mapped[int] = mapped_column(default=0)
+    # The places of booked that are checked in.
+    checked_in_count: Mapped[int] = mapped_column(default=0, server_default="0")
     price_fils: Mapped[int]
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
     version: Mapped[Version]
@@ -165,6 +171,10 @@ class ActivitySession(Base):
     @property
     def taken_count(self) -> int:
         return self.booked + self.held_count
+
+    @property
+    def check_in_opens_at(self) -> datetime:
+        return self.starts_at - CHECK_IN_LEAD_TIME
 
     @hybrid_property
     def spots_left(self) -> int:

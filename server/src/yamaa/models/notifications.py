@@ -21,6 +21,7 @@ class NotificationKind(StrEnum):
     LATE_CAPTURE = auto()
     DUPLICATE_CAPTURE = auto()
     REFUND_SUCCEEDED = auto()
+    REMINDER = auto()
 
 
 class MessageStatus(StrEnum):
@@ -37,6 +38,7 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "message_due_at", postgresql_where=text("message_due_at IS NOT NULL")),
+        Index(None, "send_at", postgresql_where=text("is_push_pending")),
     )
 
     id: Mapped[PrimaryKey]
@@ -53,6 +55,10 @@ class Notification(Base):
     message_status: Mapped[MessageStatus]
     message_due_at: Mapped[datetime | None]
     message_attempt_count: Mapped[int] = mapped_column(default=0)
+    # When the push was due. Only a reminder's differs from created_at.
+    send_at: Mapped[datetime]
+    is_push_pending: Mapped[bool] = mapped_column(default=False, server_default="false")
+    is_read: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise", innerjoin=True)

@@ -34,4 +34,5 @@ class User(Base):
     language: Mapped[Language]
     role: Mapped[Role] = mapped_column(default=Role.PARTICIPANT)
     reminder_lead_min: Mapped[int] = mapped_column(default=180)
+    push_token: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]

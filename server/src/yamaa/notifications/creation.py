@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.payments import PayableItem, build_item_columns
 
-KINDS_WITHOUT_MESSAGE = {NotificationKind.REFUND_SUCCEEDED}
+KINDS_WITHOUT_MESSAGE = {NotificationKind.REFUND_SUCCEEDED, NotificationKind.REMINDER}
 
 
 def notify_owner(
@@ -18,8 +18,9 @@ def notify_owner(
     *,
     refund_fils: int = 0,
     returned_credits: int = 0,
+    send_at: datetime | None = None,
 ) -> None:
-    """Tell item's user about an event of kind. The worker sends the SMS or e-mail."""
+    """Tell item's user about an event of kind. The worker sends the push and the SMS or e-mail."""
     has_message = kind not in KINDS_WITHOUT_MESSAGE
     db_session.add(
         Notification(
@@ -30,6 +31,8 @@ def notify_owner(
             returned_credits=returned_credits,
             message_status=MessageStatus.PENDING if has_message else MessageStatus.SKIPPED,
             message_due_at=current_time if has_message else None,
+            send_at=send_at or current_time,
+            is_push_pending=True,
             created_at=current_time,
         )
     )

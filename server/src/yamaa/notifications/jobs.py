@@ -13,7 +13,7 @@ from yamaa.core.row_processing import process_due_rows
 from yamaa.dependencies import AppContext
 from yamaa.models.bookings import ACTIVE_STATUSES
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
-from yamaa.notifications.texts import SELECT_NOTIFICATIONS_FOR_TEXT, build_text
+from yamaa.notifications.texts import SELECT_NOTIFICATIONS_FOR_TEXT, build_content
 
 RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 30, 120, 360))
 CHANGE_KINDS = (NotificationKind.TIME_CHANGED, NotificationKind.VENUE_CHANGED)
@@ -58,12 +58,14 @@ async def send_message(adapters: Adapters, notification: Notification) -> Messag
     """Try SMS and then e-mail. PENDING means that a later attempt can succeed."""
     if is_obsolete(notification):
         return MessageStatus.SKIPPED
-    user, text = notification.user, build_text(notification)
+    user, content = notification.user, build_content(notification)
     senders: list[Callable[[], Awaitable[None]]] = []
     if user.phone:
-        senders.append(partial(adapters.sms_sender.send_sms, user.phone, text.body))
+        senders.append(partial(adapters.sms_sender.send_sms, user.phone, content.body))
     if user.email:
-        senders.append(partial(adapters.email_sender.send_email, user.email, text.title, text.body))
+        senders.append(
+            partial(adapters.email_sender.send_email, user.email, content.title, content.body)
+        )
 
     status = MessageStatus.FAILED
     for send in senders:

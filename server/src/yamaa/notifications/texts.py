@@ -7,6 +7,7 @@ from babel.dates import format_datetime
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from yamaa.adapters.push import NotificationContent
 from yamaa.core.kuwait_time import KUWAIT_TIMEZONE
 from yamaa.core.money import format_dinars
 from yamaa.models.bookings import Booking
@@ -14,7 +15,7 @@ from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.notifications import Notification, NotificationKind
 from yamaa.models.users import Language
 
-# Loads every row that build_text reads.
+# Loads every row that build_content reads.
 SELECT_NOTIFICATIONS_FOR_TEXT = select(Notification).options(
     joinedload(Notification.user),
     joinedload(Notification.package_ownership),
@@ -33,12 +34,6 @@ class Bilingual:
     def get_text(self, language: Language) -> str:
         """Return the text in language, or the other text if that one is empty."""
         return (self.ar or self.en) if language is Language.AR else (self.en or self.ar)
-
-
-@dataclass(frozen=True)
-class NotificationText:
-    title: str
-    body: str
 
 
 TITLE_AND_BODY_BY_KIND = {
@@ -105,6 +100,10 @@ TITLE_AND_BODY_BY_KIND = {
             "أرسلنا إلى بنكك المبلغ المسترد عن «{name}».",
         ),
     ),
+    NotificationKind.REMINDER: (
+        Bilingual("Your session is coming up", "اقترب موعد جلستك"),
+        Bilingual("{name} starts on {start} at {venue}.", "موعد «{name}» يوم {start} في {venue}."),
+    ),
 }
 REFUND_SENTENCE = Bilingual(
     "KWD {amount} is on its way back to you.", "مبلغ {amount} د.ك في طريقه إليك."
@@ -146,7 +145,7 @@ def build_placeholders(notification: Notification, language: Language) -> dict[s
     return values
 
 
-def build_text(notification: Notification) -> NotificationText:
+def build_content(notification: Notification) -> NotificationContent:
     """Describe a notification that SELECT_NOTIFICATIONS_FOR_TEXT loaded."""
     language = notification.user.language
     title, first_sentence = TITLE_AND_BODY_BY_KIND[notification.kind]
@@ -157,4 +156,11 @@ def build_text(notification: Notification) -> NotificationText:
         sentences.append(CREDITS_SENTENCE)
     template = " ".join(sentence.get_text(language) for sentence in sentences)
     body = template.format_map(build_placeholders(notification, language))
-    return NotificationText(title.get_text(language), body)
+    return NotificationContent(
+        id=notification.id,
+        kind=notification.kind,
+        title=title.get_text(language),
+        body=body,
+        booking_id=notification.booking_id,
+        package_ownership_id=notification.package_ownership_id,
+    )

@@ -1,16 +1,18 @@
 """What a new time or venue means for the people who have booked."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings import holds
-from yamaa.models.bookings import ACTIVE_STATUSES, Booking, Reminder
+from yamaa.bookings.attendance import clear_session_check_ins
+from yamaa.core.kuwait_time import get_kuwait_date
+from yamaa.models.bookings import ACTIVE_STATUSES, Booking
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.notifications import NotificationKind
-from yamaa.models.users import User
 from yamaa.notifications.creation import notify_owner
+from yamaa.reminders.rescheduling import move_session_reminders
 
 
 async def announce_change(
@@ -29,16 +31,11 @@ async def announce_change(
         notify_owner(db_session, booking, kind, current_time)
 
 
-async def move_reminders(db_session: AsyncSession, session: ActivitySession) -> None:
-    """Schedule each reminder of session for its new start, even one that was already sent."""
-    await db_session.execute(
-        update(Reminder)
-        .where(
-            Reminder.booking_id == Booking.id,
-            Booking.session_id == session.id,
-            Booking.user_id == User.id,
-        )
-        .values(
-            send_at=session.starts_at - User.reminder_lead_min * timedelta(minutes=1), sent=False
-        )
-    )
+async def apply_new_start(
+    db_session: AsyncSession, session: ActivitySession, current_time: datetime
+) -> None:
+    """Move the reminders of the locked session. A move to a later day also undoes check-ins."""
+    await move_session_reminders(db_session, session.id)
+    check_in_day = get_kuwait_date(session.check_in_opens_at)
+    if check_in_day > get_kuwait_date(current_time):
+        await clear_session_check_ins(db_session, session)

@@ -67,9 +67,11 @@ class StaffSession(SessionOffer):
     activity: StaffActivitySummary
     status: SessionStatus
     booked: int = Field(description="Confirmed places.")
+    checked_in_count: int = Field(description="The places of `booked` that are checked in.")
     held_count: int = Field(description="Places that await payment.")
     taken_count: int = Field(description="The minimum capacity.")
     version: int
+    check_in_opens_at: datetime
 
 
 class SessionCancellationPreview(ApiModel):

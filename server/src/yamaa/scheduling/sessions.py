@@ -95,7 +95,7 @@ async def update_session(
             current_time,
         )
     if "starts_at" in changed_columns:
-        await booker_updates.move_reminders(db_session, session)
+        await booker_updates.apply_new_start(db_session, session, current_time)
     if "price_fils" in changed_columns:
         change = PriceChange(
             activity_id=session.activity_id,

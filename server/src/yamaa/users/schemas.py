@@ -1,9 +1,16 @@
 from datetime import date
+from enum import IntEnum
 from uuid import UUID
 
 from yamaa.core.schemas import ApiModel
 from yamaa.core.text import Name
 from yamaa.models.users import Gender, Language, Role
+
+
+class ReminderLeadMin(IntEnum):
+    ONE_HOUR = 60
+    THREE_HOURS = 180
+    ONE_DAY = 1440
 
 
 class NewUserProfile(ApiModel):
@@ -14,7 +21,10 @@ class NewUserProfile(ApiModel):
 
 
 class UserUpdate(ApiModel):
-    language: Language
+    """A field that is absent or null keeps its value."""
+
+    language: Language | None = None
+    reminder_lead_min: ReminderLeadMin | None = None
 
 
 class UserResponse(ApiModel):
@@ -26,3 +36,4 @@ class UserResponse(ApiModel):
     dob: date
     language: Language
     role: Role
+    reminder_lead_min: ReminderLeadMin

@@ -1,23 +1,14 @@
 """The WebSocket is served by a second app instance, so each update crosses PostgreSQL."""
 
-import asyncio
-import json
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import text
-from websockets import ConnectionClosed, connect
+from websockets import ConnectionClosed
 
+from tests.support.live import build_message, receive_message
 from yamaa.bookings.jobs import expire_holds
-
-RECEIVE_TIMEOUT_SECONDS = 10
-
-
-@pytest.fixture
-async def websocket(live_url):
-    async with connect(live_url, proxy=None) as connection:
-        yield connection
 
 
 @pytest.fixture
@@ -28,12 +19,8 @@ async def subscribed_session(websocket, create_session):
     return session
 
 
-def build_message(session_ids, message_type="subscribe"):
-    return json.dumps({"type": message_type, "sessionIds": session_ids}, default=str)
-
-
 async def receive_spots_left(websocket):
-    message = json.loads(await asyncio.wait_for(websocket.recv(), RECEIVE_TIMEOUT_SECONDS))
+    message = await receive_message(websocket)
     return {UUID(session["id"]): session["spotsLeft"] for session in message["sessions"]}
 
 
@@ -140,4 +127,4 @@ async def test_201st_subscription_closes_connection(websocket):
 async def test_invalid_message_closes_connection(websocket, message):
     await websocket.send(message)
 
-    assert await receive_close_frame(websocket) == (1003, "message is not a SubscriptionMessage")
+    assert await receive_close_frame(websocket) == (1003, "message is not a ClientMessage")

@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from yamaa.auth.dependencies import CoachUser
+from yamaa.check_ins import rosters
+from yamaa.check_ins.schemas import CoachRoster, RosterSession
+from yamaa.dependencies import CurrentTime, DatabaseSession
+
+router = APIRouter(prefix="/coach", tags=["rosters"])
+
+
+@router.get("/sessions")
+async def list_coach_sessions(
+    user: CoachUser, db_session: DatabaseSession, current_time: CurrentTime
+) -> list[RosterSession]:
+    """List the caller's own sessions of today, and any of tomorrow whose check-in is open."""
+    sessions = await rosters.list_coach_sessions(db_session, user, current_time)
+    return [RosterSession.model_validate(session) for session in sessions]
+
+
+@router.get("/sessions/{session_id}/roster")
+async def get_coach_roster(
+    session_id: UUID, user: CoachUser, db_session: DatabaseSession
+) -> CoachRoster:
+    return await rosters.get_coach_roster(db_session, user, session_id)
