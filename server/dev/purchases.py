@@ -6,6 +6,11 @@ from uuid import uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.adapters.payment_gateway import GatewayIds, PaymentOutcome, PaymentResult
+from yamaa.bookings.lifecycle import confirm_booking
+from yamaa.checkout.booking_creation import create_booking
+from yamaa.checkout.schemas import BookingRequest
+from yamaa.dependencies import AppContext
+from yamaa.models.bookings import Booking
 from yamaa.models.packages import Package, PackageOwnership
 from yamaa.models.payments import PayableItem, Payment, PaymentMethod
 from yamaa.models.users import User
@@ -34,3 +39,17 @@ async def buy_package(
     add_captured_payment(db_session, ownership)
     await purchases.activate_purchase(db_session, ownership, paid_at)
     return ownership
+
+
+async def buy_places(
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    request: BookingRequest,
+    paid_at: datetime,
+) -> Booking:
+    booking = await create_booking(db_session, context, user, request, uuid4().hex, paid_at)
+    if booking.amount_fils > 0:
+        add_captured_payment(db_session, booking)
+        await confirm_booking(db_session, user, booking, context.settings.ticket_keys)
+    return booking

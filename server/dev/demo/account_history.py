@@ -70,7 +70,9 @@ async def insert_account_history(
         await db_session.execute(
             update(Notification)
             .filter_by(booking_id=booking.id)
-            .values(message_status=MessageStatus.SKIPPED, message_due_at=None)
+            .values(
+                message_status=MessageStatus.SKIPPED, message_due_at=None, is_push_pending=False
+            )
         )
 
     package = await get_package(db_session, build_demo_id("package", "sports-5-pack"))

@@ -8,9 +8,11 @@ from yamaa.bookings.holds import HOLD_DURATION
 from yamaa.bookings.tickets import TicketKeys, issue_ticket
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
 from yamaa.models.catalog import ActivitySession, SessionStatus
+from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.users import User
 
 BOOKING_AGE = timedelta(days=2)
+ARRIVAL_LEAD_TIME = timedelta(minutes=10)
 
 
 def build_session(plan: PlannedSession, bookings: list[PlannedBooking]) -> ActivitySession:
@@ -22,6 +24,7 @@ def build_session(plan: PlannedSession, bookings: list[PlannedBooking]) -> Activ
         duration_min=schedule.duration_min,
         capacity=schedule.capacity,
         booked=sum(booking.qty for booking in bookings if not booking.is_expired_hold),
+        checked_in_count=0,
         price_fils=schedule.price_fils,
         status=SessionStatus.COMPLETED if plan.has_ended else SessionStatus.SCHEDULED,
     )
@@ -51,10 +54,20 @@ def build_booking(
         booking.status = BookingStatus.CANCELLED
         booking.cancellation_reason = CancellationReason.HOLD_EXPIRED
     else:
-        has_ended = session.status is SessionStatus.COMPLETED
-        booking.status = BookingStatus.CHECKED_IN if has_ended else BookingStatus.CONFIRMED
+        booking.status = BookingStatus.CONFIRMED
         issue_ticket(booking, ticket_keys)
     return booking
+
+
+def apply_check_in(
+    plan: PlannedBooking, booking: Booking, session: ActivitySession, current_time: datetime
+) -> None:
+    """Check booking in if its party has arrived by current_time."""
+    has_arrived_early = plan.arrives_early and session.check_in_opens_at <= current_time
+    if has_arrived_early or session.status is SessionStatus.COMPLETED:
+        booking.status = BookingStatus.CHECKED_IN
+        booking.checked_in_at = min(current_time, session.starts_at - ARRIVAL_LEAD_TIME)
+        session.checked_in_count += booking.qty
 
 
 def build_reminder(
@@ -62,3 +75,17 @@ def build_reminder(
 ) -> Reminder:
     send_at = session.starts_at - timedelta(minutes=user.reminder_lead_min)
     return Reminder(booking_id=booking.id, send_at=send_at, sent=send_at <= current_time)
+
+
+def build_inbox_row(reminder: Reminder, booking: Booking) -> Notification:
+    return Notification(
+        user_id=booking.user_id,
+        booking_id=booking.id,
+        kind=NotificationKind.REMINDER,
+        refund_fils=0,
+        returned_credits=0,
+        message_status=MessageStatus.SKIPPED,
+        send_at=reminder.send_at,
+        is_read=booking.status is BookingStatus.CHECKED_IN,
+        created_at=reminder.send_at,
+    )

@@ -20,11 +20,21 @@ MAX_PARTY_SIZE = 4
 
 
 @dataclass(frozen=True)
+class PlannedBooking:
+    login: DemoLogin
+    qty: int = 1
+    is_expired_hold: bool = False
+    # Whether the party is checked in as soon as check-in opens, not only after the session ends.
+    arrives_early: bool = False
+
+
+@dataclass(frozen=True)
 class PlannedSession:
     activity: DemoActivity
     starts_at: datetime
     # 0 is the activity's next session, and -1 is the last one that has ended.
     index: int
+    login_booking: PlannedBooking | None
 
     @property
     def id(self) -> UUID:
@@ -33,13 +43,6 @@ class PlannedSession:
     @property
     def has_ended(self) -> bool:
         return self.index < 0
-
-
-@dataclass(frozen=True)
-class PlannedBooking:
-    login: DemoLogin
-    qty: int = 1
-    is_expired_hold: bool = False
 
 
 # The test logins' bookings, by activity key and session index.
@@ -75,7 +78,7 @@ def plan_sessions(activity: DemoActivity, current_time: datetime) -> list[Planne
     past_times = list_start_times(schedule, latest_ended_start - PAST_PERIOD, PAST_PERIOD)
     upcoming_times = list_start_times(schedule, current_time, UPCOMING_PERIOD)
     return [
-        PlannedSession(activity, starts_at, index)
+        PlannedSession(activity, starts_at, index, LOGIN_BOOKINGS.get((activity.key, index)))
         for index, starts_at in enumerate(past_times + upcoming_times, start=-len(past_times))
     ]
 
@@ -93,7 +96,7 @@ def plan_bookings(session: PlannedSession, current_time: datetime) -> list[Plann
     random = Random(session.id.int)
     remaining_count = choose_booked_count(session, random, current_time)
     bookings = []
-    if login_booking := LOGIN_BOOKINGS.get((session.activity.key, session.index)):
+    if login_booking := session.login_booking:
         bookings.append(login_booking)
         remaining_count -= login_booking.qty
 
@@ -102,6 +105,6 @@ def plan_bookings(session: PlannedSession, current_time: datetime) -> list[Plann
     random.shuffle(candidates)
     while remaining_count > 0:
         qty = min(random.randint(1, MAX_PARTY_SIZE), remaining_count)
-        bookings.append(PlannedBooking(candidates.pop(), qty))
+        bookings.append(PlannedBooking(candidates.pop(), qty, arrives_early=len(bookings) % 2 == 0))
         remaining_count -= qty
     return bookings

@@ -5,7 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo import catalog, rows
 from dev.demo.account_history import insert_account_history
+from dev.demo.attendance import plan_attendance
 from dev.demo.content import DemoActivity, load_activities
+from dev.demo.logins import NOURA
 from dev.demo.packages import insert_packages
 from dev.demo.schedule import PlannedSession, plan_bookings, plan_sessions
 from dev.demo.users import get_or_create_users
@@ -27,7 +29,9 @@ async def seed_demo_data(context: AppContext) -> None:
         await catalog.insert_activities(
             db_session, activities, settings.media_directory, current_time
         )
-        session_plans = await plan_missing_sessions(db_session, activities, current_time)
+        session_plans = await plan_missing_sessions(
+            db_session, activities, users_by_phone[NOURA.phone], current_time
+        )
         await insert_sessions(
             db_session, session_plans, users_by_phone, settings.ticket_keys, current_time
         )
@@ -38,15 +42,13 @@ async def seed_demo_data(context: AppContext) -> None:
 
 
 async def plan_missing_sessions(
-    db_session: AsyncSession, activities: list[DemoActivity], current_time: datetime
+    db_session: AsyncSession, activities: list[DemoActivity], noura: User, current_time: datetime
 ) -> list[PlannedSession]:
     existing_ids = set(await db_session.scalars(select(ActivitySession.id)))
-    return [
-        plan
-        for activity in activities
-        for plan in plan_sessions(activity, current_time)
-        if plan.id not in existing_ids
-    ]
+    plans = [plan for activity in activities for plan in plan_sessions(activity, current_time)]
+    plans += await plan_attendance(db_session, activities, noura, current_time)
+    # A later plan replaces an earlier one for the same session.
+    return list({plan.id: plan for plan in plans if plan.id not in existing_ids}.values())
 
 
 async def insert_sessions(
@@ -67,6 +69,10 @@ async def insert_sessions(
             db_session.add(booking)
             if booking_plan.is_expired_hold:
                 continue
-            db_session.add(rows.build_reminder(booking, session, user, current_time))
+            rows.apply_check_in(booking_plan, booking, session, current_time)
+            reminder = rows.build_reminder(booking, session, user, current_time)
+            db_session.add(reminder)
+            if reminder.sent and booking_plan.login is NOURA:
+                db_session.add(rows.build_inbox_row(reminder, booking))
             if booking.amount_fils > 0:
                 add_captured_payment(db_session, booking)

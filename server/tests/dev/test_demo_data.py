@@ -1,10 +1,10 @@
 from collections import Counter
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
 from dev.demo.content import build_demo_id
-from dev.demo.logins import NOURA, YOUSEF
+from dev.demo.logins import DALAL, NOURA, YOUSEF
 from dev.demo.seed import seed_demo_data
 from tests.support.requests import read_json
 from yamaa.core.kuwait_time import get_kuwait_date
@@ -84,7 +84,7 @@ async def test_only_second_padel_session_is_full(guest_client):
 @pytest.mark.parametrize(
     ("login", "expected_counts"),
     [
-        (NOURA, {"upcoming": 3, "past": 4, "cancelled": 2}),
+        (NOURA, {"upcoming": 4, "past": 29, "cancelled": 2}),
         (YOUSEF, {"upcoming": 0, "past": 0, "cancelled": 0}),
     ],
 )
@@ -92,8 +92,36 @@ async def test_login_has_its_bookings(create_client, get_row, login, expected_co
     client = await create_client(await get_row(User, phone=login.phone))
 
     counts = {
-        tab: len(read_json(await client.get("/bookings", params={"tab": tab}))["items"])
+        tab: len(
+            read_json(await client.get("/bookings", params={"tab": tab, "limit": 100}))["items"]
+        )
         for tab in expected_counts
     }
 
     assert counts == expected_counts
+
+
+async def test_noura_has_six_months_of_progress(create_client, get_row):
+    client = await create_client(await get_row(User, phone=NOURA.phone))
+
+    progress = read_json(await client.get("/progress"))
+
+    assert all(month["sessionCount"] for month in progress["months"])
+    assert progress["streakWeeks"] >= 5
+
+
+@pytest.mark.parametrize("restart_delay", [timedelta(), timedelta(hours=11, minutes=50)])
+async def test_dalal_has_session_open_for_noura_after_each_start(
+    context, clock, create_client, get_row, restart_delay
+):
+    clock.advance_time(restart_delay)
+    await seed_demo_data(context)
+    client = await create_client(await get_row(User, phone=DALAL.phone))
+
+    sessions = read_json(await client.get("/coach/sessions"))
+    session = [session for session in sessions if session["checkedInCount"]][-1]
+    entries = read_json(await client.get(f"/coach/sessions/{session['id']}/roster"))["entries"]
+
+    assert datetime.fromisoformat(session["checkInOpensAt"]) <= clock.get_time()
+    assert clock.get_time() < datetime.fromisoformat(session["startsAt"])
+    assert {entry["attendeeName"]: entry["status"] for entry in entries}["Noura"] == "confirmed"

@@ -27,14 +27,18 @@ async def dev_url(settings):
         yield f"http://127.0.0.1:{port}"
 
 
+async def sign_in(client, user):
+    token = read_json(await client.post("/dev/sign-in", json={"phone": user["phone"]}))["token"]
+    client.headers["Authorization"] = f"Bearer {token}"
+
+
 @pytest.fixture
 async def dev_client(dev_url):
     """A client of the dev app, signed in through its /dev routes."""
     async with httpx.AsyncClient(base_url=dev_url, trust_env=False) as client:
         await client.post("/dev/reset", json={"demoData": False})
         user = read_json(await client.post("/dev/users", json={"dob": "2000-05-01"}))
-        token = read_json(await client.post("/dev/sign-in", json={"phone": user["phone"]}))["token"]
-        client.headers["Authorization"] = f"Bearer {token}"
+        await sign_in(client, user)
         yield client
 
 
@@ -106,3 +110,17 @@ async def test_fixtures_give_user_active_membership(dev_client):
 
     [ownership] = read_json(await dev_client.get("/package-ownerships"))["items"]
     assert (ownership["type"], ownership["status"]) == ("membership", "active")
+
+
+async def test_fixtures_give_coach_roster_with_attendee(dev_client):
+    user = read_json(await dev_client.post("/dev/users", json={"role": "coach"}))
+    coach = read_json(await dev_client.post("/dev/coaches", json={"userId": user["id"]}))
+    overrides = {"startsInMinutes": -10, "activity": {"coachId": coach["id"]}, "session": {}}
+    session = read_json(await dev_client.post("/dev/sessions", json=overrides))
+    body = {"userId": user["id"], "sessionId": session["id"], "isCheckedIn": True}
+    read_json(await dev_client.post("/dev/bookings", json=body))
+    await sign_in(dev_client, user)
+
+    roster = read_json(await dev_client.get(f"/coach/sessions/{session['id']}/roster"))
+
+    assert [entry["status"] for entry in roster["entries"]] == ["checked_in"]
