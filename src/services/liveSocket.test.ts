@@ -2,7 +2,7 @@ import {FakeWebSocket, getLatestSocket} from '../testing/fakeNetwork';
 import {LiveSocket} from './liveSocket';
 
 function openLiveSocket() {
-  const handlers = {onMessage: jest.fn(), onDisconnect: jest.fn(), onReconnect: jest.fn()};
+  const handlers = {onDisconnect: jest.fn(), onReconnect: jest.fn()};
   const liveSocket = new LiveSocket('ws://127.0.0.1/live', handlers);
   liveSocket.connect();
   getLatestSocket().onopen?.();
@@ -28,8 +28,8 @@ afterEach(() => {
 it('sends the subscriptions of one render in one message', () => {
   const {liveSocket} = openLiveSocket();
 
-  liveSocket.subscribeToSession('a');
-  liveSocket.subscribeToSession('b');
+  liveSocket.subscribeToSession('availability', 'a');
+  liveSocket.subscribeToSession('availability', 'b');
   jest.runOnlyPendingTimers();
 
   expect(getLatestSocket().sentMessages).toEqual([{type: 'subscribe', sessionIds: ['a', 'b']}]);
@@ -37,8 +37,8 @@ it('sends the subscriptions of one render in one message', () => {
 
 it('stays subscribed while another component needs the session', () => {
   const {liveSocket} = openLiveSocket();
-  const unsubscribe = liveSocket.subscribeToSession('a');
-  liveSocket.subscribeToSession('a');
+  const unsubscribe = liveSocket.subscribeToSession('availability', 'a');
+  liveSocket.subscribeToSession('availability', 'a');
   jest.runOnlyPendingTimers();
 
   unsubscribe();
@@ -50,17 +50,22 @@ it('stays subscribed while another component needs the session', () => {
 it('keeps within the server limits of 200 subscriptions and 100 ids per message', () => {
   const {liveSocket} = openLiveSocket();
 
-  Array.from({length: 250}, (_, index) => liveSocket.subscribeToSession(`session-${index}`));
+  Array.from({length: 250}, (_, index) =>
+    liveSocket.subscribeToSession('availability', `session-${index}`),
+  );
+  Array.from({length: 50}, (_, index) =>
+    liveSocket.subscribeToSession('roster', `session-${index}`),
+  );
   jest.runOnlyPendingTimers();
 
   expect(getLatestSocket().sentMessages.map(message => message.sessionIds.length)).toEqual([
-    100, 100,
+    100, 80, 20,
   ]);
 });
 
 it('subscribes again after reconnecting', () => {
   const {liveSocket} = openLiveSocket();
-  liveSocket.subscribeToSession('a');
+  liveSocket.subscribeToSession('availability', 'a');
 
   dropConnection();
   getLatestSocket().onopen?.();
@@ -94,4 +99,18 @@ it('does not reconnect after disconnect', () => {
   jest.runOnlyPendingTimers();
 
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+it('authenticates before it subscribes to a roster after reconnecting', () => {
+  const {liveSocket} = openLiveSocket();
+  liveSocket.setToken('token');
+  liveSocket.subscribeToSession('roster', 'a');
+
+  dropConnection();
+  getLatestSocket().onopen?.();
+
+  expect(getLatestSocket().sentMessages).toEqual([
+    {type: 'authenticate', token: 'token'},
+    {type: 'subscribe_roster', sessionIds: ['a']},
+  ]);
 });

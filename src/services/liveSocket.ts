@@ -1,28 +1,40 @@
-import type {AvailabilityMessage, SubscriptionMessage} from './generated/models';
+import type {ClientMessage, ServerMessage} from './generated/models';
 
-// The server's limits are 200 subscriptions and 4 KB per message.
-const MAX_SUBSCRIPTION_COUNT = 200;
+// The server's limits are 200 subscriptions of all topics and 4 KB per message.
+const TOPICS = {
+  availability: {subscribeType: 'subscribe', unsubscribeType: 'unsubscribe', maxCount: 180},
+  roster: {subscribeType: 'subscribe_roster', unsubscribeType: 'unsubscribe_roster', maxCount: 20},
+} as const;
 const MAX_IDS_PER_MESSAGE = 100;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
+type Topic = keyof typeof TOPICS;
+
 export interface LiveSocketHandlers {
-  onMessage: (message: AvailabilityMessage) => void;
   /** Called when an open connection ends. */
   onDisconnect: () => void;
   /** Called when a connection opens after a drop, during which messages may have been missed. */
   onReconnect: () => void;
 }
 
-/** The app's one WebSocket. It keeps its subscriptions across reconnections. */
+function createSubscriptions() {
+  return {subscriberCounts: new Map<string, number>(), sentIds: new Set<string>()};
+}
+
+/** The app's one WebSocket. It keeps its token and subscriptions across reconnections. */
 export class LiveSocket {
   private socket: WebSocket | null = null;
+  private isOpen = false;
+  private token: string | null = null;
   private failureCount = 0;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
   private syncTimer?: ReturnType<typeof setTimeout>;
-  private readonly subscriberCounts = new Map<string, number>();
-  /** The ids that the server has, or null while no connection is open. */
-  private sentIds: Set<string> | null = null;
+  private readonly messageListeners = new Set<(message: ServerMessage) => void>();
+  private readonly subscriptions = {
+    availability: createSubscriptions(),
+    roster: createSubscriptions(),
+  };
 
   constructor(
     private readonly url: string,
@@ -32,8 +44,11 @@ export class LiveSocket {
   connect(): void {
     this.socket = new WebSocket(this.url);
     this.socket.onopen = () => this.handleOpen();
-    this.socket.onmessage = event => this.handlers.onMessage(JSON.parse(event.data));
     this.socket.onclose = () => this.scheduleReconnect();
+    this.socket.onmessage = event => {
+      const message = JSON.parse(event.data);
+      this.messageListeners.forEach(listener => listener(message));
+    };
   }
 
   disconnect(): void {
@@ -43,16 +58,33 @@ export class LiveSocket {
       this.socket.close();
       this.socket = null;
     }
-    if (this.sentIds) {
-      this.sentIds = null;
+    if (this.isOpen) {
+      this.isOpen = false;
       this.handlers.onDisconnect();
     }
   }
 
-  /** Subscribes to `sessionId` and returns the function that unsubscribes. */
-  subscribeToSession(sessionId: string): () => void {
-    this.changeSubscriberCount(sessionId, 1);
-    return () => this.changeSubscriberCount(sessionId, -1);
+  /** Identifies the user, for rosters and notifications. Null continues as a guest. */
+  setToken(token: string | null): void {
+    this.token = token;
+    if (this.isOpen) {
+      this.sendMessage({type: 'authenticate', token});
+      // The server drops the roster subscriptions on each authentication.
+      this.subscriptions.roster.sentIds.clear();
+      this.syncSubscriptions();
+    }
+  }
+
+  /** Returns the function that removes `listener`. */
+  addMessageListener(listener: (message: ServerMessage) => void): () => void {
+    this.messageListeners.add(listener);
+    return () => this.messageListeners.delete(listener);
+  }
+
+  /** Subscribes to `topic` of `sessionId` and returns the function that unsubscribes. */
+  subscribeToSession(topic: Topic, sessionId: string): () => void {
+    this.changeSubscriberCount(topic, sessionId, 1);
+    return () => this.changeSubscriberCount(topic, sessionId, -1);
   }
 
   private handleOpen() {
@@ -60,7 +92,11 @@ export class LiveSocket {
       this.handlers.onReconnect();
     }
     this.failureCount = 0;
-    this.sentIds = new Set();
+    this.isOpen = true;
+    Object.values(this.subscriptions).forEach(({sentIds}) => sentIds.clear());
+    if (this.token) {
+      this.sendMessage({type: 'authenticate', token: this.token});
+    }
     this.syncSubscriptions();
   }
 
@@ -75,12 +111,13 @@ export class LiveSocket {
     this.reconnectTimer = setTimeout(() => this.connect(), delayMs * (0.5 + Math.random() / 2));
   }
 
-  private changeSubscriberCount(sessionId: string, change: number) {
-    const count = (this.subscriberCounts.get(sessionId) ?? 0) + change;
+  private changeSubscriberCount(topic: Topic, sessionId: string, change: number) {
+    const {subscriberCounts} = this.subscriptions[topic];
+    const count = (subscriberCounts.get(sessionId) ?? 0) + change;
     if (count > 0) {
-      this.subscriberCounts.set(sessionId, count);
+      subscriberCounts.set(sessionId, count);
     } else {
-      this.subscriberCounts.delete(sessionId);
+      subscriberCounts.delete(sessionId);
     }
     // The cards of one render share one message.
     clearTimeout(this.syncTimer);
@@ -88,25 +125,29 @@ export class LiveSocket {
   }
 
   private syncSubscriptions() {
-    const {sentIds} = this;
-    if (!sentIds) {
-      return;
+    if (this.isOpen) {
+      this.syncTopic('availability');
+      this.syncTopic('roster');
     }
-    const newestIds = new Set([...this.subscriberCounts.keys()].slice(-MAX_SUBSCRIPTION_COUNT));
-    const removedIds = [...sentIds].filter(id => !newestIds.has(id));
-    const addedIds = [...newestIds].filter(id => !sentIds.has(id));
-    this.sendIds('unsubscribe', removedIds);
-    this.sendIds('subscribe', addedIds);
-    this.sentIds = newestIds;
   }
 
-  private sendIds(type: SubscriptionMessage['type'], ids: string[]) {
-    for (let index = 0; index < ids.length; index += MAX_IDS_PER_MESSAGE) {
-      const message: SubscriptionMessage = {
-        type,
-        sessionIds: ids.slice(index, index + MAX_IDS_PER_MESSAGE),
-      };
-      this.socket?.send(JSON.stringify(message));
+  private syncTopic(topic: Topic) {
+    const {subscribeType, unsubscribeType, maxCount} = TOPICS[topic];
+    const {subscriberCounts, sentIds} = this.subscriptions[topic];
+    const newestIds = new Set([...subscriberCounts.keys()].slice(-maxCount));
+    const changes = [
+      {type: unsubscribeType, ids: [...sentIds].filter(id => !newestIds.has(id))},
+      {type: subscribeType, ids: [...newestIds].filter(id => !sentIds.has(id))},
+    ];
+    for (const {type, ids} of changes) {
+      for (let index = 0; index < ids.length; index += MAX_IDS_PER_MESSAGE) {
+        this.sendMessage({type, sessionIds: ids.slice(index, index + MAX_IDS_PER_MESSAGE)});
+      }
     }
+    this.subscriptions[topic].sentIds = newestIds;
+  }
+
+  private sendMessage(message: ClientMessage) {
+    this.socket?.send(JSON.stringify(message));
   }
 }

@@ -13,7 +13,10 @@ export function useLiveAvailability(session: SessionAvailability): SessionAvaila
     gcTime: 0,
   });
 
-  useEffect(() => liveSocket?.subscribeToSession(session.id), [liveSocket, session.id]);
+  useEffect(
+    () => liveSocket?.subscribeToSession('availability', session.id),
+    [liveSocket, session.id],
+  );
 
   return data ?? session;
 }
