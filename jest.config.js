@@ -1,12 +1,17 @@
 // These packages publish ES modules, JSX or Flow. Each entry is a package name prefix.
 const UNCOMPILED_PACKAGE_PREFIXES = [
   '@gorhom',
+  '@noble',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'echarts',
   'iconsax-react-nativejs',
   'nativewind',
   'react-native',
+  'uuid',
+  'zrender',
 ];
 
 module.exports = {

@@ -6,6 +6,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
 import {API_URL} from './apiUrl';
 import {browserDeviceServices} from './device';
+import {NotificationShade} from './device/notifications';
 import {clearQueryCacheIfRequested} from './device/queryCache';
 import {DevPanel} from './panel/DevPanel';
 import {DirectionRoot, patchReactNativeWeb} from './reactNativeWeb';
@@ -18,6 +19,7 @@ clearQueryCacheIfRequested();
 createRoot(document.getElementById('phone')!).render(
   <DirectionRoot>
     <App apiUrl={API_URL} deviceServices={browserDeviceServices} />
+    <NotificationShade />
   </DirectionRoot>,
 );
 createRoot(document.getElementById('panel')!).render(<DevPanel />);

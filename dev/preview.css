@@ -21,6 +21,39 @@ body {
   border: 0;
 }
 
+.fake-camera {
+  position: absolute;
+  inset: 0;
+  background:
+    radial-gradient(circle at 80% 30%, #4c5a2c, transparent 45%), linear-gradient(#44425a, #2b2850);
+}
+.fake-camera[data-torch='true'] {
+  filter: brightness(1.6);
+}
+
+.notification-shade {
+  position: absolute;
+  inset: 8px 8px auto;
+  display: grid;
+  gap: 6px;
+  font:
+    13px/1.5 system-ui,
+    Vazirmatn-Regular,
+    sans-serif;
+}
+.notification-shade > div {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  border-radius: 20px;
+  background: #2e3138;
+  color: #fff;
+  box-shadow: 0 8px 24px #0005;
+}
+.notification-shade button {
+  padding: 12px 16px;
+  text-align: start;
+}
+
 .panel-handle {
   position: fixed;
   top: 45%;

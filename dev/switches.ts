@@ -7,11 +7,22 @@ import {apiClient} from '../src/services/apiClient';
 
 export interface Switches {
   isOffline: boolean;
+  allowsCamera: boolean;
+  allowsNotifications: boolean;
+  allowsExactAlarms: boolean;
 }
 
 /** The simulated conditions of the phone. They survive a restart of the preview. */
 export const useSwitches = create(
-  persist<Switches>(() => ({isOffline: false}), {name: 'dev.switches'}),
+  persist<Switches>(
+    () => ({
+      isOffline: false,
+      allowsCamera: true,
+      allowsNotifications: true,
+      allowsExactAlarms: true,
+    }),
+    {name: 'dev.switches'},
+  ),
 );
 
 /** Makes the app's requests fail as they do without a network while `isOffline` is on. */

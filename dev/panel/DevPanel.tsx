@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 import {API_URL} from '../apiUrl';
+import {CameraSection} from './CameraSection';
 import {getPanelState} from './devApi';
 import {ClockSection, LoginsSection, MessagesSection, SwitchesSection} from './sections';
 
@@ -30,6 +31,7 @@ function PanelContent() {
       {state && <LoginsSection logins={state.logins} />}
       {state && <ClockSection currentTime={state.currentTime} />}
       <SwitchesSection />
+      {state && <CameraSection logins={state.logins} />}
       {state && <MessagesSection messages={state.messages} />}
     </div>
   );

@@ -1,6 +1,11 @@
 import axios from 'axios';
 
-import type {Role, SignedInResponse} from '../../src/services/generated/models';
+import type {
+  BookingPage,
+  BookingResponse,
+  Role,
+  SignedInResponse,
+} from '../../src/services/generated/models';
 import {API_URL} from '../apiUrl';
 import {restartPreview} from '../device/locale';
 import {requestQueryCacheClear} from '../device/queryCache';
@@ -27,9 +32,17 @@ export async function resetClock(): Promise<void> {
   await devClient.delete('/clock');
 }
 
+async function createToken(phone: string) {
+  return (await devClient.post<SignedInResponse>('/sign-in', {phone})).data.token;
+}
+
+export async function listUpcomingBookings(phone: string): Promise<BookingResponse[]> {
+  const headers = {Authorization: `Bearer ${await createToken(phone)}`};
+  return (await axios.get<BookingPage>(`${API_URL}/bookings?tab=upcoming`, {headers})).data.items;
+}
+
 export async function signInAs(phone: string): Promise<void> {
-  const response = await devClient.post<SignedInResponse>('/sign-in', {phone});
-  await tokenStorage.saveToken(response.data.token);
+  await tokenStorage.saveToken(await createToken(phone));
   requestQueryCacheClear();
   restartPreview();
 }

@@ -1,11 +1,17 @@
 import {formatPhone} from '../../src/utils/phone';
 import {restartPreview} from '../device/locale';
+import {changePhoneSettings} from '../device/notifications';
 import {type Switches, useSwitches} from '../switches';
 import {advanceClock, type PanelState, resetClock, signInAs} from './devApi';
 
 const CLOCK_STEP_MINUTES = {'+1 min': 1, '+10 min': 10, '+1 h': 60, '+1 day': 24 * 60};
 
-const SWITCH_LABELS: [keyof Switches, string][] = [['isOffline', 'Offline']];
+const SWITCH_LABELS: [keyof Switches, string][] = [
+  ['isOffline', 'Offline'],
+  ['allowsCamera', 'Camera permission'],
+  ['allowsNotifications', 'Notification permission'],
+  ['allowsExactAlarms', 'Exact alarm permission'],
+];
 
 const clockFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -55,7 +61,7 @@ export function SwitchesSection() {
           <input
             type="checkbox"
             checked={switches[name]}
-            onChange={event => useSwitches.setState({[name]: event.target.checked})}
+            onChange={event => changePhoneSettings({[name]: event.target.checked})}
           />
           {label}
         </label>

@@ -1,9 +1,9 @@
 import {hashKey, useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
+import {v4 as generateUuid} from 'uuid';
 
 import {type ApiError} from '../../services/apiError';
 import type {Refusal, StartPaymentHeaders} from '../../services/generated/models';
-import {generateIdempotencyKey} from '../../utils/idempotencyKey';
 
 export type IdempotencyHeaders = StartPaymentHeaders;
 
@@ -36,7 +36,7 @@ export function useIdempotentMutation<Input, Output>({
     mutationFn(input: Input) {
       const inputHash = hashKey([input]);
       if (unresolvedRequest.current?.inputHash !== inputHash) {
-        unresolvedRequest.current = {inputHash, key: generateIdempotencyKey()};
+        unresolvedRequest.current = {inputHash, key: generateUuid()};
       }
       return mutationFn(input, {'Idempotency-Key': unresolvedRequest.current.key});
     },

@@ -1,0 +1,96 @@
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
+import {waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+
+import {notifications} from './notifications';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const REMINDER = {id: 'reminder-1', title: 'Padel', body: 'At 7:30 PM', path: '/tickets/1'};
+const PRESSED_NOTIFICATION = {data: {path: REMINDER.path}};
+const [[sendBackgroundEvent]] = jest.mocked(notifee.onBackgroundEvent).mock.calls;
+
+function setSettings(
+  authorizationStatus: AuthorizationStatus,
+  alarm = AndroidNotificationSetting.ENABLED,
+) {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValue({authorizationStatus, android: {alarm}});
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
+  setSettings(AuthorizationStatus.AUTHORIZED);
+});
+
+it.each([
+  [AuthorizationStatus.NOT_DETERMINED, false],
+  [AuthorizationStatus.DENIED, false],
+  [AuthorizationStatus.AUTHORIZED, true],
+  [AuthorizationStatus.PROVISIONAL, true],
+])('reads the authorization status %i as allowed: %p', async (status, expected) => {
+  setSettings(status);
+
+  expect((await notifications.getPermissions()).isAllowed).toBe(expected);
+});
+
+it.each([
+  [AndroidNotificationSetting.ENABLED, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+  [AndroidNotificationSetting.DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
+])('with the alarm setting %i, schedules the alarm type %i', async (alarm, type) => {
+  setSettings(AuthorizationStatus.AUTHORIZED, alarm);
+
+  await notifications.scheduleNotification(REMINDER, 3_600_000);
+
+  expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
+    expect.objectContaining({id: REMINDER.id}),
+    expect.objectContaining({alarmManager: {type}}),
+  );
+});
+
+it('displays a notification whose time has come instead of scheduling it', async () => {
+  await notifications.scheduleNotification(REMINDER, 0);
+
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+});
+
+it('keeps markup in a title as text on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await notifications.displayNotification({...REMINDER, title: '<b>Art & tea'});
+  platform.restore();
+
+  expect(notifee.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({title: '&lt;b>Art &amp; tea'}),
+  );
+});
+
+it('delivers a press that arrived before the listener', async () => {
+  const listener = jest.fn();
+  await sendBackgroundEvent({type: EventType.PRESS, detail: {notification: PRESSED_NOTIFICATION}});
+
+  const unsubscribe = notifications.subscribeToPresses(listener);
+  unsubscribe();
+
+  expect(listener.mock.calls).toEqual([[REMINDER.path]]);
+});
+
+it('delivers the press that launched the app', async () => {
+  const listener = jest.fn();
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({notification: PRESSED_NOTIFICATION});
+
+  const unsubscribe = notifications.subscribeToPresses(listener);
+
+  await waitFor(() => expect(listener).toHaveBeenCalledWith(REMINDER.path));
+  unsubscribe();
+});
