@@ -92,5 +92,5 @@ export async function advanceClock(api: APIRequestContext, advanceMinutes: numbe
 
 export async function getLatestCode(api: APIRequestContext): Promise<string> {
   const {messages} = await readJson(api.get('/dev/state'));
-  return messages[0].text.match(/\d{6}/)[0];
+  return messages.find(({channel}) => channel !== 'push').text.match(/\d{6}/)[0];
 }

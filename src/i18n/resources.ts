@@ -11,17 +11,23 @@ import checkoutAr from '../../translations/checkout/ar.json';
 import checkoutEn from '../../translations/checkout/en.json';
 import coachesAr from '../../translations/coaches/ar.json';
 import coachesEn from '../../translations/coaches/en.json';
+import doorAr from '../../translations/door/ar.json';
+import doorEn from '../../translations/door/en.json';
 import sharedEn from '../../translations/en.json';
 import favouritesAr from '../../translations/favourites/ar.json';
 import favouritesEn from '../../translations/favourites/en.json';
 import homeAr from '../../translations/home/ar.json';
 import homeEn from '../../translations/home/en.json';
+import notificationsAr from '../../translations/notifications/ar.json';
+import notificationsEn from '../../translations/notifications/en.json';
 import packagesAr from '../../translations/packages/ar.json';
 import packagesEn from '../../translations/packages/en.json';
 import paymentsAr from '../../translations/payments/ar.json';
 import paymentsEn from '../../translations/payments/en.json';
 import profileAr from '../../translations/profile/ar.json';
 import profileEn from '../../translations/profile/en.json';
+import progressAr from '../../translations/progress/ar.json';
+import progressEn from '../../translations/progress/en.json';
 import refusalsAr from '../../translations/refusals/ar.json';
 import refusalsEn from '../../translations/refusals/en.json';
 import staffAr from '../../translations/staff/ar.json';
@@ -40,11 +46,14 @@ export const resources = {
       catalogEditor: catalogEditorEn,
       checkout: checkoutEn,
       coaches: coachesEn,
+      door: doorEn,
       favourites: favouritesEn,
       home: homeEn,
+      notifications: notificationsEn,
       packages: packagesEn,
       payments: paymentsEn,
       profile: profileEn,
+      progress: progressEn,
       refusals: refusalsEn,
       staff: staffEn,
       staffSales: staffSalesEn,
@@ -59,11 +68,14 @@ export const resources = {
       catalogEditor: catalogEditorAr,
       checkout: checkoutAr,
       coaches: coachesAr,
+      door: doorAr,
       favourites: favouritesAr,
       home: homeAr,
+      notifications: notificationsAr,
       packages: packagesAr,
       payments: paymentsAr,
       profile: profileAr,
+      progress: progressAr,
       refusals: refusalsAr,
       staff: staffAr,
       staffSales: staffSalesAr,
