@@ -2,6 +2,9 @@ require('@shopify/flash-list/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 
+// echarts reads `self`, which React Native defines and Jest does not.
+globalThis.self ??= globalThis;
+
 jest.mock('./global.css', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

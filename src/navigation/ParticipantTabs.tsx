@@ -6,6 +6,7 @@ import {BookingsScreen} from '../screens/bookings/BookingsScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {PackagesScreen} from '../screens/packages/PackagesScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {ProgressScreen} from '../screens/progress/ProgressScreen';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {ParticipantTabParamList} from './types';
 
@@ -15,6 +16,7 @@ const ICON_BY_ROUTE: Record<keyof ParticipantTabParamList, IconName> = {
   Discover: 'home',
   Bookings: 'ticket',
   Packages: 'gift',
+  Progress: 'chart',
   Profile: 'user',
 };
 
@@ -37,6 +39,11 @@ export function ParticipantTabs() {
         name="Packages"
         component={PackagesScreen}
         options={{title: t('tabs.packages')}}
+      />
+      <Tab.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={{title: t('tabs.progress')}}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} options={{title: t('tabs.profile')}} />
     </Tab.Navigator>

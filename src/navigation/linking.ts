@@ -13,6 +13,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
           Discover: 'discover',
           Bookings: 'bookings',
           Packages: 'packages',
+          Progress: 'progress',
           Profile: 'profile',
         },
       },

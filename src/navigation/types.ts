@@ -9,6 +9,7 @@ export type ParticipantTabParamList = {
   Discover: undefined;
   Bookings: undefined;
   Packages: undefined;
+  Progress: undefined;
   Profile: undefined;
 };
 
