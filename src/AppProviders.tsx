@@ -8,12 +8,15 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {DeviceServicesContext} from './device/DeviceServicesContext';
 import type {DeviceServices} from './device/types';
 import {AuthProvider} from './hooks/auth/AuthProvider';
+import {CheckInSync} from './hooks/checkIn/CheckInSync';
 import {LiveUpdatesProvider} from './hooks/live/LiveUpdatesProvider';
 import {applyStartupLanguage} from './i18n/languageSelection';
 import {monitorConnectivity} from './services/connectivity';
 import {createQueryClient} from './services/queryClient';
 import {persistOptions} from './services/queryPersistence';
+import {restoreServerClock} from './services/serverClock';
 import {usePreferencesStore} from './store/preferencesStore';
+import {useScanQueueStore} from './store/scanQueueStore';
 import type {ColorScheme} from './theme/colors';
 import {ThemeProvider} from './theme/ThemeProvider';
 
@@ -28,8 +31,12 @@ function usePreferredScheme(): ColorScheme {
   return theme === 'system' ? systemScheme : theme;
 }
 
-async function loadPreferences({locale}: DeviceServices) {
-  await usePreferencesStore.persist.rehydrate();
+async function loadSavedState({locale}: DeviceServices) {
+  await Promise.all([
+    usePreferencesStore.persist.rehydrate(),
+    useScanQueueStore.persist.rehydrate(),
+    restoreServerClock(),
+  ]);
   await applyStartupLanguage(locale);
 }
 
@@ -40,12 +47,12 @@ function AfterCacheRestore({children}: {children: ReactNode}) {
 
 export function AppProviders({apiUrl, deviceServices, children}: AppProps & {children: ReactNode}) {
   const [queryClient] = useState(createQueryClient);
-  const [hasPreferences, setHasPreferences] = useState(false);
+  const [hasSavedState, setHasSavedState] = useState(false);
   const scheme = usePreferredScheme();
 
   useEffect(monitorConnectivity, []);
   useEffect(() => {
-    void loadPreferences(deviceServices).finally(() => setHasPreferences(true));
+    void loadSavedState(deviceServices).finally(() => setHasSavedState(true));
   }, [deviceServices]);
 
   return (
@@ -56,7 +63,14 @@ export function AppProviders({apiUrl, deviceServices, children}: AppProps & {chi
             <AuthProvider apiUrl={apiUrl}>
               <LiveUpdatesProvider>
                 <ThemeProvider scheme={scheme}>
-                  <AfterCacheRestore>{hasPreferences && children}</AfterCacheRestore>
+                  <AfterCacheRestore>
+                    {hasSavedState && (
+                      <>
+                        <CheckInSync />
+                        {children}
+                      </>
+                    )}
+                  </AfterCacheRestore>
                 </ThemeProvider>
               </LiveUpdatesProvider>
             </AuthProvider>

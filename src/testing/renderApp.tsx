@@ -10,6 +10,7 @@ import {recordServerTime} from '../services/serverClock';
 import {useFiltersStore} from '../store/filtersStore';
 import {clearPendingPayment} from '../store/pendingPaymentStore';
 import {usePreferencesStore} from '../store/preferencesStore';
+import {useScanQueueStore} from '../store/scanQueueStore';
 import {buildUser, CURRENT_TIME} from './builders';
 import {createFakeDeviceServices} from './fakeDeviceServices';
 import {fakeApi} from './fakeNetwork';
@@ -25,6 +26,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   useFiltersStore.setState(useFiltersStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useScanQueueStore.setState(useScanQueueStore.getInitialState());
   clearPendingPayment();
   await AsyncStorage.clear();
   onlineManager.setOnline(true);

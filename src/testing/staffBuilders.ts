@@ -1,8 +1,14 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+
 import type {
   DaySchedule,
+  RosterEntry,
+  RosterSession,
   StaffActivity,
   StaffBooking,
   StaffPayment,
+  StaffRoster,
   StaffSession,
 } from '../services/generated/models';
 import {buildActivity, buildSession, buildUser, CURRENT_TIME} from './builders';
@@ -20,6 +26,8 @@ export function buildStaffSession(overrides: Partial<StaffSession> = {}): StaffS
     activity: buildStaffActivity(),
     status: 'scheduled',
     booked: 0,
+    checkedInCount: 0,
+    checkInOpensAt: '2027-01-15T15:30:00Z',
     heldCount: 0,
     takenCount: 0,
     version: 1,
@@ -58,6 +66,43 @@ export function buildStaffBooking(overrides: Partial<StaffBooking> = {}): StaffB
     packageOwnership: null,
     payments: [buildStaffPayment()],
     cancellationReturn: null,
+    ...overrides,
+  };
+}
+
+export const QR_PAYLOAD = '1.0123456789abcdef0123456789abcdef.c2lnbmF0dXJl';
+
+/** A session that starts 30 minutes after CURRENT_TIME, so its check-in is open. */
+export function buildRosterSession(overrides: Partial<RosterSession> = {}): RosterSession {
+  return {
+    ...buildStaffSession({booked: 2}),
+    checkInOpensAt: '2027-01-11T08:30:00Z',
+    startsAt: '2027-01-11T09:30:00Z',
+    endsAt: '2027-01-11T11:00:00Z',
+    ...overrides,
+  };
+}
+
+/** The entry of the ticket whose QR code holds QR_PAYLOAD. */
+export function buildRosterEntry(overrides: Partial<RosterEntry> = {}): RosterEntry {
+  return {
+    bookingId: 'booking-1',
+    attendeeName: 'Noura',
+    qty: 2,
+    status: 'confirmed',
+    checkedInAt: null,
+    ticketCode: 'K7M4QX92',
+    payloadDigest: bytesToHex(sha256(utf8ToBytes(QR_PAYLOAD))),
+    ...overrides,
+  };
+}
+
+export function buildStaffRoster(overrides: Partial<StaffRoster> = {}): StaffRoster {
+  return {
+    session: buildRosterSession(),
+    entries: [buildRosterEntry()],
+    conflicts: [],
+    syncedAt: CURRENT_TIME,
     ...overrides,
   };
 }

@@ -1,7 +1,9 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {IconName} from '../../components/primitives/icons';
+import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
 import {StaffProfileScreen} from '../../screens/profile/StaffProfileScreen';
 import {CatalogScreen} from '../../screens/staff/catalog/CatalogScreen';
 import {TodayScreen} from '../../screens/staff/today/TodayScreen';
@@ -13,6 +15,7 @@ const Tab = createBottomTabNavigator<StaffTabParamList>();
 const ICON_BY_ROUTE: Record<keyof StaffTabParamList, IconName> = {
   Today: 'calendar',
   Catalog: 'grid',
+  Scan: 'scan',
   StaffProfile: 'user',
 };
 
@@ -20,8 +23,16 @@ function renderTabBar(props: BottomTabBarProps) {
   return <FloatingTabBar {...props} iconByRoute={ICON_BY_ROUTE} />;
 }
 
+/** The Scan tab is never selected: a press opens the scanner over the tabs. */
+function ScanTab() {
+  return null;
+}
+
 export function StaffTabs() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  // Caches today's rosters as soon as the console opens.
+  useTodaySessions();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
@@ -30,6 +41,17 @@ export function StaffTabs() {
         name="Catalog"
         component={CatalogScreen}
         options={{title: t('staff.catalog.title')}}
+      />
+      <Tab.Screen
+        name="Scan"
+        component={ScanTab}
+        options={{title: t('door.scan')}}
+        listeners={{
+          tabPress(event) {
+            event.preventDefault();
+            navigation.navigate('Scanner');
+          },
+        }}
       />
       <Tab.Screen
         name="StaffProfile"

@@ -3,6 +3,7 @@ import type {NavigatorScreenParams, PathConfigMap} from '@react-navigation/nativ
 export type StaffTabParamList = {
   Today: undefined;
   Catalog: undefined;
+  Scan: undefined;
   StaffProfile: undefined;
 };
 
@@ -22,6 +23,9 @@ export type StaffStackParamList = {
   StaffBooking: {bookingId: string};
   StaffPayment: {paymentId: string};
   Users: undefined;
+  Scanner: {sessionId?: string} | undefined;
+  StaffRoster: {sessionId: string};
+  CoachRoster: {sessionId: string};
 };
 
 export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
@@ -42,4 +46,7 @@ export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
   StaffBooking: 'staff/bookings/:bookingId',
   StaffPayment: 'staff/payments/:paymentId',
   Users: 'staff/users',
+  Scanner: 'staff/scan',
+  StaffRoster: 'staff/sessions/:sessionId/roster',
+  CoachRoster: 'coach/sessions/:sessionId/roster',
 };

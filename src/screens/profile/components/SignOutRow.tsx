@@ -1,16 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {Banner} from '../../../components/feedback/Banner';
 import {MenuRow} from '../../../components/layout/MenuRow';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAuthActions} from '../../../hooks/auth/AuthProvider';
+import {useAccount} from '../../../hooks/auth/useAccount';
+import {useScanQueueStore} from '../../../store/scanQueueStore';
 
 export function SignOutRow() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {signOut} = useAuthActions();
   const sheet = useSheet();
+  const queuedCount = useScanQueueStore(({queue}) => queue.length);
+  const isStaff = useAccount().data?.role === 'staff';
 
   async function confirmSignOut() {
     sheet.close();
@@ -32,8 +37,16 @@ export function SignOutRow() {
         message={t('profile.signOut.message')}
         confirmLabel={t('profile.signOut.confirm')}
         onConfirm={confirmSignOut}
-        isDestructive
-      />
+        isDestructive>
+        {isStaff && queuedCount > 0 && (
+          <Banner
+            tone="danger"
+            icon="warning"
+            title={t('door.sync.unsynced', {count: queuedCount})}
+            message={t('door.sync.signOutWarning')}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

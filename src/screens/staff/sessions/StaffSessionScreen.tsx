@@ -14,6 +14,7 @@ import {deleteSession, useGetStaffSession} from '../../../services/generated/sta
 import {DeleteButton} from '../components/DeleteButton';
 import {RecordPlaceholder} from '../components/RecordPlaceholder';
 import {RecordScreen} from '../components/RecordScreen';
+import {AttendanceCard} from './components/AttendanceCard';
 import {CancelSessionRow} from './components/CancelSessionRow';
 import {OccupancyCard} from './components/OccupancyCard';
 import {SessionActivityCard} from './components/SessionActivityCard';
@@ -64,7 +65,10 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
       {session.status === 'cancelled' ? (
         <Banner tone="danger" icon="closeCircle" message={t('staff.session.cancel.notice')} />
       ) : (
-        <OccupancyCard session={session} />
+        <>
+          <OccupancyCard session={session} />
+          <AttendanceCard session={session} />
+        </>
       )}
       <Card className="gap-3 p-4">
         <SessionTimeRows session={session} />

@@ -12,14 +12,14 @@ import {TabHeader} from '../../../components/layout/TabHeader';
 import {useRefetchOnFocus} from '../../../hooks/lists/useRefetchOnFocus';
 import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import {formatDayAndMonth} from '../../../i18n/formatters';
-import {useGetDaySchedule} from '../../../services/generated/staff';
 import {getKuwaitDay, MINUTE_MS} from '../../../utils/kuwaitTime';
-import {getHoldPollInterval} from '../sessions/hooks/useLiveCounts';
 import {DayTotals} from './components/DayTotals';
 import {EmptySchedule} from './components/EmptySchedule';
 import {SalesShortcuts} from './components/SalesShortcuts';
 import {ScheduleCard} from './components/ScheduleCard';
+import {SyncBanners} from './components/SyncBanners';
 import {WeekStrip} from './components/WeekStrip';
+import {useDaySchedule} from './hooks/useDaySchedule';
 
 export function TodayScreen() {
   const {t} = useTranslation();
@@ -28,15 +28,7 @@ export function TodayScreen() {
   // Undefined follows `today` across midnight.
   const [selectedDay, setSelectedDay] = useState<string>();
   const day = selectedDay ?? today;
-  const {
-    data: schedule,
-    dataUpdatedAt,
-    error,
-    refetch,
-  } = useGetDaySchedule(
-    {day},
-    {query: {refetchInterval: ({state}) => getHoldPollInterval(state.data?.sessions ?? [])}},
-  );
+  const {data: schedule, dataUpdatedAt, error, refetch} = useDaySchedule(day, today);
   useRefetchOnFocus(refetch);
 
   function startNewSession() {
@@ -69,6 +61,7 @@ export function TodayScreen() {
               onChange={newDay => setSelectedDay(newDay === today ? undefined : newDay)}
             />
             {schedule && <OfflineBanner savedAt={dataUpdatedAt} />}
+            <SyncBanners />
             {schedule && schedule.sessions.length > 0 && <DayTotals schedule={schedule} />}
             <SalesShortcuts attentionCount={schedule?.attentionCount ?? 0} />
           </View>

@@ -1,31 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+
 import {ActivityRow} from '../../../../components/activity/ActivityRow';
-import {
-  formatDateTime,
-  formatTime,
-  getLocalizedText,
-  joinDetails,
-} from '../../../../i18n/formatters';
+import {Touchable} from '../../../../components/primitives/Touchable';
+import {formatStartAndArea, RosterSummary} from '../../../../components/roster/RosterSummary';
 import type {StaffSession} from '../../../../services/generated/models';
-import {getKuwaitDay} from '../../../../utils/kuwaitTime';
 import {PublicationBadge} from '../../components/PublicationBadge';
+import {CheckInCard} from '../../sessions/components/CheckInCard';
 import {formatOccupancy} from '../../sessions/components/Occupancy';
 import {SessionCard} from '../../sessions/components/SessionCard';
+import {useIsCheckInOpen} from '../../sessions/hooks/useIsCheckInOpen';
+import {useLiveCounts} from '../../sessions/hooks/useLiveCounts';
 
-/** A session in the schedule of `day`. One that began on an earlier day shows its date too. */
+function OpenSessionCard({session, badge}: {session: StaffSession; badge: ReactNode}) {
+  const navigation = useNavigation();
+  useLiveCounts(session);
+
+  return (
+    <CheckInCard
+      session={session}
+      renderSummary={liveSession => (
+        <Touchable onPress={() => navigation.navigate('StaffSession', {sessionId: session.id})}>
+          <RosterSummary session={liveSession}>{badge}</RosterSummary>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+/** A session in the schedule of `day`. While check-in is open, it offers Roster and Scan. */
 export function ScheduleCard({session, day}: {session: StaffSession; day: string}) {
-  const {activity, startsAt} = session;
-  const startText =
-    getKuwaitDay(startsAt) === day ? formatTime(startsAt) : formatDateTime(startsAt);
+  const isOpen = useIsCheckInOpen(session);
+  const badge = !session.activity.published && <PublicationBadge isPublished={false} />;
 
+  if (isOpen) {
+    return <OpenSessionCard session={session} badge={badge} />;
+  }
   return (
     <SessionCard session={session}>
       <ActivityRow
-        activity={activity}
-        details={[
-          joinDetails([startText, getLocalizedText(activity.area, 'name')]),
-          formatOccupancy(session),
-        ]}>
-        {!activity.published && <PublicationBadge isPublished={false} />}
+        activity={session.activity}
+        details={[formatStartAndArea(session, day), formatOccupancy(session)]}>
+        {badge}
       </ActivityRow>
     </SessionCard>
   );

@@ -1,0 +1,126 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Attendee, RosterSession} from '../../services/generated/models';
+import {isVoidEntry, normalizeTicketCode} from '../../utils/scanRules';
+import {createTextSearch} from '../../utils/textSearch';
+import {AudienceBadge} from '../activity/AudienceBadge';
+import {Chip} from '../controls/Chip';
+import {SearchField} from '../controls/SearchField';
+import {EmptyState} from '../feedback/EmptyState';
+import {RowsSkeleton} from '../feedback/Skeleton';
+import {GradientCard} from '../layout/GradientCard';
+import {HorizontalRow} from '../layout/HorizontalRow';
+import {QueryList} from '../layout/QueryList';
+import {type Attendance, getAttendance} from './attendance';
+import {RosterSummary} from './RosterSummary';
+
+type SearchableEntry = Attendee & {ticketCode?: string};
+type RosterFilter = Attendance | 'all';
+
+const BASE_FILTERS: RosterFilter[] = ['all', 'expected', 'checkedIn'];
+
+/** Returns the `entries` whose name or ticket code matches `searchText`, in their own order. */
+function useEntrySearch<Entry extends SearchableEntry>(
+  entries: Entry[] | undefined,
+  searchText: string,
+) {
+  const searchNames = useMemo(
+    () => createTextSearch(entries ?? [], entry => [{texts: [entry.attendeeName], weight: 1}]),
+    [entries],
+  );
+  const code = normalizeTicketCode(searchText);
+  if (code === '') {
+    return entries;
+  }
+  const nameMatches = new Set(searchNames(searchText));
+  return entries?.filter(entry => nameMatches.has(entry) || entry.ticketCode?.startsWith(code));
+}
+
+interface RosterListProps<Entry> {
+  query: UseQueryResult<{session: RosterSession; entries: Entry[]}>;
+  renderEntry: (entry: Entry) => ReactElement;
+  /** Shown between the summary and the search field. */
+  children?: ReactNode;
+}
+
+/** A session's summary and attendees, with search and filters. */
+export function RosterList<Entry extends SearchableEntry>({
+  query: {data, error, refetch},
+  renderEntry,
+  children,
+}: RosterListProps<Entry>) {
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<RosterFilter>('all');
+  // A refusal means that access has ended, so the cached names are hidden.
+  const roster = error?.refusal ? undefined : data;
+  const entries = useEntrySearch(roster?.entries, searchText)?.filter(
+    entry => filter === 'all' || getAttendance(entry) === filter,
+  );
+  const hasEntries = Boolean(roster?.entries.length);
+  const filters = BASE_FILTERS.concat(roster?.entries.some(isVoidEntry) ? ['cancelled'] : []);
+
+  function clearFilters() {
+    setSearchText('');
+    setFilter('all');
+  }
+
+  return (
+    <QueryList
+      query={{data: entries, error, refetch}}
+      keyExtractor={entry => entry.bookingId}
+      renderItem={({item}) => renderEntry(item)}
+      ListHeaderComponent={
+        roster && (
+          <View className="gap-3 pb-3">
+            <GradientCard startTone="accent" endTone="brand" className="p-3">
+              <RosterSummary session={roster.session}>
+                <AudienceBadge audience={roster.session.activity.audience} isSmall />
+              </RosterSummary>
+            </GradientCard>
+            {children}
+            {hasEntries && (
+              <>
+                <SearchField
+                  value={searchText}
+                  onChangeText={setSearchText}
+                  placeholder={t('door.roster.search')}
+                />
+                <HorizontalRow>
+                  {filters.map(value => (
+                    <Chip
+                      key={value}
+                      label={t(`door.roster.filters.${value}`)}
+                      isSelected={value === filter}
+                      onPress={() => setFilter(value)}
+                    />
+                  ))}
+                </HorizontalRow>
+              </>
+            )}
+          </View>
+        )
+      }
+      skeleton={<RowsSkeleton />}
+      emptyState={
+        hasEntries ? (
+          <EmptyState
+            illustration="search"
+            title={t('door.roster.noMatchTitle')}
+            message={t('door.roster.noMatchMessage')}
+            action={{label: t('door.roster.showAll'), onPress: clearFilters}}
+          />
+        ) : (
+          <EmptyState
+            illustration="clipboard"
+            title={t('door.roster.emptyTitle')}
+            message={t('door.roster.emptyMessage')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type {Attendee} from '../../services/generated/models';
+import {isVoidEntry} from '../../utils/scanRules';
+
+export type Attendance = 'expected' | 'checkedIn' | 'cancelled';
+
+export function getAttendance(attendee: Attendee): Attendance {
+  if (isVoidEntry(attendee)) {
+    return 'cancelled';
+  }
+  return attendee.status === 'checked_in' ? 'checkedIn' : 'expected';
+}

@@ -1,0 +1,57 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {ListScreen} from '../../components/layout/ListScreen';
+import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
+import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
+import {useCurrentTime} from '../../hooks/time/useCurrentTime';
+import type {RootStackScreenProps} from '../../navigation/types';
+import {ThemeProvider} from '../../theme/ThemeProvider';
+import {findCurrentSession, isScannable} from '../../utils/checkInWindow';
+import {MINUTE_MS} from '../../utils/kuwaitTime';
+import {RecordPlaceholder} from '../staff/components/RecordPlaceholder';
+import {SessionScanner} from './components/SessionScanner';
+
+export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner'>) {
+  const {t} = useTranslation();
+  const currentTime = useCurrentTime(MINUTE_MS);
+  const isOffline = useIsOffline();
+  const {data, dataUpdatedAt, error, isFetching, refetch} = useTodaySessions();
+  const sessions = data?.filter(session => isScannable(session, currentTime)) ?? [];
+  const sessionId = route.params?.sessionId ?? findCurrentSession(sessions, currentTime)?.id;
+
+  // Keeps the preselected session, so that it does not change while people are queuing.
+  useEffect(() => navigation.setParams({sessionId}), [navigation, sessionId]);
+
+  function renderContent() {
+    if (sessionId) {
+      return (
+        <SessionScanner
+          key={sessionId}
+          sessionId={sessionId}
+          sessions={sessions}
+          onSessionChange={id => navigation.setParams({sessionId: id})}
+        />
+      );
+    }
+    if (!data || (isFetching && !isOffline)) {
+      return <RecordPlaceholder title={t('door.scan')} error={error} onRetry={refetch} />;
+    }
+    return (
+      <ListScreen title={t('door.scan')} savedAt={dataUpdatedAt}>
+        <EmptyState
+          illustration="ticket"
+          title={t('door.scanner.emptyTitle')}
+          message={t('door.scanner.emptyMessage')}
+          action={{
+            label: t('door.scanner.openSchedule'),
+            onPress: () => navigation.popTo('StaffTabs', {screen: 'Today'}),
+          }}
+        />
+      </ListScreen>
+    );
+  }
+
+  return <ThemeProvider scheme="dark">{renderContent()}</ThemeProvider>;
+}

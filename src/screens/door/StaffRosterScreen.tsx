@@ -1,0 +1,80 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconButton} from '../../components/controls/IconButton';
+import {Banner} from '../../components/feedback/Banner';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {RosterList} from '../../components/roster/RosterList';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {useStaffRoster} from '../../hooks/checkIn/useStaffRoster';
+import {useCurrentTime} from '../../hooks/time/useCurrentTime';
+import {formatRelativeDateTime} from '../../i18n/formatters';
+import type {RootStackScreenProps} from '../../navigation/types';
+import {removeConflictSession} from '../../store/scanQueueStore';
+import {isCheckInOpen, isScannable} from '../../utils/checkInWindow';
+import {ConflictList} from './components/ConflictList';
+import {RosterEntryRow} from './components/RosterEntryRow';
+import {useCheckInReversal} from './hooks/useCheckInReversal';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'StaffRoster'>) {
+  const {t} = useTranslation();
+  const {sessionId} = route.params;
+  const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const query = useStaffRoster(sessionId);
+  const reversal = useCheckInReversal();
+  const {session, conflicts = []} = query.data ?? {};
+  const isOpen = session !== undefined && isCheckInOpen(session, currentTime);
+
+  useEffect(() => {
+    if (query.isSuccess) {
+      removeConflictSession(sessionId);
+    }
+  }, [query.isSuccess, conflicts.length, sessionId]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('door.roster.title')}
+        action={
+          isOpen && (
+            <IconButton
+              icon="scan"
+              label={t('door.scan')}
+              onPress={() => navigation.navigate('Scanner', {sessionId}, {pop: true})}
+            />
+          )
+        }
+      />
+      <RosterList
+        query={query}
+        renderEntry={entry => (
+          <RosterEntryRow
+            entry={entry}
+            sessionId={sessionId}
+            isCheckInOpen={isOpen}
+            onUndo={() => reversal.openConfirmation(entry)}
+          />
+        )}>
+        <OfflineBanner
+          savedAt={query.dataUpdatedAt}
+          message={isOpen ? t('door.roster.offline') : undefined}
+        />
+        {session && !isOpen && isScannable(session, currentTime) && (
+          <Banner
+            tone="info"
+            icon="clock"
+            message={t('door.roster.opensAt', {
+              time: formatRelativeDateTime(session.checkInOpensAt, currentTime),
+            })}
+          />
+        )}
+        {conflicts.length > 0 && <ConflictList conflicts={conflicts} />}
+      </RosterList>
+      <ConfirmSheet {...reversal.sheetProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import i18next from 'i18next';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import * as z from 'zod';
+
+import {Button} from '../../../components/controls/Button';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {Sheet, type SheetControlProps} from '../../../components/sheets/Sheet';
+import {normalizeTicketCode} from '../../../utils/scanRules';
+
+const TICKET_CODE_LENGTH = 8;
+
+const codeSchema = z.object({
+  code: z
+    .string()
+    .overwrite(normalizeTicketCode)
+    .length(TICKET_CODE_LENGTH, {error: () => i18next.t('door.code.wrongLength')}),
+});
+
+interface CodeEntrySheetProps extends SheetControlProps {
+  isBusy: boolean;
+  onSubmit: (code: string) => void;
+}
+
+export function CodeEntrySheet({isBusy, onSubmit, ...sheetProps}: CodeEntrySheetProps) {
+  const {t} = useTranslation();
+  const form = useForm({resolver: zodResolver(codeSchema), defaultValues: {code: ''}});
+  const submitCode = form.handleSubmit(({code}) => {
+    if (!isBusy) {
+      Keyboard.dismiss();
+      sheetProps.onClose();
+      form.reset();
+      onSubmit(code);
+    }
+  });
+
+  return (
+    <Sheet {...sheetProps} title={t('door.code.open')}>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('door.code.label')}
+        hint={t('door.code.hint')}
+        icon="ticket"
+        direction="ltr"
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitCode()}
+      />
+      <Button label={t('door.checkIn')} isBusy={isBusy} onPress={submitCode} />
+    </Sheet>
+  );
+}

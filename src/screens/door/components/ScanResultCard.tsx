@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {Button} from '../../../components/controls/Button';
+import {AppText, type AppTextProps} from '../../../components/primitives/AppText';
+import {Badge} from '../../../components/primitives/Badge';
+import {Icon} from '../../../components/primitives/Icon';
+import type {TicketCheck} from '../../../hooks/checkIn/ticketCheck';
+import {formatRelativeDateTime} from '../../../i18n/formatters';
+import {getServerTime} from '../../../services/serverClock';
+import {ThemeProvider, useTheme} from '../../../theme/ThemeProvider';
+import {describeCheck} from '../scanMessages';
+import {getScanSignal} from '../scanSignals';
+
+/** A line of the card. It renders nothing without `children`. */
+function ResultLine(textProps: AppTextProps) {
+  return textProps.children ? <AppText color="onFill" align="center" {...textProps} /> : null;
+}
+
+interface ScanResultCardProps {
+  result: TicketCheck;
+  /** When the cached roster was read from the server. */
+  syncedAt: string;
+  onDismiss: () => void;
+}
+
+export function ScanResultCard({result, syncedAt, onDismiss}: ScanResultCardProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {color, icon} = getScanSignal(result.outcome);
+  const {heading, reason, party} = describeCheck(result);
+  const offlineLabel =
+    result.outcome === 'checked_in'
+      ? t('door.result.savedOffline')
+      : t('door.result.lastSynced', {time: formatRelativeDateTime(syncedAt, getServerTime())});
+
+  return (
+    <View className="rounded-sheet p-5" style={{backgroundColor: colors[color]}}>
+      <ThemeProvider scheme="light">
+        <View className="items-center gap-1.5 pb-3">
+          <Icon name={icon} size={48} color="onFill" isFilled />
+          <ResultLine role="heading" variant="title">
+            {heading}
+          </ResultLine>
+          <ResultLine variant="label">{reason}</ResultLine>
+          <ResultLine variant="subheading" weight="Medium">
+            {party}
+          </ResultLine>
+          <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
+            {result.booking && <AudienceBadge audience={result.booking.audience} />}
+            {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
+          </View>
+        </View>
+        <Button label={t('door.scanner.next')} onPress={onDismiss} />
+      </ThemeProvider>
+    </View>
+  );
+}
