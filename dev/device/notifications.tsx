@@ -1,5 +1,5 @@
 import {focusManager} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
 
@@ -7,9 +7,12 @@ import type {LocalNotification, NotificationService} from '../../src/device/type
 import {getServerTime} from '../../src/services/serverClock';
 import {type Switches, useSwitches} from '../switches';
 
+const BANNER_DURATION_MS = 6000;
+const HIDDEN_STYLE = {display: 'none'};
+
 interface NotificationCenter {
   scheduled: (LocalNotification & {dueAt: number})[];
-  displayed: LocalNotification[];
+  displayed: (LocalNotification & {hidesAt: number})[];
 }
 
 const useNotificationCenter = create(
@@ -37,7 +40,9 @@ export const notifications: NotificationService = {
   // A phone replaces a notification with the same id. This shows both, so a repeat is noticed.
   async displayNotification(notification) {
     if (useSwitches.getState().allowsNotifications) {
-      useNotificationCenter.setState(({displayed}) => ({displayed: [...displayed, notification]}));
+      useNotificationCenter.setState(({displayed}) => ({
+        displayed: [...displayed, {...notification, hidesAt: Date.now() + BANNER_DURATION_MS}],
+      }));
     }
   },
   async scheduleNotification(notification, delayMs) {
@@ -48,8 +53,11 @@ export const notifications: NotificationService = {
       ],
     }));
   },
-  async cancelScheduledNotifications() {
-    useNotificationCenter.setState({scheduled: []});
+  getScheduledIds: async () => useNotificationCenter.getState().scheduled.map(({id}) => id),
+  async cancelScheduledNotification(id) {
+    useNotificationCenter.setState(({scheduled}) => ({
+      scheduled: scheduled.filter(item => item.id !== id),
+    }));
   },
   async cancelAllNotifications() {
     useNotificationCenter.setState({scheduled: [], displayed: []});
@@ -79,12 +87,16 @@ function dismissNotification(notification: LocalNotification) {
   }));
 }
 
-/** The system's notification banners. */
+/** The system's notification banners. An expired banner is hidden, and tests can still count it. */
 export function NotificationShade() {
   const displayed = useNotificationCenter(state => state.displayed);
+  const [currentTime, setCurrentTime] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setInterval(displayDueNotifications, 500);
+    const timer = setInterval(() => {
+      displayDueNotifications();
+      setCurrentTime(Date.now());
+    }, 500);
     return () => clearInterval(timer);
   }, []);
 
@@ -94,6 +106,7 @@ export function NotificationShade() {
         <div
           key={index}
           data-testid="notification"
+          style={notification.hidesAt <= currentTime ? HIDDEN_STYLE : undefined}
           onClick={() => dismissNotification(notification)}>
           <button onClick={() => pressListener?.(notification.path)}>
             <strong>{notification.title}</strong>

@@ -73,7 +73,9 @@ export interface NotificationService {
   displayNotification(notification: LocalNotification): Promise<void>;
   /** Displays `notification` after `delayMs`, even if the app is closed by then. */
   scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void>;
-  cancelScheduledNotifications(): Promise<void>;
+  /** Returns the ids of the scheduled notifications that have not been displayed yet. */
+  getScheduledIds(): Promise<string[]>;
+  cancelScheduledNotification(id: string): Promise<void>;
   /** Removes the displayed notifications too. */
   cancelAllNotifications(): Promise<void>;
   /** Reports each press, including one that launched the app. Returns the function that stops. */

@@ -1,5 +1,6 @@
 import {useAccountLanguageSync} from '../hooks/auth/useAccountLanguageSync';
 import {useTicketPrefetch} from '../hooks/bookings/useTicketPrefetch';
+import {useNotifications} from '../hooks/notifications/useNotifications';
 import {usePendingPaymentResume} from '../hooks/payments/usePendingPaymentResume';
 import {ActivityDetailScreen} from '../screens/activity/ActivityDetailScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
@@ -13,6 +14,7 @@ import {PaymentScreen} from '../screens/checkout/PaymentScreen';
 import {CoachesScreen} from '../screens/coaches/CoachesScreen';
 import {CoachProfileScreen} from '../screens/coaches/CoachProfileScreen';
 import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
+import {InboxScreen} from '../screens/inbox/InboxScreen';
 import {CreditHistoryScreen} from '../screens/packages/CreditHistoryScreen';
 import {EndedPackagesScreen} from '../screens/packages/EndedPackagesScreen';
 import {PaymentHistoryScreen} from '../screens/payments/PaymentHistoryScreen';
@@ -30,6 +32,7 @@ export function RootNavigator() {
   const hasPassedWelcome = usePreferencesStore(state => state.hasPassedWelcome);
   const homeRouteName = useHomeRouteName();
   useAccountLanguageSync();
+  useNotifications();
   usePendingPaymentResume();
   useTicketPrefetch();
 
@@ -47,6 +50,7 @@ export function RootNavigator() {
       <Stack.Screen name="CoachProfile" component={CoachProfileScreen} />
       <Stack.Group screenLayout={renderWithSignIn}>
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />

@@ -21,6 +21,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Coaches: 'coaches',
       CoachProfile: 'coaches/:coachId',
       Favourites: 'favourites',
+      Inbox: 'inbox',
       Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
       Payment: 'payments/:paymentId',
       PackageCheckout: 'packages/:packageId/checkout',

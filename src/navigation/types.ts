@@ -23,6 +23,7 @@ export type RootStackParamList = StaffStackParamList & {
   Coaches: undefined;
   CoachProfile: {coachId: string};
   Favourites: undefined;
+  Inbox: undefined;
   Checkout: {sessionId: string; qty?: number};
   Payment: {paymentId: string};
   PackageCheckout: {packageId: string};

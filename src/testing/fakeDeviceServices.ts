@@ -1,4 +1,4 @@
-import type {DeviceServices, PickedImage} from '../device/types';
+import type {DeviceServices, LocalNotification, PickedImage} from '../device/types';
 import type {Language} from '../services/generated/models';
 
 /** The permissions of the fake phone. A test sets them before it renders the app. */
@@ -8,7 +8,20 @@ export const fakePermissions = {
   allowsExactAlarms: true,
 };
 
+function buildEmptyNotifications() {
+  return {
+    scheduled: [] as LocalNotification[],
+    displayed: [] as LocalNotification[],
+    /** The path of the notification whose press launches the app. */
+    launchPath: null as string | null,
+  };
+}
+
+/** The notifications of the fake phone. */
+export const fakeNotifications = buildEmptyNotifications();
+
 beforeEach(() => {
+  Object.assign(fakeNotifications, buildEmptyNotifications());
   Object.assign(fakePermissions, {
     allowsCamera: true,
     allowsNotifications: true,
@@ -56,11 +69,25 @@ export function createFakeDeviceServices(language: Language, initialToken: strin
       requestPermission: createAsyncMock(),
       openSettings: createAsyncMock(),
       openAlarmSettings: createAsyncMock(),
-      displayNotification: createAsyncMock(),
-      scheduleNotification: createAsyncMock(),
-      cancelScheduledNotifications: createAsyncMock(),
-      cancelAllNotifications: createAsyncMock(),
-      subscribeToPresses: jest.fn(() => () => undefined),
+      async displayNotification(notification) {
+        fakeNotifications.displayed.push(notification);
+      },
+      async scheduleNotification(notification) {
+        fakeNotifications.scheduled.push(notification);
+      },
+      getScheduledIds: async () => fakeNotifications.scheduled.map(({id}) => id),
+      async cancelScheduledNotification(id) {
+        fakeNotifications.scheduled = fakeNotifications.scheduled.filter(item => item.id !== id);
+      },
+      async cancelAllNotifications() {
+        Object.assign(fakeNotifications, {scheduled: [], displayed: []});
+      },
+      subscribeToPresses(listener) {
+        if (fakeNotifications.launchPath) {
+          listener(fakeNotifications.launchPath);
+        }
+        return () => undefined;
+      },
     },
     /** Its last call holds the `onReturn` and `onError` props. */
     PaymentPage: jest.fn(() => null),

@@ -106,7 +106,8 @@ export const notifications: NotificationService = {
       });
     }
   },
-  cancelScheduledNotifications: () => notifee.cancelTriggerNotifications(),
+  getScheduledIds: () => notifee.getTriggerNotificationIds(),
+  cancelScheduledNotification: id => notifee.cancelTriggerNotification(id),
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
 
   subscribeToPresses(listener) {

@@ -54,7 +54,7 @@ export function recordBookingChange(queryClient: QueryClient, booking: BookingRe
   cacheBookings(queryClient, [booking]);
   if (booking.status !== previousStatus) {
     void queryClient.invalidateQueries({queryKey: getListBookingsQueryKey()});
-    void invalidatePaths(queryClient, ['/activities']);
+    void invalidatePaths(queryClient, ['/activities', '/progress']);
     invalidateOwnerships(queryClient);
   }
 }

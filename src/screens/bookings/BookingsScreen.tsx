@@ -10,6 +10,7 @@ import {TabHeader} from '../../components/layout/TabHeader';
 import {BookingTab} from '../../services/generated/models';
 import {useIsSignedIn} from '../../store/authStore';
 import {BookingList} from './components/BookingList';
+import {RemindersBanner} from './components/RemindersBanner';
 
 function BookingTabs() {
   const {t} = useTranslation();
@@ -30,6 +31,7 @@ function BookingTabs() {
           onChange={setTab}
         />
       </View>
+      {tab === 'upcoming' && <RemindersBanner />}
       <BookingList key={tab} tab={tab} />
     </>
   );

@@ -40,6 +40,15 @@ it('finds a capture by polling when the page never returns', async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks for the notification permission after a booking', async () => {
+  fakeApi.onGet('/payments/payment-1').reply(200, buildPayment({status: 'captured'}));
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+
+  const {notifications} = await renderApp('Payment', {paymentId: 'payment-1'});
+
+  await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
+});
+
 it('reloads the page after a load error', async () => {
   const PaymentPage = await openPaymentPage();
   await act(() => PaymentPage.mock.lastCall[0].onError());

@@ -27,7 +27,12 @@ export function BookingCard({
       <BookingRow
         booking={booking}
         currentTime={currentTime}
-        badge={<BookingStateBadge state={state} />}
+        badge={
+          <BookingStateBadge
+            state={state}
+            hasEnded={Date.parse(booking.session.endsAt) < currentTime}
+          />
+        }
         trailing={<Icon name="forward" size={16} />}
       />
       <ReturnBanners booking={booking} />

@@ -21,7 +21,14 @@ const APPEARANCE_BY_STATE: Record<BookingState, {icon: IconName; tone?: Tone}> =
   payment_voided: {icon: 'closeCircle', tone: 'danger'},
 };
 
-export function BookingStateBadge({state}: {state: BookingState}) {
+interface BookingStateBadgeProps {
+  state: BookingState;
+  /** Whether the session is over, which makes a check-in read "Attended". */
+  hasEnded?: boolean;
+}
+
+export function BookingStateBadge({state, hasEnded = false}: BookingStateBadgeProps) {
   const {t} = useTranslation();
-  return <Badge label={t(`bookings.states.${state}`)} {...APPEARANCE_BY_STATE[state]} />;
+  const labelKey = state === 'checked_in' && hasEnded ? 'attended' : state;
+  return <Badge label={t(`bookings.states.${labelKey}`)} {...APPEARANCE_BY_STATE[state]} />;
 }

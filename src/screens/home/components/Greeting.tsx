@@ -6,8 +6,10 @@ import {IconButton} from '../../../components/controls/IconButton';
 import {AppText} from '../../../components/primitives/AppText';
 import {Logo} from '../../../components/primitives/Logo';
 import {useAccount} from '../../../hooks/auth/useAccount';
+import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
 import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import {getKuwaitParts, MINUTE_MS} from '../../../utils/kuwaitTime';
+import {InboxButton} from './InboxButton';
 
 function getDayPeriod(hour: number) {
   if (hour < 4 || hour >= 17) {
@@ -19,17 +21,22 @@ function getDayPeriod(hour: number) {
 // A compound name such as "عبد الله" is one first name.
 const FIRST_NAME = /^(?:(?:عبد|أبو|ابو|أم|abdul|abu)\s+)?\S+/i;
 
+// In a narrower row, the logo and the buttons would truncate the title.
+const MIN_WIDTH_FOR_LOGO = 310;
+
 export function Greeting() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width, onLayout} = useMeasuredWidth();
+  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_LOGO;
   const {data: user} = useAccount();
   const {hour} = getKuwaitParts(useCurrentTime(MINUTE_MS));
   const greeting = t(`home.greeting.${getDayPeriod(hour)}`);
   const firstName = user?.name.match(FIRST_NAME)?.[0];
 
   return (
-    <View className="flex-row items-center gap-2.5 pb-3">
-      <Logo size={44} />
+    <View onLayout={onLayout} className="flex-row items-center gap-2.5 pb-3">
+      {!isNarrow && <Logo size={44} />}
       <View className="flex-1">
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {firstName ? t('home.greeting.withName', {greeting, firstName}) : greeting}
@@ -43,6 +50,7 @@ export function Greeting() {
         label={t('favourites.title')}
         onPress={() => navigation.navigate('Favourites')}
       />
+      <InboxButton />
     </View>
   );
 }

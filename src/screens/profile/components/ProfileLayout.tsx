@@ -11,6 +11,7 @@ import {useIsSignedIn} from '../../../store/authStore';
 import {AccountCard} from './AccountCard';
 import {GuestCard} from './GuestCard';
 import {LanguageRow} from './LanguageRow';
+import {ReminderSettings} from './ReminderSettings';
 import {SignOutRow} from './SignOutRow';
 import {ThemeRow} from './ThemeRow';
 
@@ -31,6 +32,7 @@ export function ProfileLayout({children}: {children: ReactNode}) {
           <LanguageRow />
           <ThemeRow />
         </MenuCard>
+        {isSignedIn && <ReminderSettings />}
         {isSignedIn && (
           <MenuCard>
             <SignOutRow />

@@ -23,8 +23,8 @@ function TotalCard({icon, tone, label, value}: TotalCardProps) {
       accessible
       role="group"
       aria-label={t('progress.labelledValue', {label, value})}
-      className="min-w-[45%] grow flex-row items-center gap-3 p-3">
-      <IconTile icon={icon} tone={tone} size={44} />
+      className="min-w-[45%] grow flex-row items-center gap-2.5 p-3">
+      <IconTile icon={icon} tone={tone} size={40} />
       <View>
         <AppText variant="title">{value}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -1,0 +1,98 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {recordServerTime} from '../../services/serverClock';
+import {useAuthStore} from '../../store/authStore';
+import {useNotificationsStore} from '../../store/notificationsStore';
+import {buildBooking, buildUser, CURRENT_TIME} from '../../testing/builders';
+import {fakeNotifications} from '../../testing/fakeDeviceServices';
+import {fakeApi, getRequestBodies, receiveLiveMessage} from '../../testing/fakeNetwork';
+import {renderApp} from '../../testing/renderApp';
+
+function replyWithBookings(items) {
+  fakeApi.onGet('/bookings').reply(200, {items, nextCursor: null});
+}
+
+async function renderWithTrigger(options = {}) {
+  replyWithBookings([buildBooking()]);
+  const deviceServices = await renderApp('Tabs', {screen: 'Profile'}, options);
+  await waitFor(() => expect(fakeNotifications.scheduled).toHaveLength(1));
+  return deviceServices;
+}
+
+beforeEach(() => {
+  useNotificationsStore.setState({issuedReminders: []});
+});
+
+test('registers the saved installation token', async () => {
+  useNotificationsStore.setState({pushToken: 'saved-token'});
+
+  await renderWithTrigger();
+
+  expect(getRequestBodies('put', '/me/push-token')).toEqual([{pushToken: 'saved-token'}]);
+});
+
+test('does not ask for permission at launch', async () => {
+  const {notifications} = await renderWithTrigger();
+
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('writes the reminder in the language of the app', async () => {
+  await renderWithTrigger({language: 'ar'});
+
+  expect(fakeNotifications.scheduled[0].title).toBe('اقترب موعد جلستك');
+});
+
+test('a new lead time moves the trigger', async () => {
+  const reminderAt = '2027-01-14T16:30:00Z';
+  await renderWithTrigger();
+  fakeApi.onPatch('/me', {reminderLeadMin: 1440}).reply(200, buildUser({reminderLeadMin: 1440}));
+  replyWithBookings([buildBooking({reminderAt})]);
+
+  await fireEvent.press(screen.getByText('Remind me'));
+  await fireEvent.press(await screen.findByText('24 hours before'));
+
+  await waitFor(() =>
+    expect(fakeNotifications.scheduled).toMatchObject([{sendAt: Date.parse(reminderAt)}]),
+  );
+});
+
+test('a pushed cancellation replaces the reminder', async () => {
+  await renderWithTrigger();
+  replyWithBookings([]);
+  const notification = {kind: 'session_cancelled', bookingId: 'booking-1', sendAt: CURRENT_TIME};
+
+  await receiveLiveMessage({type: 'notification', notification});
+
+  await waitFor(() =>
+    expect(fakeNotifications).toMatchObject({scheduled: [], displayed: [notification]}),
+  );
+});
+
+test('the end of the session clears the triggers', async () => {
+  await renderWithTrigger();
+
+  await act(() => useAuthStore.setState({token: null}));
+
+  await waitFor(() => expect(fakeNotifications.scheduled).toEqual([]));
+});
+
+test('a press that launches the app opens the ticket', async () => {
+  fakeNotifications.launchPath = '/tickets/booking-1';
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+
+  await renderApp('Tabs');
+
+  expect(await screen.findByText(/K7M4/)).toBeOnTheScreen();
+});
+
+test('an open ticket shows that it was scanned', async () => {
+  recordServerTime(buildBooking().checkInOpensAt);
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+  await renderApp('Ticket', {bookingId: 'booking-1'});
+  await screen.findByText('Confirmed');
+
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking({status: 'checked_in'}));
+
+  expect(await screen.findByText('Checked in', {}, {timeout: 10_000})).toBeOnTheScreen();
+});
