@@ -10,7 +10,7 @@ test('inbox and reminder settings', async ({api, apiUrl, language, page, saveScr
   await expect(page.getByText(t('notifications.empty.title'))).toBeVisible();
   await saveScreenshot('notifications/empty');
 
-  const longTitle = {titleEn: 'Desert camp '.repeat(10), titleAr: 'مخيم في البر'.repeat(10)};
+  const longTitle = {titleEn: 'Desert camp '.repeat(10), titleAr: 'مخيم الشتاء '.repeat(10)};
   for (const activity of [longTitle, {}]) {
     await createBooking(api, token, (await createSession(api, {activity, startsInMinutes: 50})).id);
     await advanceClock(api, 1);
@@ -25,6 +25,9 @@ test('inbox and reminder settings', async ({api, apiUrl, language, page, saveScr
   await saveScreenshot('notifications/reminders-off');
 
   await page.getByRole('button', {name: t('notifications.banner.off.action')}).click();
+  const dismissButtons = page.getByRole('button', {name: 'Dismiss notification'});
+  await dismissButtons.nth(1).click();
+  await dismissButtons.click();
   await saveScreenshot('notifications/reminders-inexact');
 
   await page.getByRole('tab', {name: t('tabs.profile')}).click();

@@ -1,7 +1,7 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {buildBooking, CURRENT_TIME} from '../../testing/builders';
+import {buildBooking, buildSession, CURRENT_TIME} from '../../testing/builders';
 import {fakeApi} from '../../testing/fakeNetwork';
 import {buildHold} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
@@ -19,6 +19,20 @@ it('asks a guest to sign in', async () => {
   await renderApp('Tabs', {screen: 'Bookings'}, {user: null});
 
   expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+});
+
+it.each([
+  ['checked_in', 'Attended'],
+  ['no_show', 'Missed'],
+])('labels a past %s booking "%s"', async (status, expectedText) => {
+  const session = buildSession({startsAt: '2027-01-10T09:00:00Z', endsAt: '2027-01-10T10:30:00Z'});
+  await renderBookings([]);
+  await screen.findByText('No upcoming bookings');
+  setListedBookings([buildBooking({status, session, reminderAt: null})]);
+
+  await userEvent.press(screen.getByRole('tab', {name: 'Past'}));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('opens a listed ticket offline', async () => {

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ActivityCard, ActivityCardsSkeleton} from '../../components/activity/ActivityCard';
+import {CoachTodaySection} from '../../components/coach/CoachTodaySection';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
@@ -27,7 +28,7 @@ export function HomeScreen() {
   const search = useActivitySearch(searchText);
   const {isFiltered, featured, weekend, list} = useHomeListings(filters, search);
   const filtersSheet = useSheet();
-  const hasHighlights = !isFiltered && Boolean(list.data?.length);
+  const hasListings = Boolean(list.data?.length);
 
   return (
     <Screen glow="none">
@@ -44,7 +45,12 @@ export function HomeScreen() {
         keyExtractor={listing => listing.id}
         renderItem={renderCard}
         ListHeaderComponent={
-          hasHighlights ? <Highlights featured={featured} weekend={weekend} /> : null
+          isFiltered ? null : (
+            <View className="gap-4">
+              <CoachTodaySection />
+              {hasListings && <Highlights featured={featured} weekend={weekend} />}
+            </View>
+          )
         }
         skeleton={<ActivityCardsSkeleton />}
         emptyState={

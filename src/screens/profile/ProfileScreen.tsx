@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {CoachTodaySection} from '../../components/coach/CoachTodaySection';
 import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {useAccount} from '../../hooks/auth/useAccount';
 import {useStaffMode} from '../../navigation/staff/useStaffMode';
@@ -16,6 +17,7 @@ export function ProfileScreen() {
 
   return (
     <ProfileLayout>
+      <CoachTodaySection />
       {account?.role === 'staff' && (
         <MenuCard>
           <MenuRow
