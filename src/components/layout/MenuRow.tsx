@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import {Children, Fragment, type ReactNode} from 'react';
+import {View} from 'react-native';
 
 import type {Tone} from '../../theme/colors';
 import {AppText} from '../primitives/AppText';
@@ -25,14 +26,16 @@ export function MenuRow({icon, tone, label, value, onPress, isDisabled}: MenuRow
       onPress={() => onPress()}
       className={clsx('flex-row items-center gap-3 py-3', isDisabled && 'opacity-40')}>
       <IconTile icon={icon} tone={tone} />
-      <AppText weight="Medium" color={tone === 'danger' ? 'danger' : 'text'} className="flex-1">
-        {label}
-      </AppText>
-      {value !== undefined && (
-        <AppText color="textSecondary" numberOfLines={1} className="max-w-[45%]">
-          {value}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText weight="Medium" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
+          {label}
         </AppText>
-      )}
+        {value !== undefined && (
+          <AppText color="textSecondary" numberOfLines={1} className="shrink">
+            {value}
+          </AppText>
+        )}
+      </View>
       <Icon name="forward" size={16} color="outline" />
     </Touchable>
   );

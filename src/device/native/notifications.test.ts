@@ -94,3 +94,16 @@ it('delivers the press that launched the app', async () => {
   await waitFor(() => expect(listener).toHaveBeenCalledWith(REMINDER.path));
   unsubscribe();
 });
+
+it('lists the ids of the scheduled notifications', async () => {
+  jest.mocked(notifee.getTriggerNotificationIds).mockResolvedValue([REMINDER.id]);
+
+  expect(await notifications.getScheduledIds()).toEqual([REMINDER.id]);
+});
+
+it('cancels a trigger without removing a displayed notification', async () => {
+  await notifications.cancelScheduledNotification(REMINDER.id);
+
+  expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith(REMINDER.id);
+  expect(notifee.cancelNotification).not.toHaveBeenCalled();
+});
