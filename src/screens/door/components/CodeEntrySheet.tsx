@@ -45,7 +45,6 @@ export function CodeEntrySheet({isBusy, onSubmit, ...sheetProps}: CodeEntrySheet
         hint={t('door.code.hint')}
         icon="ticket"
         direction="ltr"
-        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,0 +1,96 @@
+import {createAttendee, createCoachAccount, denyCameraPermission, showCodeToCamera, uploadScan} from '../support/door';
+import {expect, test} from '../support/fixtures';
+import {disconnectNetwork, openApp} from '../support/phone';
+import {createSession, createStaffUser} from '../support/server';
+import {openSheet} from '../support/sheets';
+
+const LONG_NAME = 'Shaikha Abdulrahman Abdulaziz Al-Mutairi Al-Abdulrazzaq';
+
+let staffToken;
+
+test.beforeEach(async ({api}) => {
+  staffToken = (await createStaffUser(api)).token;
+});
+
+test('scanner without sessions', async ({page, saveScreenshot, t}) => {
+  await openApp(page, '/staff/scan', staffToken);
+  await expect(page.getByText(t('door.scanner.emptyTitle'))).toBeVisible();
+  await saveScreenshot('door/scanner-empty');
+});
+
+test.describe('with an open session', () => {
+  let coach;
+  let session;
+  let tickets;
+
+  test.beforeEach(async ({api}) => {
+    coach = await createCoachAccount(api);
+    session = await createSession(api, {activity: {audience: 'women', coachId: coach.coachId}, startsInMinutes: 30});
+    tickets = [];
+    for (const guest of [{name: 'Noura'}, {name: LONG_NAME, qty: 3}, {name: 'Dana', qty: 1, isCheckedIn: true}]) {
+      tickets.push((await createAttendee(api, session.id, guest)).booking.ticket);
+    }
+  });
+
+  test('scanner', async ({apiUrl, page, saveScreenshot, t}) => {
+    async function saveResult(text: string, name: string) {
+      await showCodeToCamera(page, text);
+      await expect(page.getByRole('button', {name: t('door.scanner.next')})).toBeVisible();
+      await saveScreenshot(`door/scanner-${name}`);
+    }
+
+    await openApp(page, '/staff/scan', staffToken);
+    await expect(page.getByText(t('door.scanner.hint'))).toBeVisible();
+    await saveScreenshot('door/scanner');
+    await openSheet(page, t('door.scanner.switchSession'));
+    await saveScreenshot('door/scanner-sessions');
+    await page.getByRole('radio').click();
+    await saveResult(tickets[0].qrPayload, 'green');
+    await saveResult(tickets[2].qrPayload, 'amber');
+    await disconnectNetwork(page, apiUrl);
+    await saveResult(tickets[1].qrPayload, 'offline');
+    await saveResult('unknown', 'red');
+  });
+
+  test('denied camera', async ({page, saveScreenshot, t}) => {
+    await denyCameraPermission(page);
+    await openApp(page, '/staff/scan', staffToken);
+    await expect(page.getByText(t('door.camera.denied.title'))).toBeVisible();
+    await saveScreenshot('door/scanner-denied');
+    await openSheet(page, t('door.code.open'));
+    await saveScreenshot('door/scanner-code');
+  });
+
+  test('staff roster', async ({api, apiUrl, page, saveScreenshot, t}) => {
+    const rosterButton = page.getByRole('button', {name: t('door.roster.open'), exact: true});
+    await openApp(page, '/staff/today', staffToken);
+    await expect(rosterButton).toBeVisible();
+    await saveScreenshot('door/today');
+    await page.getByRole('button', {name: /\d:\d\d/}).click();
+    await expect(page.getByText(t('door.attendance'), {exact: true})).toBeVisible();
+    await saveScreenshot('door/session');
+    await rosterButton.click();
+    await saveScreenshot('door/roster');
+    await openSheet(page, t('door.undo.action'));
+    await saveScreenshot('door/roster-undo');
+    await page.getByRole('button', {name: t('common.notNow')}).click();
+
+    await uploadScan(api, staffToken, session.id, tickets[2].code);
+    await expect(page.getByText(t('door.conflicts.duplicate'))).toBeVisible();
+    await saveScreenshot('door/roster-conflict');
+    await disconnectNetwork(page, apiUrl);
+    await page.reload();
+    await expect(page.getByText(t('door.roster.offline'))).toBeVisible();
+    await page.getByRole('button', {name: t('door.roster.checkIn')}).first().click();
+    await expect(page.getByText(t('door.sync.queued'), {exact: true})).toBeVisible();
+    await saveScreenshot('door/roster-offline');
+  });
+
+  test('coach roster', async ({page, saveScreenshot}) => {
+    await openApp(page, `/coach/sessions/${session.id}/roster`, coach.token);
+    await expect(page.getByText(LONG_NAME)).toBeVisible();
+    await saveScreenshot('door/roster-coach');
+    await page.getByRole('searchbox').fill('zzz');
+    await saveScreenshot('door/roster-no-match');
+  });
+});

@@ -1,0 +1,80 @@
+import {onlineManager} from '@tanstack/react-query';
+import {act, screen, userEvent} from '@testing-library/react-native';
+
+import {CURRENT_TIME} from '../../testing/builders';
+import {fakeApi, receiveLiveMessage} from '../../testing/fakeNetwork';
+import {renderApp} from '../../testing/renderApp';
+import {buildRosterEntry, buildStaffRoster, STAFF_USER} from '../../testing/staffBuilders';
+
+const ROSTER_URL = '/staff/sessions/session-1/roster';
+const CHECK_IN_URL = '/staff/bookings/booking-1/check-in';
+const CHECKED_IN_ENTRY = buildRosterEntry({status: 'checked_in', checkedInAt: CURRENT_TIME});
+const OTHER_ENTRY = buildRosterEntry({bookingId: 'booking-2', attendeeName: 'أحمد', ticketCode: 'ABCD2345'});
+
+async function renderRoster(overrides = {}) {
+  fakeApi.onGet(ROSTER_URL).reply(200, buildStaffRoster(overrides));
+  await renderApp('StaffRoster', {sessionId: 'session-1'}, {user: STAFF_USER});
+  await screen.findByText('Noura');
+}
+
+it.each(['احمد', 'abcd-٢٣'])('finds a guest by %s', async searchText => {
+  await renderRoster({entries: [CHECKED_IN_ENTRY, OTHER_ENTRY]});
+
+  await userEvent.paste(screen.getByRole('searchbox'), searchText);
+
+  expect(screen.getByText('أحمد')).toBeOnTheScreen();
+  expect(screen.queryByText('Noura')).not.toBeOnTheScreen();
+});
+
+it('filters out the guests who have arrived', async () => {
+  await renderRoster({entries: [CHECKED_IN_ENTRY, OTHER_ENTRY]});
+
+  await userEvent.press(screen.getByRole('radio', {name: 'Expected'}));
+
+  expect(screen.queryByText('Noura')).not.toBeOnTheScreen();
+});
+
+it('checks a guest in', async () => {
+  await renderRoster();
+  fakeApi.onAny(CHECK_IN_URL).reply(200, buildStaffRoster({entries: [CHECKED_IN_ENTRY]}));
+
+  await userEvent.press(screen.getByRole('button', {name: 'Check in'}));
+
+  expect(await screen.findByText(/^Checked in at 12:00/)).toBeOnTheScreen();
+});
+
+it('queues a check-in while offline', async () => {
+  await renderRoster();
+  await act(() => onlineManager.setOnline(false));
+
+  await userEvent.press(screen.getByRole('button', {name: 'Check in'}));
+
+  expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
+});
+
+it('undoes a check-in after a confirmation', async () => {
+  await renderRoster({entries: [CHECKED_IN_ENTRY]});
+  fakeApi.onDelete(CHECK_IN_URL).reply(200, buildStaffRoster());
+
+  await userEvent.press(screen.getByRole('button', {name: 'Undo'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Undo check-in'}));
+
+  expect(await screen.findByText('Check-in undone')).toBeOnTheScreen();
+});
+
+it('shows a check-in from another phone', async () => {
+  await renderRoster();
+  fakeApi.onGet(ROSTER_URL).reply(200, buildStaffRoster({entries: [CHECKED_IN_ENTRY]}));
+
+  await receiveLiveMessage({type: 'roster', sessions: [{id: 'session-1'}]});
+
+  expect(await screen.findByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
+it('lists a duplicate scan as a conflict', async () => {
+  await renderRoster({
+    conflicts: [{id: 'scan-1', conflictReason: 'already_checked_in', scannedAt: CURRENT_TIME, staffName: 'Mishari', booking: null}],
+  });
+
+  expect(screen.getByText('This ticket was used twice.')).toBeOnTheScreen();
+});
