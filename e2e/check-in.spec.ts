@@ -1,4 +1,11 @@
-import {createAttendee, createCoachAccount, denyCameraPermission, readTicketQrCode, showCodeToCamera, uploadScan} from './support/door';
+import {
+  createAttendee,
+  createCoachAccount,
+  denyCameraPermission,
+  readTicketQrCode,
+  showCodeToCamera,
+  uploadScan,
+} from './support/door';
 import {expect, test} from './support/fixtures';
 import {disconnectNetwork, openApp, reconnectNetwork, waitUntilCached} from './support/phone';
 import {advanceClock, createSession, createStaffUser} from './support/server';
@@ -13,7 +20,11 @@ let user;
 
 test.beforeEach(async ({api}) => {
   coach = await createCoachAccount(api);
-  session = await createSession(api, {activity: {coachId: coach.coachId}, session: {durationMin: 90}, startsInMinutes: 210});
+  session = await createSession(api, {
+    activity: {coachId: coach.coachId},
+    session: {durationMin: 90},
+    startsInMinutes: 210,
+  });
   ({user, booking} = await createAttendee(api, session.id));
   staffToken = (await createStaffUser(api)).token;
   // The session now starts in 30 minutes, and the phone's clock is three hours slow.
@@ -33,7 +44,9 @@ test('the QR code of a rendered ticket scans green, then amber with the time', a
   await page.waitForTimeout(1000);
   await showCodeToCamera(page, payload);
 
-  await expect(page.getByRole('heading', {name: /^Already checked in at \d\d:\d\d$/})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: /^Already checked in at \d\d:\d\d$/}),
+  ).toBeVisible();
 });
 
 test('the scanner works after an offline restart', async ({apiUrl, page}) => {
@@ -67,7 +80,9 @@ test('an offline scan survives a restart and syncs once', async ({apiUrl, page})
   await reconnectNetwork(page, apiUrl);
 
   await expect(page.getByText('Offline check-ins synced')).toBeVisible({timeout: 15_000});
-  expect(await Promise.all(uploads)).toMatchObject([{results: [{outcome: 'checked_in'}], sessions: [{checkedInCount: 2}]}]);
+  expect(await Promise.all(uploads)).toMatchObject([
+    {results: [{outcome: 'checked_in'}], sessions: [{checkedInCount: 2}]},
+  ]);
 });
 
 test('staff enter a code when the camera permission is denied', async ({page}) => {

@@ -1,4 +1,10 @@
-import {createAttendee, createCoachAccount, denyCameraPermission, showCodeToCamera, uploadScan} from '../support/door';
+import {
+  createAttendee,
+  createCoachAccount,
+  denyCameraPermission,
+  showCodeToCamera,
+  uploadScan,
+} from '../support/door';
 import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, openApp} from '../support/phone';
 import {createSession, createStaffUser} from '../support/server';
@@ -25,9 +31,16 @@ test.describe('with an open session', () => {
 
   test.beforeEach(async ({api}) => {
     coach = await createCoachAccount(api);
-    session = await createSession(api, {activity: {audience: 'women', coachId: coach.coachId}, startsInMinutes: 30});
+    session = await createSession(api, {
+      activity: {audience: 'women', coachId: coach.coachId},
+      startsInMinutes: 30,
+    });
     tickets = [];
-    for (const guest of [{name: 'Noura'}, {name: LONG_NAME, qty: 3}, {name: 'Dana', qty: 1, isCheckedIn: true}]) {
+    for (const guest of [
+      {name: 'Noura'},
+      {name: LONG_NAME, qty: 3},
+      {name: 'Dana', qty: 1, isCheckedIn: true},
+    ]) {
       tickets.push((await createAttendee(api, session.id, guest)).booking.ticket);
     }
   });
@@ -81,7 +94,10 @@ test.describe('with an open session', () => {
     await disconnectNetwork(page, apiUrl);
     await page.reload();
     await expect(page.getByText(t('door.roster.offline'))).toBeVisible();
-    await page.getByRole('button', {name: t('door.roster.checkIn')}).first().click();
+    await page
+      .getByRole('button', {name: t('door.roster.checkIn')})
+      .first()
+      .click();
     await expect(page.getByText(t('door.sync.queued'), {exact: true})).toBeVisible();
     await saveScreenshot('door/roster-offline');
   });

@@ -7,7 +7,11 @@ import {PNG} from 'pngjs';
 import {buildHeaders, createCoach, createUser, readJson} from './server';
 
 /** Creates a user with a paid booking in `sessionId`. */
-export async function createAttendee(api: APIRequestContext, sessionId: string, {name = 'Noura', qty = 2, isCheckedIn = false} = {}) {
+export async function createAttendee(
+  api: APIRequestContext,
+  sessionId: string,
+  {name = 'Noura', qty = 2, isCheckedIn = false} = {},
+) {
   const user = await createUser(api, {name});
   const data = {userId: user.id, sessionId, qty, isCheckedIn};
   return {user, booking: await readJson(api.post('/dev/bookings', {data}))};
@@ -19,9 +23,20 @@ export async function createCoachAccount(api: APIRequestContext) {
 }
 
 /** Uploads a scan as another phone would after being offline. */
-export async function uploadScan(api: APIRequestContext, token: string, sessionId: string, ticket: string) {
+export async function uploadScan(
+  api: APIRequestContext,
+  token: string,
+  sessionId: string,
+  ticket: string,
+) {
   // The server clamps a future scan time to its own.
-  const scan = {id: randomUUID(), sessionId, ticket, scannedAt: '2100-01-01T00:00:00Z', admittedOffline: true};
+  const scan = {
+    id: randomUUID(),
+    sessionId,
+    ticket,
+    scannedAt: '2100-01-01T00:00:00Z',
+    admittedOffline: true,
+  };
   await readJson(api.post('/staff/scans', {headers: buildHeaders(token), data: {scans: [scan]}}));
 }
 
@@ -39,5 +54,10 @@ export async function showCodeToCamera(page: Page, text: string) {
 }
 
 export async function denyCameraPermission(page: Page) {
-  await page.addInitScript(() => localStorage.setItem('dev.switches', JSON.stringify({state: {allowsCamera: false}, version: 0})));
+  await page.addInitScript(() =>
+    localStorage.setItem(
+      'dev.switches',
+      JSON.stringify({state: {allowsCamera: false}, version: 0}),
+    ),
+  );
 }

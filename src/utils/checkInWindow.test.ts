@@ -3,8 +3,14 @@ import {findCurrentSession} from './checkInWindow';
 import {MINUTE_MS} from './kuwaitTime';
 
 function buildSessionAt(startMinute: number) {
-  const getTime = (offsetMin: number) => new Date((startMinute + offsetMin) * MINUTE_MS).toISOString();
-  return buildRosterSession({id: String(startMinute), checkInOpensAt: getTime(-60), startsAt: getTime(0), endsAt: getTime(90)});
+  const getTime = (offsetMin: number) =>
+    new Date((startMinute + offsetMin) * MINUTE_MS).toISOString();
+  return buildRosterSession({
+    id: String(startMinute),
+    checkInOpensAt: getTime(-60),
+    startsAt: getTime(0),
+    endsAt: getTime(90),
+  });
 }
 
 it.each([

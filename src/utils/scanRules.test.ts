@@ -1,6 +1,11 @@
 import scanCases from '../../test-data/scan-cases.json';
 import type {BookingStatus} from '../services/generated/models';
-import {buildRosterEntry, buildRosterSession, buildStaffRoster, QR_PAYLOAD} from '../testing/staffBuilders';
+import {
+  buildRosterEntry,
+  buildRosterSession,
+  buildStaffRoster,
+  QR_PAYLOAD,
+} from '../testing/staffBuilders';
 import {applyCheckIns, evaluateScan} from './scanRules';
 
 function getCaseTime(offsetSeconds: number) {
@@ -16,12 +21,19 @@ it.each(scanCases.cases.map(scanCase => ({...scanCases.defaults, ...scanCase})))
         checkInOpensAt: getCaseTime(-3600),
         endsAt: getCaseTime(scanCases.durationMin * 60),
       }),
-      entries: [buildRosterEntry({status: status as BookingStatus, ticketCode: scanCases.ticketCode})],
+      entries: [
+        buildRosterEntry({status: status as BookingStatus, ticketCode: scanCases.ticketCode}),
+      ],
     });
-    const ticket = input.replace('{payload}', QR_PAYLOAD).replace('{alteredPayload}', `${QR_PAYLOAD.slice(0, -1)}A`);
+    const ticket = input
+      .replace('{payload}', QR_PAYLOAD)
+      .replace('{alteredPayload}', `${QR_PAYLOAD.slice(0, -1)}A`);
     const scannedAt = getCaseTime(scannedAtSeconds);
 
-    const result = evaluateScan({id: 'scan-1', sessionId: 'same', ticket, scannedAt, admittedOffline: false}, [roster]);
+    const result = evaluateScan(
+      {id: 'scan-1', sessionId: 'same', ticket, scannedAt, admittedOffline: false},
+      [roster],
+    );
 
     expect(result.outcome).toBe(outcome);
   },

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatTime, joinDetails} from '../../i18n/formatters';
+import {formatTime} from '../../i18n/formatters';
 import type {Attendee} from '../../services/generated/models';
 import {Card} from '../layout/Card';
 import {AppText} from '../primitives/AppText';
@@ -50,9 +50,16 @@ export function AttendeeRow({attendee, detail, children, action}: AttendeeRowPro
         <AppText variant="label" numberOfLines={2}>
           {attendeeName}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {joinDetails([t('units.people', {count: qty}), detail])}
-        </AppText>
+        <View className="flex-row flex-wrap gap-x-2.5 self-stretch">
+          <AppText variant="caption" color="textSecondary">
+            {t('units.people', {count: qty})}
+          </AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
         <AppText variant="caption" color={appearance.color}>
           {appearance.label}
         </AppText>

@@ -8,11 +8,27 @@ import {buildRefusal, CURRENT_TIME} from '../../testing/builders';
 import {fakePermissions} from '../../testing/fakeDeviceServices';
 import {fakeApi, getRequestBodies} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
-import {buildRosterSession, buildStaffActivity, buildStaffRoster, QR_PAYLOAD, STAFF_USER} from '../../testing/staffBuilders';
+import {
+  buildRosterSession,
+  buildStaffActivity,
+  buildStaffRoster,
+  QR_PAYLOAD,
+  STAFF_USER,
+} from '../../testing/staffBuilders';
 
-const BOOKING = {id: 'booking-1', attendeeName: 'Noura', qty: 2, audience: 'women', session: buildRosterSession()};
+const BOOKING = {
+  id: 'booking-1',
+  attendeeName: 'Noura',
+  qty: 2,
+  audience: 'women',
+  session: buildRosterSession(),
+};
 const LATER_ROSTER = buildStaffRoster({
-  session: buildRosterSession({id: 'session-2', startsAt: '2027-01-11T09:45:00Z', activity: buildStaffActivity({titleEn: 'Desert camp'})}),
+  session: buildRosterSession({
+    id: 'session-2',
+    startsAt: '2027-01-11T09:45:00Z',
+    activity: buildStaffActivity({titleEn: 'Desert camp'}),
+  }),
   entries: [],
 });
 
@@ -23,7 +39,9 @@ afterEach(() => focusManager.setFocused(undefined));
 function replyToScans(outcome) {
   const checkedInAt = outcome.endsWith('checked_in') ? CURRENT_TIME : null;
   const booking = outcome === 'unknown' ? null : BOOKING;
-  fakeApi.onPost('/staff/scans').reply(200, {results: [{outcome, checkedInAt, booking}], sessions: []});
+  fakeApi
+    .onPost('/staff/scans')
+    .reply(200, {results: [{outcome, checkedInAt, booking}], sessions: []});
 }
 
 async function renderScanner() {
@@ -82,7 +100,9 @@ describe('online', () => {
     await scanCode();
 
     await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Checked in.*Noura.*2 people.*Women only$/));
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Checked in.*Noura.*2 people.*Women only$/),
+    );
   });
 
   it('scans for the session that the user switches to', async () => {

@@ -9,7 +9,11 @@ import {buildRosterEntry, buildStaffRoster, STAFF_USER} from '../../testing/staf
 const ROSTER_URL = '/staff/sessions/session-1/roster';
 const CHECK_IN_URL = '/staff/bookings/booking-1/check-in';
 const CHECKED_IN_ENTRY = buildRosterEntry({status: 'checked_in', checkedInAt: CURRENT_TIME});
-const OTHER_ENTRY = buildRosterEntry({bookingId: 'booking-2', attendeeName: 'أحمد', ticketCode: 'ABCD2345'});
+const OTHER_ENTRY = buildRosterEntry({
+  bookingId: 'booking-2',
+  attendeeName: 'أحمد',
+  ticketCode: 'ABCD2345',
+});
 
 async function renderRoster(overrides = {}) {
   fakeApi.onGet(ROSTER_URL).reply(200, buildStaffRoster(overrides));
@@ -73,7 +77,15 @@ it('shows a check-in from another phone', async () => {
 
 it('lists a duplicate scan as a conflict', async () => {
   await renderRoster({
-    conflicts: [{id: 'scan-1', conflictReason: 'already_checked_in', scannedAt: CURRENT_TIME, staffName: 'Mishari', booking: null}],
+    conflicts: [
+      {
+        id: 'scan-1',
+        conflictReason: 'already_checked_in',
+        scannedAt: CURRENT_TIME,
+        staffName: 'Mishari',
+        booking: null,
+      },
+    ],
   });
 
   expect(screen.getByText('This ticket was used twice.')).toBeOnTheScreen();

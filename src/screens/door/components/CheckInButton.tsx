@@ -26,5 +26,7 @@ export function CheckInButton({entry, sessionId}: {entry: RosterEntry; sessionId
     onError: showCheckInFailure,
   });
 
-  return <Button size="small" label={t('door.roster.checkIn')} isBusy={isPending} onPress={mutate} />;
+  return (
+    <Button size="small" label={t('door.roster.checkIn')} isBusy={isPending} onPress={mutate} />
+  );
 }
