@@ -32,7 +32,7 @@ export function getScanSignal(outcome: ScanOutcome): ScanSignal {
         vibrationPattern: buildVibrationPattern(1, 80),
       };
     case 'already_checked_in':
-      return {color: 'warningFill', icon: 'clock', vibrationPattern: buildVibrationPattern(2, 140)};
+      return {color: 'amberFill', icon: 'clock', vibrationPattern: buildVibrationPattern(2, 140)};
     default:
       return {
         color: 'dangerFill',
