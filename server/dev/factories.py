@@ -7,8 +7,19 @@ from uuid import uuid4
 from yamaa.models.catalog import Activity, ActivitySession, Category, Coach, Specialty, Sport
 from yamaa.models.packages import Package, PackageType
 from yamaa.models.users import Gender, Language, User
+from yamaa.tournaments.schemas import TournamentTerms
+from yamaa.tournaments.terms import build_tournament, calculate_lowest_fee
 
 phone_numbers = (f"+965{number}" for number in itertools.count(66_000_001))
+
+TOURNAMENT_ACTIVITY = {
+    "title_en": "Winter five-a-side cup",
+    "title_ar": "كأس الشتاء للخماسيات",
+    "desc_en": "A group stage, then knockout rounds.",
+    "desc_ar": "دور مجموعات تليه أدوار إقصائية.",
+    "category": Category.TOURNAMENT,
+    "sport": Sport.FOOTBALL,
+}
 
 
 def build_user(created_at: datetime, **overrides: object) -> User:
@@ -53,6 +64,29 @@ def build_activity(created_at: datetime, **overrides: object) -> Activity:
 def build_session(activity: Activity, starts_at: datetime, **overrides: object) -> ActivitySession:
     defaults = {"id": uuid4(), "duration_min": 90, "capacity": 8, "price_fils": 5000}
     return ActivitySession(activity_id=activity.id, starts_at=starts_at, **defaults | overrides)
+
+
+def build_terms(**overrides: object) -> TournamentTerms:
+    defaults = {
+        "team_min": 3,
+        "team_max": 5,
+        "max_teams": 4,
+        "max_supporters": None,
+        "team_fee_fils": 40_000,
+        "player_fee_fils": 8000,
+        "supporter_fee_fils": 1500,
+        "is_team_open": True,
+        "is_player_open": True,
+        "is_supporter_open": True,
+    }
+    return TournamentTerms.model_validate(defaults | overrides)
+
+
+def build_tournament_session(
+    activity: Activity, starts_at: datetime, terms: TournamentTerms, **overrides: object
+) -> ActivitySession:
+    columns = {"price_fils": calculate_lowest_fee(terms), "tournament": build_tournament(terms)}
+    return build_session(activity, starts_at, **overrides | columns)
 
 
 def build_package(created_at: datetime, **overrides: object) -> Package:

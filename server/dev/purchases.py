@@ -51,5 +51,5 @@ async def buy_places(
     booking = await create_booking(db_session, context, user, request, uuid4().hex, paid_at)
     if booking.amount_fils > 0:
         add_captured_payment(db_session, booking)
-        await confirm_booking(db_session, user, booking, context.settings.ticket_keys)
+        await confirm_booking(db_session, user, booking, context.settings.ticket_keys, paid_at)
     return booking

@@ -25,4 +25,8 @@ def build_settings(dev_settings: DevSettings) -> Settings:
         secret_key=SecretStr("development-only-secret-key-0123456789"),
         ticket_keys={1: SecretStr("development-only-ticket-key-0123456789")},
         media_directory=dev_settings.media_directory,
+        support_phone="+96522000000",
+        support_email="help@example.com",
+        terms_url=HttpUrl("https://example.com/terms"),
+        privacy_url=HttpUrl("https://example.com/privacy"),
     )

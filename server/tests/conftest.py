@@ -23,6 +23,7 @@ pytest_plugins = [
     "tests.support.packages",
     "tests.support.queries",
     "tests.support.sign_in",
+    "tests.support.tournaments",
 ]
 
 

@@ -13,6 +13,7 @@ from dev.database import clear_database
 from tests.support import requests
 from tests.support.staff_requests import post_payment_action
 from tests.support.times import START_TIME
+from tests.support.tournament_requests import build_members, post_role, post_team
 from yamaa.adapters.payment_gateway import PaymentOutcome, RefundOutcome
 from yamaa.bookings.jobs import expire_holds
 from yamaa.checkout.jobs import process_refunds, reconcile_payments
@@ -32,7 +33,7 @@ class Attempt:
 
 
 class CheckoutMachine(stateful.RuleBasedStateMachine):
-    """Two users with a credit each compete for two sessions of six places."""
+    """Two users with a credit each compete for two sessions of six places and a tournament."""
 
     attempts = stateful.Bundle("attempts")
 
@@ -62,6 +63,7 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
         self.staff_client = await fixtures.create_client(role=Role.STAFF)
         self.clients = [await fixtures.create_client() for _ in range(2)]
         self.sessions = [await fixtures.create_session(capacity=6) for _ in range(2)]
+        self.tournament = await fixtures.create_tournament(capacity=2, max_teams=1)
         for client in self.clients:
             await fixtures.buy_package(client, credits=1)
 
@@ -77,6 +79,7 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
             self.complete_payment(paid_attempts[0], PaymentOutcome.CAPTURED, 1, refund_outcome)
             attempts += paid_attempts
             attempts += self.book_places(holder_index, session_index, attempt_count=1, **terms)
+        attempts += self.register_team(user_index=0, team_index=0)
         return stateful.multiple(*attempts)
 
     @stateful.rule(
@@ -97,6 +100,25 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
             "packageOwnershipId": quote["preselectedOwnershipId"] if use_package else None,
         }
         booking = self.send_request(requests.post_booking(client, session, qty, **terms))
+        return self.start_attempts(client, booking, attempt_count)
+
+    @stateful.rule(target=attempts, user_index=PAIR_INDEXES, team_index=PAIR_INDEXES)
+    def register_team(self, user_index, team_index):
+        client = self.clients[user_index]
+        booking = self.send_request(
+            post_team(client, self.tournament, build_members(2, team_index))
+        )
+        return self.start_attempts(client, booking, attempt_count=1)
+
+    @stateful.rule(
+        target=attempts, user_index=PAIR_INDEXES, kind=st.sampled_from(["player", "supporter"])
+    )
+    def register_individual(self, user_index, kind):
+        client = self.clients[user_index]
+        booking = self.send_request(post_role(client, self.tournament, kind))
+        return self.start_attempts(client, booking, attempt_count=1)
+
+    def start_attempts(self, client, booking, attempt_count):
         if booking is None or booking["status"] == "confirmed":
             return stateful.multiple()
         payments = [
@@ -201,6 +223,7 @@ async def test_no_sequence_loses_money_credits_or_places(
     fakes,
     create_client,
     create_session,
+    create_tournament,
     buy_package,
     create_package_payment,
     list_rows,

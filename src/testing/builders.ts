@@ -9,6 +9,8 @@ import type {
   Refusal,
   RosterSession,
   SessionOption,
+  TeamResponse,
+  TournamentOffer,
   UserResponse,
 } from '../services/generated/models';
 
@@ -59,6 +61,8 @@ export function buildSession(overrides: Partial<SessionOption> = {}): SessionOpt
     capacity: 8,
     spotsLeft: 6,
     restriction: null,
+    tournament: null,
+    teams: [],
     ...overrides,
   };
 }
@@ -92,6 +96,11 @@ export function buildActivity(overrides: Partial<ActivityDetail> = {}): Activity
 export function buildBooking(overrides: Partial<BookingResponse> = {}): BookingResponse {
   return {
     id: 'booking-1',
+    kind: 'session',
+    team: null,
+    positionNote: '',
+    personCount: overrides.qty ?? 1,
+    restriction: null,
     status: 'confirmed',
     cancellationReason: null,
     qty: 1,
@@ -165,6 +174,37 @@ export function buildRosterSession(overrides: Partial<RosterSession> = {}): Rost
     capacity: 8,
     booked: 1,
     checkedInCount: 0,
+    tournament: null,
+    ...overrides,
+  };
+}
+
+export function buildTournament(overrides: Partial<TournamentOffer> = {}): TournamentOffer {
+  return {
+    teamMin: 3,
+    teamMax: 5,
+    team: {feeFils: 40000, isOpen: true, capacity: 16, spotsLeft: 3},
+    player: {feeFils: 8000, isOpen: true, capacity: 8, spotsLeft: 6},
+    supporter: {feeFils: 1500, isOpen: true, capacity: 8, spotsLeft: 6},
+    ...overrides,
+  };
+}
+
+/** By default, a complete team as its captain sees it. */
+export function buildTeam(overrides: Partial<TeamResponse> = {}): TeamResponse {
+  return {
+    name: 'Salmiya Falcons',
+    members: [
+      {id: 'member-1', name: 'Noura', phone: '+96555123456', isCaptain: true, isCaller: true},
+      {id: 'member-2', name: 'Fahad', phone: '+96566012288', isCaptain: false, isCaller: false},
+      {id: 'member-3', name: 'Bader', phone: '+96599047710', isCaptain: false, isCaller: false},
+    ],
+    teamMin: 3,
+    teamMax: 5,
+    missingMemberCount: 0,
+    isCaptain: true,
+    canEdit: true,
+    canLeave: false,
     ...overrides,
   };
 }

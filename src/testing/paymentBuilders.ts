@@ -21,6 +21,8 @@ export function buildQuote(overrides: Partial<QuoteResponse> = {}): QuoteRespons
   return {
     activity: buildActivity(),
     session: buildSession(),
+    kind: 'session',
+    unitPriceFils: 5000,
     qty: 1,
     maxQty: 6,
     packageOptions: [],
@@ -49,7 +51,13 @@ export function buildPayment(overrides: Partial<PaymentResponse> = {}): PaymentR
   return {
     id: 'payment-1',
     bookingId: 'booking-1',
-    booking: {id: 'booking-1', qty: 1, session: {...buildSession(), activity: buildActivity()}},
+    booking: {
+      id: 'booking-1',
+      kind: 'session',
+      teamName: null,
+      qty: 1,
+      session: {...buildSession(), activity: buildActivity()},
+    },
     packageOwnershipId: null,
     packageOwnership: null,
     method: 'knet',

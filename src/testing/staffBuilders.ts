@@ -25,6 +25,7 @@ export function buildStaffSession(overrides: Partial<StaffSession> = {}): StaffS
     ...buildSession({spotsLeft: 8}),
     activity: buildStaffActivity(),
     status: 'scheduled',
+    tournament: null,
     booked: 0,
     checkedInCount: 0,
     checkInOpensAt: '2027-01-15T15:30:00Z',

@@ -62,7 +62,9 @@ async def insert_account_history(
     async def insert_refund(user: User, status: RefundStatus) -> None:
         booking = await book_place(user, plans[REFUND_SESSION], ownership_id=None)
         payment = add_captured_payment(db_session, booking)
-        await confirm_booking(db_session, user, booking, context.settings.ticket_keys)
+        await confirm_booking(
+            db_session, user, booking, context.settings.ticket_keys, booking.created_at
+        )
         cancelled_at = current_time - CANCELLATION_AGE
         await cancel_user_booking(db_session, user, booking.id, cancelled_at)
         await settle_refund(db_session, None, booking, payment, status, cancelled_at)

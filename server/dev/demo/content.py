@@ -7,6 +7,7 @@ from uuid import UUID, uuid5
 from pydantic import BaseModel
 
 from yamaa.models.catalog import Audience, Category, Specialty, Sport
+from yamaa.tournaments.schemas import TournamentTerms
 
 DEMO_DIRECTORY = Path(__file__).parent
 ID_NAMESPACE = UUID("6f1d3c0e-8a54-4b7e-9c21-5d0b7e4a93f8")
@@ -27,7 +28,8 @@ class DemoSchedule(BaseModel, extra="forbid"):
     weekly_starts: list[str]
     duration_min: int
     capacity: int
-    price_fils: int
+    # A tournament has fees instead.
+    price_fils: int = 0
     # Index 0 is the next session at the time of seeding.
     full_session_indexes: list[int] = []
 
@@ -56,6 +58,14 @@ class DemoActivity(BaseModel, extra="forbid"):
     schedule: DemoSchedule
 
 
+class DemoTournament(BaseModel, extra="forbid"):
+    activity: DemoActivity
+    terms: TournamentTerms
+    team_names: list[str]
+    position_notes: list[str]
+    supporter_quantities: list[int]
+
+
 def build_demo_id(*key_parts: object) -> UUID:
     """Return the same id for the same key_parts, so a later start recognises existing rows."""
     return uuid5(ID_NAMESPACE, "/".join(map(str, key_parts)))
@@ -72,3 +82,8 @@ def load_activities() -> list[DemoActivity]:
         for path in sorted(DEMO_DIRECTORY.glob("activities/*.toml"))
         for table in tomllib.loads(path.read_text(encoding="utf-8"))["activities"]
     ]
+
+
+def load_tournaments() -> list[DemoTournament]:
+    document = tomllib.loads((DEMO_DIRECTORY / "tournaments.toml").read_text(encoding="utf-8"))
+    return [DemoTournament.model_validate(table) for table in document["tournaments"]]

@@ -10,6 +10,7 @@ from dev.demo.content import DemoActivity, load_activities
 from dev.demo.logins import NOURA
 from dev.demo.packages import insert_packages
 from dev.demo.schedule import PlannedSession, plan_bookings, plan_sessions
+from dev.demo.tournaments import insert_tournaments
 from dev.demo.users import get_or_create_users
 from dev.purchases import add_captured_payment
 from yamaa.bookings.tickets import TicketKeys
@@ -39,6 +40,7 @@ async def seed_demo_data(context: AppContext) -> None:
         await insert_account_history(
             db_session, context, session_plans, users_by_phone, current_time
         )
+        await insert_tournaments(db_session, context, users_by_phone, current_time)
 
 
 async def plan_missing_sessions(

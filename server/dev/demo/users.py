@@ -3,12 +3,12 @@
 import itertools
 from dataclasses import asdict
 from datetime import date, datetime, timedelta
+from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.content import build_demo_id
 from dev.demo.logins import DEMO_LOGINS, DemoLogin
 from yamaa.models.users import Gender, Language, User
 
@@ -44,7 +44,8 @@ async def get_or_create_users(
     rows = [
         {
             **asdict(login),
-            "id": build_demo_id("user", login.phone),
+            # Not a fixed id: a deleted or renumbered account keeps its row, and is created again.
+            "id": uuid4(),
             "language": Language.EN,
             "created_at": current_time,
         }

@@ -9,7 +9,10 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 from starlette.types import Lifespan
 
+from yamaa.account_deletion.page_router import router as deletion_page_router
+from yamaa.account_deletion.router import router as deletion_router
 from yamaa.adapters import Adapters
+from yamaa.app_settings.router import router as app_settings_router
 from yamaa.auth.dependencies import require_staff_user
 from yamaa.auth.router import router as auth_router
 from yamaa.bookings.router import router as bookings_router
@@ -35,10 +38,12 @@ from yamaa.media.router import router as media_router
 from yamaa.packages.router import router as packages_router
 from yamaa.packages.staff_router import router as staff_packages_router
 from yamaa.payments.router import router as payments_router
+from yamaa.profiles.router import router as profiles_router
 from yamaa.progress.router import router as progress_router
 from yamaa.roles.router import router as roles_router
 from yamaa.runtime import open_app_context
 from yamaa.scheduling.router import router as scheduling_router
+from yamaa.teams.router import router as teams_router
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -56,6 +61,11 @@ ROUTERS = (
     progress_router,
     coach_router,
     live_router,
+    teams_router,
+    profiles_router,
+    deletion_router,
+    deletion_page_router,
+    app_settings_router,
 )
 STAFF_ROUTERS = (
     staff_catalog_router,

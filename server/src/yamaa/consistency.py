@@ -23,7 +23,8 @@ QUERY_BY_MESSAGE = {
             SELECT s.id, s.booked, s.held_count,
                 coalesce(sum(b.qty) FILTER (WHERE b.status IN {BOOKED}), 0) AS booked_sum,
                 coalesce(sum(b.qty) FILTER (WHERE b.status = 'pending_payment'), 0) AS held_sum
-            FROM activity_sessions s LEFT JOIN bookings b ON b.session_id = s.id
+            FROM activity_sessions s
+            LEFT JOIN bookings b ON b.session_id = s.id AND b.kind <> 'team'
             GROUP BY s.id
         ) totals
         WHERE booked <> booked_sum OR held_count <> held_sum
@@ -31,9 +32,49 @@ QUERY_BY_MESSAGE = {
     "session {id}: checked_in_count is {checked_in_count}, but its bookings give {total}": """
         SELECT s.id, s.checked_in_count, coalesce(sum(b.qty), 0) AS total
         FROM activity_sessions s
-        LEFT JOIN bookings b ON b.session_id = s.id AND b.status = 'checked_in'
+        LEFT JOIN bookings b ON b.session_id = s.id AND b.status = 'checked_in' AND b.kind <> 'team'
         GROUP BY s.id
         HAVING s.checked_in_count <> coalesce(sum(b.qty), 0)
+    """,
+    "tournament {session_id}: its team and supporter counters are {counters}, "
+    "but its bookings give {totals}": f"""
+        SELECT * FROM (
+            SELECT t.session_id,
+                ARRAY[held_teams, confirmed_teams, checked_in_teams, supporter_count] AS counters,
+                ARRAY[
+                    count(*) FILTER (WHERE kind = 'team' AND status = 'pending_payment'),
+                    count(*) FILTER (WHERE kind = 'team' AND status IN {BOOKED}),
+                    count(*) FILTER (WHERE kind = 'team' AND status = 'checked_in'),
+                    sum(CASE WHEN kind = 'supporter' AND status NOT IN {ENDED} THEN qty ELSE 0 END)
+                ]::integer[] AS totals
+            FROM tournaments t LEFT JOIN bookings b USING (session_id)
+            GROUP BY t.session_id
+        ) counts
+        WHERE counters <> totals
+    """,
+    "session {id}: its tournament terms do not match the category {category}": """
+        SELECT s.id, a.category
+        FROM activity_sessions s JOIN activities a ON a.id = s.activity_id
+        LEFT JOIN tournaments t ON t.session_id = s.id
+        WHERE (a.category = 'tournament') <> (t.session_id IS NOT NULL)
+    """,
+    "tournament entry {id}: is_active is {is_active}, but its booking is {status}": f"""
+        SELECT e.id, e.is_active, b.status
+        FROM tournament_entries e JOIN bookings b ON b.id = e.booking_id
+        WHERE e.is_active = (b.status IN {ENDED})
+    """,
+    "booking {booking_id}: has {member_count} members, but team_max is {team_max}": """
+        SELECT e.booking_id, t.team_max, count(*) AS member_count
+        FROM tournament_entries e JOIN tournaments t USING (session_id)
+        WHERE e.is_active
+        GROUP BY e.booking_id, t.team_max
+        HAVING count(*) > t.team_max
+    """,
+    "booking {id}: is {status}, but its account was deleted before the start": """
+        SELECT b.id, b.status
+        FROM bookings b JOIN users u ON u.id = b.user_id
+        JOIN activity_sessions s ON s.id = b.session_id
+        WHERE b.status = 'pending_payment' AND u.deleted_at < s.starts_at
     """,
     "booking {id}: is {status} in a cancelled session": f"""
         SELECT b.id, b.status
@@ -64,7 +105,8 @@ QUERY_BY_MESSAGE = {
         FROM {KEPT_PAYMENTS} p
         LEFT JOIN bookings b ON b.id = p.booking_id
         LEFT JOIN package_ownerships o ON o.id = p.package_ownership_id
-        WHERE NOT p.is_primary OR b.status NOT IN {BOOKED} OR o.purchase_status <> 'paid'
+        WHERE NOT p.is_primary OR o.purchase_status <> 'paid'
+            OR (b.status NOT IN {BOOKED} AND b.cancellation_reason IS DISTINCT FROM 'forfeited')
     """,
     "booking {id}: costs {amount_fils} fils, but {paid_fils} fils are paid": f"""
         SELECT b.id, b.amount_fils, coalesce(sum(p.amount_fils), 0) AS paid_fils

@@ -14,6 +14,7 @@ from yamaa.dependencies import AppContext
 from yamaa.notifications.jobs import send_notifications
 from yamaa.notifications.pushes import send_pushes
 from yamaa.reminders.jobs import send_reminders
+from yamaa.tournaments.jobs import send_member_messages
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -22,6 +23,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     expire_holds: 5,
     process_refunds: 5,
     send_notifications: 5,
+    send_member_messages: 5,
     send_reminders: 5,
     send_pushes: 2,
     complete_sessions: 30,

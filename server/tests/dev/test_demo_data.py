@@ -125,3 +125,13 @@ async def test_dalal_has_session_open_for_noura_after_each_start(
     assert datetime.fromisoformat(session["checkInOpensAt"]) <= clock.get_time()
     assert clock.get_time() < datetime.fromisoformat(session["startsAt"])
     assert {entry["attendeeName"]: entry["status"] for entry in entries}["Noura"] == "confirmed"
+
+
+@pytest.mark.parametrize("restart_delay", [timedelta(), timedelta(days=20)])
+async def test_three_tournaments_are_upcoming_after_each_start(context, clock, guest_client, restart_delay):
+    clock.advance_time(restart_delay)
+    await seed_demo_data(context)
+
+    cards = read_json(await guest_client.get("/activities?category=tournament"))["items"]
+
+    assert sorted(card["tournament"]["team"]["spotsLeft"] for card in cards) == [1, 3, 8]

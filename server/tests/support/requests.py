@@ -97,6 +97,10 @@ async def post_cancellation(client, booking):
     return await client.post(f"/bookings/{booking['id']}/cancel")
 
 
+async def post_deletion(client, refund_fils=0):
+    return await client.post("/me/deletion", json={"expectedRefundFils": refund_fils})
+
+
 async def fetch_quote(client, session, qty=1, **params):
     params |= {"sessionId": str(session.id), "qty": qty}
     return read_json(await client.get("/quote", params=params))

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.schemas import ApiModel
 from yamaa.models.audit import AuditAction, AuditEntry
-from yamaa.models.bookings import CancellationReason
+from yamaa.models.bookings import BookingKind, CancellationReason
 from yamaa.models.payments import RefundReason, RefundStatus
 from yamaa.models.users import Role, User
 
@@ -32,6 +32,21 @@ class PriceChange(AuditDetails):
     session_id: UUID
     old_price_fils: int
     new_price_fils: int
+
+
+class FeeChange(AuditDetails):
+    action = AuditAction.FEE_CHANGED
+
+    session_id: UUID
+    kind: BookingKind
+    old_fee_fils: int
+    new_fee_fils: int
+
+
+class AccountDeletion(AuditDetails):
+    action = AuditAction.ACCOUNT_DELETED
+
+    user_id: UUID
 
 
 class PackagePriceChange(AuditDetails):

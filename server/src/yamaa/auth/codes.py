@@ -28,7 +28,7 @@ def hash_code(secret_key: SecretStr, destination: str, code: str) -> str:
 
 
 async def lock_destination(db_session: AsyncSession, destination: str) -> None:
-    """Serialise the transactions that send or check a code for destination."""
+    """Serialise the transactions that send or check a code for destination, or assign it."""
     await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext(destination))))
 
 

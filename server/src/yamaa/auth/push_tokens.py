@@ -15,6 +15,7 @@ async def assign_push_token(
     for user in await db_session.scalars(
         select(User)
         .where((User.id == auth_session.user_id) | (User.push_token == token))
+        .where(User.deleted_at.is_(None))
         .order_by(User.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)

@@ -1,7 +1,8 @@
-"""Session tokens, and the sign-up tokens that carry a verified contact to registration."""
+"""Session tokens, and the short-lived tokens that carry a verification to sign-up or deletion."""
 
 from datetime import datetime, timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
@@ -17,6 +18,8 @@ from yamaa.users.contacts import Contact, ContactChannel
 ALGORITHM = "HS256"
 SESSION_AUDIENCE = "session"
 SIGN_UP_AUDIENCE = "sign-up"
+DELETION_AUDIENCE = "account-deletion"
+DELETION_LIFETIME = timedelta(minutes=15)
 SESSION_LIFETIME = timedelta(days=30)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 SIGN_UP_LIFETIME = timedelta(minutes=30)
@@ -53,6 +56,9 @@ async def verify_session_token(
     )
     if auth_session is None or auth_session.expires_at < current_time:
         raise UnauthenticatedError("bearer token is expired or revoked")
+    # A sign-in that raced with the deletion can leave a session behind.
+    if auth_session.user.deleted_at:
+        raise UnauthenticatedError("bearer token belongs to a deleted account")
     return auth_session
 
 
@@ -66,18 +72,43 @@ def create_sign_up_token(secret_key: SecretStr, contact: Contact, current_time: 
     return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
 
 
-def verify_sign_up_token(secret_key: SecretStr, token: str, current_time: datetime) -> Contact:
+def decode_expiring_token(
+    secret_key: SecretStr, token: str, audience: str, current_time: datetime
+) -> dict[str, Any] | None:
+    """Return the claims of token, or None if it is invalid or has expired."""
     try:
         claims = jwt.decode(
             token,
             load_signing_key(secret_key),
             [ALGORITHM],
-            audience=SIGN_UP_AUDIENCE,
+            audience=audience,
             # PyJWT would compare exp with the system time instead of current_time.
             options={"verify_exp": False},
         )
-    except jwt.InvalidTokenError as error:
-        raise SignUpExpiredError("signUpToken is invalid") from error
-    if claims["exp"] < current_time.timestamp():
-        raise SignUpExpiredError("signUpToken is expired")
+    except jwt.InvalidTokenError:
+        return None
+    return claims if current_time.timestamp() <= claims["exp"] else None
+
+
+def verify_sign_up_token(secret_key: SecretStr, token: str, current_time: datetime) -> Contact:
+    claims = decode_expiring_token(secret_key, token, SIGN_UP_AUDIENCE, current_time)
+    if claims is None:
+        raise SignUpExpiredError("signUpToken is invalid or expired")
     return Contact(ContactChannel(claims["channel"]), claims["sub"])
+
+
+def create_deletion_token(secret_key: SecretStr, user: User, current_time: datetime) -> str:
+    claims = {
+        "aud": DELETION_AUDIENCE,
+        "sub": str(user.id),
+        "exp": current_time + DELETION_LIFETIME,
+    }
+    return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
+
+
+def verify_deletion_token(secret_key: SecretStr, token: str, current_time: datetime) -> UUID:
+    """Return the id of the user whose account token may delete."""
+    claims = decode_expiring_token(secret_key, token, DELETION_AUDIENCE, current_time)
+    if claims is None:
+        raise UnauthenticatedError("deletion token is invalid or expired")
+    return UUID(claims["sub"])

@@ -16,7 +16,9 @@ async def mark_checked_in(
     db_session: AsyncSession, booking: Booking, checked_in_at: datetime
 ) -> None:
     if booking.status is not BookingStatus.CHECKED_IN:
-        await capacity.adjust_counters(db_session, booking.session, checked_in=booking.qty)
+        await capacity.adjust_counters(
+            db_session, booking.session, booking.kind, checked_in=booking.qty
+        )
     booking.status = BookingStatus.CHECKED_IN
     booking.checked_in_at = checked_in_at
 
@@ -24,7 +26,7 @@ async def mark_checked_in(
 async def clear_check_in(
     db_session: AsyncSession, session: ActivitySession, booking: Booking
 ) -> None:
-    await capacity.adjust_counters(db_session, session, checked_in=-booking.qty)
+    await capacity.adjust_counters(db_session, session, booking.kind, checked_in=-booking.qty)
     booking.status = get_unscanned_status(session)
     booking.checked_in_at = None
 

@@ -15,9 +15,10 @@ from yamaa.models.notifications import NotificationKind
 from yamaa.models.packages import PackageOwnership
 from yamaa.models.payments import RefundReason
 from yamaa.models.users import User
-from yamaa.notifications.creation import notify_owner
+from yamaa.notifications.creation import notify_user
 from yamaa.packages.validity import extend_after_cancellation
 from yamaa.payments import attempts, refunds
+from yamaa.tournaments.notices import notify_members
 
 NOTIFICATION_KIND_BY_REASON = {
     CancellationReason.USER_CANCELLED: NotificationKind.BOOKING_CANCELLED,
@@ -53,18 +54,30 @@ async def cancel_booking(
         refunds.queue_refund(db_session, actor, payment, RefundReason(reason), current_time)
         refund_fils = payment.amount_fils
 
-    notify_owner(
+    notify_user(
         db_session,
+        booking.user_id,
         booking,
         NOTIFICATION_KIND_BY_REASON[reason],
         current_time,
         refund_fils=refund_fils,
         returned_credits=booking.credits_used,
     )
+    await notify_members(db_session, booking, NotificationKind.TEAM_WITHDRAWN, current_time)
     details = BookingCancellation(
         booking_id=booking.id, reason=reason, returned_credits=booking.credits_used
     )
     record_action(db_session, actor, details, current_time)
+
+
+async def forfeit_booking(
+    db_session: AsyncSession, booking_id: UUID, current_time: datetime
+) -> None:
+    """Cancel a confirmed booking without a refund."""
+    booking = await lifecycle.lock_booking(db_session, booking_id)
+    reason = CancellationReason.FORFEITED
+    await lifecycle.release_places(db_session, booking.session, booking, reason, current_time)
+    await notify_members(db_session, booking, NotificationKind.TEAM_WITHDRAWN, current_time)
 
 
 async def cancel_user_booking(

@@ -15,6 +15,7 @@ from yamaa.models.packages import CreditReason
 from yamaa.models.users import User
 from yamaa.packages.credits import adjust_credits
 from yamaa.packages.purchases import lock_ownerships
+from yamaa.tournaments.entries import set_entries_active
 
 HOLD_DURATION = timedelta(minutes=10)
 
@@ -56,10 +57,11 @@ async def reserve_places(
     db_session: AsyncSession, booking: Booking, current_time: datetime
 ) -> None:
     """Make the new or expired booking a hold in its locked session, and take its credits."""
-    await capacity.adjust_counters(db_session, booking.session, held=booking.qty)
+    await capacity.adjust_counters(db_session, booking.session, booking.kind, held=booking.qty)
     booking.status = BookingStatus.PENDING_PAYMENT
     booking.cancellation_reason = None
     db_session.add(booking)
+    await set_entries_active(db_session, booking, is_active=True)
     if ownership_id := booking.package_ownership_id:
         change = -booking.credits_used
         await adjust_credits(

@@ -1,9 +1,9 @@
 """Confirmation and cancellation, the two changes that every kind of booking goes through."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -14,8 +14,12 @@ from yamaa.core.errors import NotFoundError
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
 from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.packages import CreditReason
+from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
 from yamaa.packages.credits import adjust_credits
+from yamaa.reminders.rescheduling import calculate_send_time
+from yamaa.tournaments.entries import set_entries_active
+from yamaa.tournaments.notices import invite_members
 
 
 async def lock_booking(
@@ -33,6 +37,17 @@ async def lock_booking(
     return booking
 
 
+async def lock_participant_sessions(db_session: AsyncSession, user: User) -> None:
+    """Lock each session in which the locked user has a booking or a tournament entry."""
+    session_ids = await db_session.scalars(
+        union(
+            select(Booking.session_id).filter_by(user_id=user.id),
+            select(TournamentEntry.session_id).filter_by(phone=user.phone),
+        )
+    )
+    await capacity.lock_sessions_by_id(db_session, set(session_ids))
+
+
 def get_unscanned_status(session: ActivitySession) -> BookingStatus:
     """Return the status of a valid ticket of session that is not checked in."""
     is_completed = session.status is SessionStatus.COMPLETED
@@ -40,18 +55,23 @@ def get_unscanned_status(session: ActivitySession) -> BookingStatus:
 
 
 async def confirm_booking(
-    db_session: AsyncSession, user: User, booking: Booking, ticket_keys: TicketKeys
+    db_session: AsyncSession,
+    user: User,
+    booking: Booking,
+    ticket_keys: TicketKeys,
+    current_time: datetime,
 ) -> None:
     """Turn the held places of user's locked booking into a ticket with a reminder."""
     await capacity.adjust_counters(
-        db_session, booking.session, held=-booking.qty, booked=booking.qty
+        db_session, booking.session, booking.kind, held=-booking.qty, booked=booking.qty
     )
     booking.status = get_unscanned_status(booking.session)
     issue_ticket(booking, ticket_keys)
-    send_at = booking.session.starts_at - timedelta(minutes=user.reminder_lead_min)
+    send_at = calculate_send_time(booking.session, user)
     reminder = Reminder(booking_id=booking.id, send_at=send_at)
     db_session.add(reminder)
     set_committed_value(booking, "reminder", reminder)
+    await invite_members(db_session, booking, current_time)
 
 
 async def release_places(
@@ -63,18 +83,19 @@ async def release_places(
 ) -> None:
     """End an active booking of the locked session, and return its places and credits."""
     if booking.status is BookingStatus.PENDING_PAYMENT:
-        await capacity.adjust_counters(db_session, session, held=-booking.qty)
+        await capacity.adjust_counters(db_session, session, booking.kind, held=-booking.qty)
         credit_reason = CreditReason.HOLD_ENDED
     else:
         checked_in_count = booking.qty if booking.checked_in_at else 0
         await capacity.adjust_counters(
-            db_session, session, booked=-booking.qty, checked_in=-checked_in_count
+            db_session, session, booking.kind, booked=-booking.qty, checked_in=-checked_in_count
         )
         await db_session.execute(delete(Reminder).filter_by(booking_id=booking.id))
         credit_reason = CreditReason.BOOKING_CANCELLED
     booking.status = BookingStatus.CANCELLED
     booking.cancellation_reason = reason
     booking.checked_in_at = None
+    await set_entries_active(db_session, booking, is_active=False)
     if ownership_id := booking.package_ownership_id:
         await adjust_credits(
             db_session, ownership_id, booking.credits_used, credit_reason, current_time, booking.id

@@ -15,7 +15,13 @@ from yamaa.bookings.errors import (
 )
 from yamaa.bookings.holds import is_hold_overdue
 from yamaa.core.errors import ApiError
-from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingStatus, CancellationReason
+from yamaa.models.bookings import (
+    BOOKED_STATUSES,
+    Booking,
+    BookingKind,
+    BookingStatus,
+    CancellationReason,
+)
 
 MAX_PLACES_PER_SESSION = 10
 MAX_HOLD_COUNT = 3
@@ -52,7 +58,7 @@ async def get_booking_usage(
         if booking.session_id == session_id and is_hold:
             usage.session_hold = booking
         elif booking.session_id == session_id and booking.status in BOOKED_STATUSES:
-            usage.booked_place_count += booking.qty
+            usage.booked_place_count += booking.place_count
         elif has_expired or is_hold_overdue(booking, current_time):
             usage.expired_hold_times.append(booking.hold_expires_at)
         elif is_hold:
@@ -60,8 +66,13 @@ async def get_booking_usage(
     return usage
 
 
-def find_place_limit_refusal(usage: BookingUsage, qty: int) -> ApiError | None:
-    if usage.booked_place_count + qty <= MAX_PLACES_PER_SESSION:
+def get_allowed_qty(usage: BookingUsage, kind: BookingKind) -> int:
+    """A team takes no places, so the place limit does not apply to it."""
+    return 1 if kind is BookingKind.TEAM else MAX_PLACES_PER_SESSION - usage.booked_place_count
+
+
+def find_place_limit_refusal(usage: BookingUsage, kind: BookingKind, qty: int) -> ApiError | None:
+    if qty <= get_allowed_qty(usage, kind):
         return None
     return PlaceLimitExceededError(
         f"qty {qty} and {usage.booked_place_count} booked places exceed {MAX_PLACES_PER_SESSION}",

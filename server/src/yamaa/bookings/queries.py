@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from yamaa.bookings.schemas import BookingListQuery, BookingTab
 from yamaa.core.errors import NotFoundError
@@ -13,6 +13,7 @@ from yamaa.models.bookings import ACTIVE_STATUSES, Booking, CancellationReason
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.payments import Payment
 from yamaa.models.users import User
+from yamaa.tournaments.entries import build_participant_condition
 
 SELECT_BOOKING_DETAILS = (
     select(Booking)
@@ -21,6 +22,8 @@ SELECT_BOOKING_DETAILS = (
         contains_eager(Booking.session)
         .joinedload(ActivitySession.activity)
         .joinedload(Activity.area),
+        contains_eager(Booking.session).joinedload(ActivitySession.tournament),
+        selectinload(Booking.entries),
         joinedload(Booking.package_ownership),
         joinedload(Booking.reminder),
         joinedload(Booking.payment).joinedload(Payment.refund),
@@ -51,7 +54,7 @@ async def list_user_bookings(
     return await fetch_page(
         db_session,
         SELECT_BOOKING_DETAILS.where(
-            Booking.user_id == user.id, build_tab_condition(query.tab, current_time)
+            build_participant_condition(user), build_tab_condition(query.tab, current_time)
         ),
         query,
         sort_columns=(ActivitySession.starts_at, Booking.id),
@@ -61,8 +64,14 @@ async def list_user_bookings(
 
 
 async def get_user_booking(db_session: AsyncSession, user: User, booking_id: UUID) -> Booking:
+    return await get_booking(db_session, booking_id, Booking.user_id == user.id)
+
+
+async def get_booking(
+    db_session: AsyncSession, booking_id: UUID, condition: ColumnElement[bool]
+) -> Booking:
     booking = await db_session.scalar(
-        SELECT_BOOKING_DETAILS.where(Booking.id == booking_id, Booking.user_id == user.id)
+        SELECT_BOOKING_DETAILS.where(Booking.id == booking_id, condition)
     )
     if booking is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")

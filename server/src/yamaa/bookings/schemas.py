@@ -5,12 +5,14 @@ from uuid import UUID
 from pydantic import Field
 
 from yamaa.catalog.schemas import ActivityWithVenue, SessionSummary
+from yamaa.core.error_responses import Refusal
 from yamaa.core.pagination import Page, PageQuery
 from yamaa.core.schemas import ApiModel
-from yamaa.models.bookings import BookingStatus, CancellationReason
+from yamaa.models.bookings import BookingKind, BookingStatus, CancellationReason
 from yamaa.models.payments import PaymentMethod
 from yamaa.packages.schemas import OwnershipLabel
 from yamaa.payments.schemas import RefundResponse
+from yamaa.tournaments.schemas import TeamResponse
 
 
 class BookingTab(StrEnum):
@@ -38,7 +40,16 @@ class CancellationReturn(ApiModel):
 
 
 class BookingResponse(ApiModel):
+    """For a team member who is not the captain, the money fields are 0 or null."""
+
     id: UUID
+    kind: BookingKind
+    team: TeamResponse | None
+    position_note: str
+    person_count: int = Field(description="The people that the ticket admits.")
+    restriction: Refusal | None = Field(
+        default=None, description="The audience or age rule that withholds a member's `ticket`."
+    )
     status: BookingStatus
     cancellation_reason: CancellationReason | None
     qty: int

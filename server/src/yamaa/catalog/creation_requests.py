@@ -3,7 +3,7 @@
 from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.core.database import lock_row
+from yamaa.auth.user_locks import lock_active_user
 from yamaa.core.idempotency import check_same_request, hash_request
 from yamaa.models.creation_requests import CreationRequest
 from yamaa.models.users import User
@@ -14,7 +14,7 @@ async def claim_request(
 ) -> CreationRequest:
     """Return the record of idempotency_key. A new one has empty row_ids, which the caller sets."""
     # The user lock makes a retry wait for the first request.
-    await lock_row(db_session, User, user.id)
+    await lock_active_user(db_session, user.id)
     if request := await db_session.get(CreationRequest, (user.id, idempotency_key)):
         check_same_request(request.request_hash, body)
         return request

@@ -34,3 +34,8 @@ class TitleRequiredError(ApiError):
 class PinOutsideKuwaitError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = ErrorCode.PIN_OUTSIDE_KUWAIT
+
+
+class TeamsFullError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.TEAMS_FULL

@@ -5,24 +5,43 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy import ColumnElement, Select, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager
+from sqlalchemy.orm import aliased, contains_eager, joinedload
 
 from yamaa.catalog.schemas import ActivityFilters, ActivityListQuery, Period
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date, get_weekend
 from yamaa.core.pagination import fetch_page
 from yamaa.models.catalog import Activity, ActivitySession, Audience, SessionStatus
+from yamaa.models.tournaments import Tournament
+
+
+def build_full_condition(session: type[ActivitySession]) -> ColumnElement[bool]:
+    """Return `total_spots_left == 0` in SQL. The subqueries are uncorrelated, so each runs once."""
+    select_ids = select(Tournament.session_id)
+    admits_teams = Tournament.is_team_open & (Tournament.registered_teams < Tournament.max_teams)
+    admits_supporters = Tournament.is_supporter_open & Tournament.supporter_count.is_distinct_from(
+        Tournament.max_supporters
+    )
+    has_no_individual_role = session.id.in_(
+        select_ids.where(~Tournament.is_player_open, ~admits_supporters)
+    )
+    has_no_team_place = session.id.not_in(select_ids.where(admits_teams))
+    return ((session.spots_left == 0) | has_no_individual_role) & has_no_team_place
+
 
 OtherSession = aliased(ActivitySession)
 
 # A session with room outranks a full one; among equals, the earlier one ranks first.
 OTHER_SESSION_RANKS_FIRST = (OtherSession.activity_id == ActivitySession.activity_id) & (
-    tuple_(OtherSession.spots_left == 0, OtherSession.starts_at, OtherSession.id)
-    < tuple_(ActivitySession.spots_left == 0, ActivitySession.starts_at, ActivitySession.id)
+    tuple_(build_full_condition(OtherSession), OtherSession.starts_at, OtherSession.id)
+    < tuple_(build_full_condition(ActivitySession), ActivitySession.starts_at, ActivitySession.id)
 )
 SELECT_SESSIONS_WITH_ACTIVITY = (
     select(ActivitySession)
     .join(ActivitySession.activity)
-    .options(contains_eager(ActivitySession.activity).joinedload(Activity.area))
+    .options(
+        contains_eager(ActivitySession.activity).joinedload(Activity.area),
+        joinedload(ActivitySession.tournament),
+    )
 )
 
 

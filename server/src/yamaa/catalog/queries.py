@@ -2,18 +2,24 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from yamaa.catalog.coaches import list_coaches
 from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
-from yamaa.catalog.schemas import ActivityDetail, ActivitySearchEntry, SearchIndex, SessionOption
+from yamaa.catalog.schemas import (
+    ActivityDetail,
+    ActivitySearchEntry,
+    ConfirmedTeam,
+    SearchIndex,
+    SessionOption,
+)
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import NotFoundError
-from yamaa.models.bookings import BOOKED_STATUSES, Booking
-from yamaa.models.catalog import Activity, ActivitySession, Area, SessionStatus
+from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingKind
+from yamaa.models.catalog import Activity, ActivitySession, Area, Category, SessionStatus
 from yamaa.models.users import Role, User
 
 MAX_DETAIL_SESSION_COUNT = 200
@@ -37,6 +43,24 @@ def build_session_option(
     return option
 
 
+async def attach_confirmed_teams(db_session: AsyncSession, options: list[SessionOption]) -> None:
+    options_by_id = {option.id: option for option in options}
+    for team in await db_session.execute(
+        select(
+            Booking.session_id, Booking.team_name.label("name"), func.count().label("member_count")
+        )
+        .join(Booking.entries)
+        .where(
+            Booking.session_id.in_(list(options_by_id)),
+            Booking.kind == BookingKind.TEAM,
+            Booking.status.in_(BOOKED_STATUSES),
+        )
+        .group_by(Booking.id)
+        .order_by(Booking.created_at, Booking.team_name)
+    ):
+        options_by_id[team.session_id].teams.append(ConfirmedTeam.model_validate(team))
+
+
 async def get_activity_detail(
     db_session: AsyncSession, activity_id: UUID, user: User | None, current_time: datetime
 ) -> ActivityDetail:
@@ -52,6 +76,8 @@ async def get_activity_detail(
         sessions = await list_upcoming_sessions(db_session, activity_id, current_time)
         detail = ActivityDetail.model_validate(activity)
         detail.sessions = [build_session_option(session, activity, user) for session in sessions]
+        if activity.category is Category.TOURNAMENT:
+            await attach_confirmed_teams(db_session, detail.sessions)
         return detail
     if activity and user and await has_booked_activity(db_session, user, activity_id):
         return ActivityDetail.model_validate(activity)
@@ -63,6 +89,7 @@ async def list_upcoming_sessions(
 ) -> Sequence[ActivitySession]:
     sessions = await db_session.scalars(
         select(ActivitySession)
+        .options(joinedload(ActivitySession.tournament))
         .where(
             ActivitySession.activity_id == activity_id,
             ActivitySession.status == SessionStatus.SCHEDULED,

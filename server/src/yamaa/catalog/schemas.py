@@ -9,8 +9,10 @@ from yamaa.core.error_responses import Refusal
 from yamaa.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from yamaa.core.schemas import ApiModel
 from yamaa.media.schemas import ImageResponse
+from yamaa.models.bookings import BookingKind
 from yamaa.models.catalog import Audience, Category, Specialty, Sport
 
+MAX_CAPACITY = 10_000
 MAX_PRICE_FILS = 10_000_000
 
 AreaId = Annotated[str, StringConstraints(pattern=r"^[a-z-]{1,40}$")]
@@ -80,17 +82,47 @@ class BookingLabel(ApiModel):
     """What names a booking on a receipt or in a list."""
 
     id: UUID
+    kind: BookingKind
+    team_name: str | None
     qty: int
     session: SessionLabel
 
 
-class SessionOffer(SessionSummary):
-    price_fils: int
+class RoleOffer(ApiModel):
+    fee_fils: int
+    is_open: bool
     capacity: int
-    spots_left: int
+    spots_left: int = Field(description="0 if the role is closed.")
+
+
+class TournamentOffer(ApiModel):
+    team_min: int = Field(description="Counts the captain.")
+    team_max: int
+    team: RoleOffer = Field(description="Its fee and its numbers are per team.")
+    player: RoleOffer
+    supporter: RoleOffer = Field(description="Shares its places with `player`.")
+
+
+class SessionAvailability(ApiModel):
+    """For a tournament, `capacity` and `spotsLeft` add up the open roles' teams and places."""
+
+    id: UUID
+    capacity: int = Field(validation_alias="total_capacity")
+    spots_left: int = Field(validation_alias="total_spots_left")
+    tournament: TournamentOffer | None = None
+
+
+class SessionOffer(SessionSummary, SessionAvailability):
+    price_fils: int = Field(description="For a tournament, the lowest fee of an open role.")
+
+
+class ConfirmedTeam(ApiModel):
+    name: str
+    member_count: int
 
 
 class SessionOption(SessionOffer):
+    teams: list[ConfirmedTeam] = Field(default=[], description="In order of registration.")
     restriction: Refusal | None = Field(
         default=None, description="The audience or age rule that excludes the caller."
     )

@@ -2,7 +2,7 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from yamaa.bookings.tickets import TicketKeys, is_payload_authentic, parse_booking_id
 from yamaa.core.text import normalize_code
@@ -13,6 +13,7 @@ from yamaa.models.scans import Scan
 # The relationships that ScannedBooking reads.
 BOOKING_LOADERS = (
     joinedload(Booking.user),
+    selectinload(Booking.entries),
     joinedload(Booking.session).joinedload(ActivitySession.activity),
 )
 SELECT_SCANS = select(Scan).options(

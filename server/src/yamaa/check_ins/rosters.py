@@ -5,9 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, selectinload
 
 from yamaa.bookings.tickets import TicketKeys, sign_ticket
+from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
 from yamaa.check_ins.queries import SELECT_SCANS
 from yamaa.check_ins.schemas import (
@@ -18,13 +19,16 @@ from yamaa.check_ins.schemas import (
     ScanConflict,
     StaffRoster,
 )
+from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import NotFoundError
 from yamaa.core.kuwait_time import get_day_end, get_kuwait_date
 from yamaa.models.bookings import BOOKED_STATUSES, Booking
 from yamaa.models.catalog import CHECK_IN_LEAD_TIME, Activity, ActivitySession, Coach
 from yamaa.models.scans import Scan
+from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import Role, User
 from yamaa.scheduling.queries import build_day_condition, get_session
+from yamaa.tournaments.responses import count_missing_members
 
 # Today's rosters include the sessions that start this long after midnight.
 OVERNIGHT_PERIOD = timedelta(hours=6)
@@ -73,7 +77,10 @@ async def list_ticketed_bookings(
         select(Booking)
         .join(Booking.user)
         .where(Booking.session_id.in_(session_ids), Booking.ticket_code.is_not(None))
-        .options(contains_eager(Booking.user).load_only(User.name))
+        .options(
+            contains_eager(Booking.user).load_only(User.name),
+            selectinload(Booking.entries).joinedload(TournamentEntry.user),
+        )
         .order_by(User.name, Booking.id)
     )
     return bookings.all()
@@ -83,10 +90,23 @@ def build_attendee(booking: Booking) -> Attendee:
     return Attendee(
         booking_id=booking.id,
         attendee_name=booking.user.name,
+        kind=booking.kind,
+        team_name=booking.team_name,
+        members=booking.members,
+        person_count=booking.person_count,
         qty=booking.qty,
         status=booking.status,
         checked_in_at=booking.checked_in_at,
     )
+
+
+def find_member_restrictions(booking: Booking, session: ActivitySession) -> dict[UUID, Refusal]:
+    return {
+        member.id: Refusal.from_error(restriction)
+        for member in booking.members
+        if member.user
+        and (restriction := find_restriction(member.user, session.activity, session.starts_at))
+    }
 
 
 async def build_staff_rosters(
@@ -104,10 +124,15 @@ async def build_staff_rosters(
         )
         for session in sessions
     }
+    sessions_by_id = {session.id: session for session in sessions}
     for booking in await list_ticketed_bookings(db_session, rosters.keys()):
         if ticket := sign_ticket(booking, ticket_keys):
+            session = sessions_by_id[booking.session_id]
             entry = RosterEntry(
                 **dict(build_attendee(booking)),
+                position_note=booking.position_note,
+                missing_member_count=count_missing_members(booking, session),
+                member_restrictions=find_member_restrictions(booking, session),
                 ticket_code=ticket.code,
                 payload_digest=hashlib.sha256(ticket.qr_payload.encode()).hexdigest(),
             )

@@ -6,10 +6,12 @@ from pydantic import AliasPath, AwareDatetime, Field
 from pydantic.json_schema import SkipJsonSchema
 
 from yamaa.catalog.schemas import ActivitySummary, BookingLabel, SessionSummary
+from yamaa.core.error_responses import Refusal
 from yamaa.core.schemas import ApiModel
-from yamaa.models.bookings import BookingStatus
+from yamaa.models.bookings import BookingKind, BookingStatus
 from yamaa.models.catalog import Audience, SessionStatus
 from yamaa.models.scans import ScanOutcome
+from yamaa.tournaments.schemas import MemberLabel, TeamCounts
 
 MAX_SCANS_PER_UPLOAD = 500
 EARLIEST_SCAN_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -42,6 +44,8 @@ class ScanUpload(ApiModel):
 
 
 class ScannedBooking(BookingLabel):
+    person_count: int = Field(description="The people that the ticket admits.")
+    members: list[MemberLabel] = Field(description="Empty unless `kind` is team.")
     attendee_name: str = Field(validation_alias=AliasPath("user", "name"))
     audience: Audience = Field(validation_alias=AliasPath("session", "activity", "audience"))
 
@@ -61,6 +65,7 @@ class RosterCounts(ApiModel):
     id: UUID = Field(description="The session's id.")
     booked: int = Field(description="Confirmed places.")
     checked_in_count: int = Field(description="The places of `booked` that are checked in.")
+    tournament: TeamCounts | None = Field(default=None, description="Teams take no places.")
 
 
 class ScanUploadResult(ApiModel):
@@ -78,12 +83,21 @@ class RosterSession(SessionSummary, RosterCounts):
 class Attendee(ApiModel):
     booking_id: UUID
     attendee_name: str
+    kind: BookingKind
+    team_name: str | None
+    members: list[MemberLabel] = Field(description="Empty unless `kind` is team.")
+    person_count: int = Field(description="The people that the ticket admits.")
     qty: int
     status: BookingStatus
     checked_in_at: datetime | None
 
 
 class RosterEntry(Attendee):
+    position_note: str
+    missing_member_count: int = Field(description="Above 0 if the team is under `teamMin`.")
+    member_restrictions: dict[UUID, Refusal] = Field(
+        description="The audience or age rule that a member fails, by member id."
+    )
     ticket_code: str
     payload_digest: str = Field(description="SHA-256 of the QR payload, in lower-case hex.")
 

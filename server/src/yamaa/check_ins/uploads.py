@@ -1,17 +1,15 @@
 """Scans as phones send them: one live scan, or a queue of offline ones."""
 
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings.tickets import TicketKeys
+from yamaa.catalog.capacity import lock_sessions_by_id
 from yamaa.check_ins.admission import apply_scan
 from yamaa.check_ins.queries import SELECT_SCANS, find_bookings_by_ticket
 from yamaa.check_ins.schemas import ScanInput, ScanResult, ScanUpload, ScanUploadResult
-from yamaa.models.catalog import ActivitySession
 from yamaa.models.scans import Scan, ScanOutcome
 from yamaa.models.users import User
 from yamaa.realtime.publisher import mark_session_changed
@@ -21,19 +19,6 @@ def get_scan_time(scan_input: ScanInput, current_time: datetime) -> datetime:
     if not scan_input.admitted_offline:
         return current_time
     return min(scan_input.scanned_at, current_time).astimezone(UTC)
-
-
-async def lock_sessions(
-    db_session: AsyncSession, session_ids: set[UUID]
-) -> Sequence[ActivitySession]:
-    sessions = await db_session.scalars(
-        select(ActivitySession)
-        .where(ActivitySession.id.in_(session_ids))
-        .order_by(ActivitySession.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return sessions.all()
 
 
 async def record_scans(
@@ -81,7 +66,7 @@ async def process_upload(
 ) -> ScanUploadResult:
     """Apply upload. A scan that is malformed or names no existing session is `unknown`."""
     inputs = [item for item in upload.scans if isinstance(item, ScanInput)]
-    sessions = await lock_sessions(db_session, {item.session_id for item in inputs})
+    sessions = await lock_sessions_by_id(db_session, {item.session_id for item in inputs})
     session_ids = {session.id for session in sessions}
     inputs = [item for item in inputs if item.session_id in session_ids]
     scans = await record_scans(db_session, actor, inputs, ticket_keys, current_time)

@@ -17,6 +17,8 @@ from yamaa.models.packages import PackageOwnership
 from yamaa.models.payments import Payment, PaymentStatus
 from yamaa.models.users import User
 from yamaa.packages.pricing import is_applicable
+from yamaa.tournaments import registration, roles
+from yamaa.tournaments.entries import list_entries
 
 
 async def can_restore_hold(
@@ -26,14 +28,32 @@ async def can_restore_hold(
     if booking.cancellation_reason is not CancellationReason.HOLD_EXPIRED:
         return False
     session = booking.session
-    if find_sale_refusal(user, session, current_time) or booking.qty > session.spots_left:
+    if find_sale_refusal(user, session, current_time) or roles.find_role_refusal(
+        session, booking.kind
+    ):
+        return False
+    if booking.qty > roles.count_available(session, booking.kind, replaced_hold=None):
+        return False
+    if not await can_reactivate_entries(db_session, user, booking):
         return False
     usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
-    if limits.find_place_limit_refusal(usage, booking.qty):
+    if limits.find_place_limit_refusal(usage, booking.kind, booking.qty):
         return False
     if not await can_reapply_package(db_session, booking, current_time):
         return False
     return not await has_booked_again(db_session, booking)
+
+
+async def can_reactivate_entries(db_session: AsyncSession, user: User, booking: Booking) -> bool:
+    session, kind = booking.session, booking.kind
+    if await registration.find_booker_refusal(
+        db_session, user, session.id, kind, replaced_hold=None
+    ):
+        return False
+    entries = await list_entries(db_session, booking)
+    return not await registration.find_team_refusal(
+        db_session, user, session, kind, entries, replaced_hold=None
+    )
 
 
 async def can_reapply_package(

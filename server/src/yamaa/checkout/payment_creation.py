@@ -4,10 +4,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.adapters import Adapters
+from yamaa.auth.user_locks import lock_active_user
 from yamaa.bookings import holds
 from yamaa.bookings.queries import get_user_booking
 from yamaa.checkout.schemas import PaymentStartRequest
-from yamaa.core.database import lock_row
 from yamaa.core.errors import ValidationFailedError
 from yamaa.core.idempotency import check_same_request, hash_request
 from yamaa.models.payments import PayableItem, Payment
@@ -41,7 +41,7 @@ async def get_or_create_payment(
     current_time: datetime,
 ) -> tuple[Payment, bool]:
     """Return user's attempt for idempotency_key, and whether this call created it."""
-    await lock_row(db_session, User, user.id)
+    await lock_active_user(db_session, user.id)
     existing_payment = await db_session.scalar(
         select(Payment).filter_by(user_id=user.id, idempotency_key=idempotency_key)
     )

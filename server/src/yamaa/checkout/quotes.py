@@ -10,7 +10,7 @@ from yamaa.adapters import Adapters
 from yamaa.bookings import limits
 from yamaa.bookings.deadlines import get_cancellation_deadline
 from yamaa.catalog.eligibility import find_sale_refusal
-from yamaa.catalog.errors import SessionFullError
+from yamaa.catalog.errors import SessionFullError, TeamsFullError
 from yamaa.catalog.queries import get_published_session
 from yamaa.catalog.schemas import ActivitySummary, SessionOffer
 from yamaa.checkout.schemas import (
@@ -22,6 +22,7 @@ from yamaa.checkout.schemas import (
 )
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import ApiError
+from yamaa.models.bookings import BookingKind
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.packages import Package
 from yamaa.models.users import User
@@ -30,6 +31,7 @@ from yamaa.packages.errors import PackageNotApplicableError, PackageNotOnSaleErr
 from yamaa.packages.queries import build_ownership_response
 from yamaa.packages.validity import calculate_expiry
 from yamaa.payments.errors import PaymentMethodUnavailableError
+from yamaa.tournaments import registration, roles
 
 
 @dataclass(frozen=True)
@@ -37,10 +39,17 @@ class Quote:
     user: User
     session: ActivitySession
     usage: limits.BookingUsage
+    kind: BookingKind
     qty: int
     # The eligible packages, largest saving first.
     savings: list[pricing.PackageSaving]
     package_ownership_id: UUID | None
+    # Why user cannot play in the tournament.
+    entry_refusal: ApiError | None
+
+    @property
+    def unit_price_fils(self) -> int:
+        return roles.get_unit_price(self.session, self.kind)
 
     @property
     def preselected_ownership_id(self) -> UUID | None:
@@ -55,7 +64,7 @@ class Quote:
 
     @property
     def subtotal_fils(self) -> int:
-        return self.session.price_fils * self.qty
+        return self.unit_price_fils * self.qty
 
     @property
     def total_fils(self) -> int:
@@ -65,8 +74,7 @@ class Quote:
     @property
     def available_place_count(self) -> int:
         """The spots left, plus the places of the user's own hold, which a booking replaces."""
-        own_hold = self.usage.session_hold
-        return self.session.spots_left + (own_hold.qty if own_hold else 0)
+        return roles.count_available(self.session, self.kind, self.usage.session_hold)
 
 
 async def create_quote(
@@ -77,10 +85,25 @@ async def create_quote(
     selection: BookingSelection,
     current_time: datetime,
 ) -> Quote:
+    kind, qty = selection.kind, selection.qty
+    roles.check_selection(session, kind, qty)
     savings = await pricing.list_savings(
-        db_session, user.id, session, selection.qty, usage.session_hold, current_time
+        db_session,
+        user.id,
+        session.activity.category,
+        roles.get_unit_price(session, kind),
+        qty,
+        usage.session_hold,
+        current_time,
     )
-    return Quote(user, session, usage, selection.qty, savings, selection.package_ownership_id)
+    if kind is BookingKind.TEAM:
+        savings = [saving for saving in savings if saving.credits_used == 0]
+    entry_refusal = await registration.find_booker_refusal(
+        db_session, user, session.id, kind, usage.session_hold
+    )
+    return Quote(
+        user, session, usage, kind, qty, savings, selection.package_ownership_id, entry_refusal
+    )
 
 
 async def preview_booking(
@@ -98,8 +121,12 @@ async def preview_booking(
 def find_quote_refusal(quote: Quote, adapters: Adapters, current_time: datetime) -> ApiError | None:
     if refusal := find_sale_refusal(quote.user, quote.session, current_time):
         return refusal
-    if refusal := limits.find_place_limit_refusal(quote.usage, quote.qty):
+    if refusal := roles.find_role_refusal(quote.session, quote.kind) or quote.entry_refusal:
         return refusal
+    if refusal := limits.find_place_limit_refusal(quote.usage, quote.kind, quote.qty):
+        return refusal
+    if quote.kind is BookingKind.TEAM and quote.available_place_count == 0:
+        return TeamsFullError(f"session {quote.session.id} has maxTeams teams")
     if quote.qty > quote.available_place_count:
         return SessionFullError(quote.qty, quote.available_place_count)
     if quote.total_fils == 0:
@@ -121,13 +148,16 @@ def build_package_option(saving: pricing.PackageSaving, current_time: datetime) 
 
 def build_quote_response(quote: Quote, adapters: Adapters, current_time: datetime) -> QuoteResponse:
     refusal = find_quote_refusal(quote, adapters, current_time)
-    allowed_place_count = limits.MAX_PLACES_PER_SESSION - quote.usage.booked_place_count
+    allowed_place_count = limits.get_allowed_qty(quote.usage, quote.kind)
+    role_max_qty = roles.MAX_QTY_BY_ROLE.get(quote.kind, limits.MAX_PLACES_PER_SESSION)
     applied = quote.applied_saving
     return QuoteResponse(
         activity=ActivitySummary.model_validate(quote.session.activity),
         session=SessionOffer.model_validate(quote.session),
+        kind=quote.kind,
+        unit_price_fils=quote.unit_price_fils,
         qty=quote.qty,
-        max_qty=min(quote.available_place_count, allowed_place_count),
+        max_qty=min(quote.available_place_count, allowed_place_count, role_max_qty),
         package_options=[build_package_option(saving, current_time) for saving in quote.savings],
         preselected_ownership_id=quote.preselected_ownership_id,
         applied_package=build_package_option(applied, current_time) if applied else None,

@@ -1,19 +1,26 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from yamaa.bookings.limits import MAX_PLACES_PER_SESSION
 from yamaa.catalog.schemas import ActivitySummary, SessionOffer
 from yamaa.core.error_responses import Refusal
 from yamaa.core.schemas import ApiModel
+from yamaa.core.text import OptionalLine
+from yamaa.models.bookings import BookingKind
 from yamaa.models.payments import PaymentMethod
 from yamaa.packages.schemas import OwnershipResponse, PackageResponse
+from yamaa.tournaments.schemas import TeamInput
 
 
 class BookingSelection(ApiModel):
     session_id: UUID
-    qty: int = Field(ge=1, le=MAX_PLACES_PER_SESSION)
+    kind: BookingKind = Field(default=BookingKind.SESSION, description="A tournament needs a role.")
+    qty: int = Field(
+        ge=1, le=MAX_PLACES_PER_SESSION, description="1 for a team or player; up to 4 supporters."
+    )
     package_ownership_id: UUID | None = Field(default=None, description="The package to apply.")
 
 
@@ -32,12 +39,14 @@ class PackageOption(ApiModel):
 class QuoteResponse(ApiModel):
     activity: ActivitySummary
     session: SessionOffer
+    kind: BookingKind
+    unit_price_fils: int = Field(description="The session's price, or the fee of `kind`.")
     qty: int
     max_qty: int = Field(description="The most places that the caller can book now.")
     package_options: list[PackageOption] = Field(description="Eligible; largest saving first.")
     preselected_ownership_id: UUID | None = Field(description="The option that saves most.")
     applied_package: PackageOption | None = Field(description="The discount line of this quote.")
-    subtotal_fils: int = Field(description="`qty` times the session's price.")
+    subtotal_fils: int = Field(description="`qty` times `unitPriceFils`.")
     total_fils: int
     payment_methods: list[PaymentMethod]
     cancellable_until: datetime | None = Field(description="Null once cancellation is closed.")
@@ -54,6 +63,19 @@ class PackageQuote(ApiModel):
 
 class BookingRequest(BookingSelection):
     expected_total_fils: int = Field(ge=0, description="The total that the user saw.")
+    team: TeamInput | None = Field(default=None, description="Set if, and only if, `kind` is team.")
+    position_note: OptionalLine = Field(default="", description="Stored only for a player.")
+
+    @model_validator(mode="after")
+    def validate_team(self) -> Self:
+        if (self.team is not None) != (self.kind is BookingKind.TEAM):
+            raise ValueError("team must be set if, and only if, kind is team")
+        return self
+
+
+class TeamValidationRequest(ApiModel):
+    session_id: UUID
+    team: TeamInput
 
 
 class PaymentStartRequest(ApiModel):

@@ -14,7 +14,7 @@ from yamaa.models.notifications import NotificationKind
 from yamaa.models.packages import PackageOwnership, PurchaseStatus
 from yamaa.models.payments import PayableItem, Payment, RefundReason, RefundStatus
 from yamaa.models.users import User
-from yamaa.notifications.creation import notify_owner
+from yamaa.notifications.creation import notify_user
 from yamaa.packages import purchases
 from yamaa.payments import attempts, refunds
 
@@ -93,7 +93,7 @@ async def deliver_item(
         await holds.reserve_places(db_session, item, current_time)
     if item.status is not BookingStatus.PENDING_PAYMENT:
         return False
-    await lifecycle.confirm_booking(db_session, user, item, settings.ticket_keys)
+    await lifecycle.confirm_booking(db_session, user, item, settings.ticket_keys, current_time)
     return True
 
 
@@ -107,7 +107,7 @@ def refund_capture(
     """Return a capture that bought nothing, and tell its payer."""
     refunds.queue_refund(db_session, None, payment, reason, current_time)
     kind = NotificationKind(reason)
-    notify_owner(db_session, item, kind, current_time, refund_fils=payment.amount_fils)
+    notify_user(db_session, item.user_id, item, kind, current_time, refund_fils=payment.amount_fils)
 
 
 async def settle_refund(
@@ -125,4 +125,4 @@ async def settle_refund(
     if isinstance(item, Booking) and payment.is_primary:
         lifecycle.mark_refunded(item)
     kind = NotificationKind.REFUND_SUCCEEDED
-    notify_owner(db_session, item, kind, current_time, refund_fils=payment.amount_fils)
+    notify_user(db_session, item.user_id, item, kind, current_time, refund_fils=payment.amount_fils)

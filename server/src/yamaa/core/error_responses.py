@@ -36,8 +36,9 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
 
 
 def get_field_path(location: tuple[int | str, ...]) -> str:
-    """Return location without its source (body, query or header), list indexes and offsets."""
-    return ".".join(part for part in location[1:] if isinstance(part, str))
+    """Return location without its source (body, query or header) or a final index or offset."""
+    parts = location[1:-1] if isinstance(location[-1], int) else location[1:]
+    return ".".join(map(str, parts))
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_KEY_LENGTH = 32
@@ -34,6 +34,10 @@ class Settings(DatabaseSettings):
     ticket_keys: dict[int, SigningKey] = Field(min_length=1)
     media_directory: Path
     sms_country_codes: frozenset[int] = frozenset({965})
+    support_phone: str | None = Field(default=None, pattern=r"^\+[0-9]{8,15}$")
+    support_email: EmailStr | None = None
+    terms_url: HttpUrl | None = None
+    privacy_url: HttpUrl | None = None
 
     def build_public_url(self, path: str) -> str:
         """Return the absolute URL of path, which starts with a slash."""

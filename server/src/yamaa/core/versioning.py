@@ -14,6 +14,12 @@ class VersionedRow(Protocol):
     version: int
 
 
+def increment_version(row: VersionedRow, expected_version: int) -> None:
+    if row.version != expected_version:
+        raise EditConflictError(f"version is {row.version}, not {expected_version}")
+    row.version += 1
+
+
 def apply_edit(row: VersionedRow, expected_version: int, values: Mapping[str, object]) -> set[str]:
     """Write values to the locked row, and return the names of the columns that changed.
 
@@ -22,9 +28,7 @@ def apply_edit(row: VersionedRow, expected_version: int, values: Mapping[str, ob
     changed_columns = {column for column, value in values.items() if getattr(row, column) != value}
     if not changed_columns:
         return changed_columns
-    if row.version != expected_version:
-        raise EditConflictError(f"version is {row.version}, not {expected_version}")
+    increment_version(row, expected_version)
     for column in changed_columns:
         setattr(row, column, values[column])
-    row.version += 1
     return changed_columns

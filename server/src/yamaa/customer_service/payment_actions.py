@@ -16,7 +16,7 @@ from yamaa.models.notifications import NotificationKind
 from yamaa.models.packages import PackageOwnership
 from yamaa.models.payments import PayableItem, Payment, RefundReason, RefundStatus
 from yamaa.models.users import User
-from yamaa.notifications.creation import notify_owner
+from yamaa.notifications.creation import notify_user
 from yamaa.packages.purchases import cancel_purchase
 from yamaa.payments import attempts, refunds
 from yamaa.payments.attention import get_attention_reasons
@@ -50,6 +50,9 @@ async def refund_payment(
         raise PaymentNotCapturedError(f"payment {payment.id} is {payment.status}")
     if await refunds.has_refund(db_session, payment):
         return
+    if isinstance(item, Booking) and item.cancellation_reason is CancellationReason.FORFEITED:
+        refunds.queue_refund(db_session, actor, payment, RefundReason.STAFF_CANCELLED, current_time)
+        return
     if isinstance(item, Booking):
         reason = CancellationReason.STAFF_CANCELLED
         await cancel_booking(db_session, actor, item, reason, current_time)
@@ -57,7 +60,7 @@ async def refund_payment(
     await cancel_purchase(db_session, item, current_time)
     refunds.queue_refund(db_session, actor, payment, RefundReason.STAFF_CANCELLED, current_time)
     kind = NotificationKind.PACKAGE_CANCELLED
-    notify_owner(db_session, item, kind, current_time, refund_fils=payment.amount_fils)
+    notify_user(db_session, item.user_id, item, kind, current_time, refund_fils=payment.amount_fils)
 
 
 async def retry_refund(
@@ -111,4 +114,4 @@ async def void_payment(
         return
     if was_primary and isinstance(item, PackageOwnership):
         await cancel_purchase(db_session, item, current_time)
-    notify_owner(db_session, item, NotificationKind.PAYMENT_VOIDED, current_time)
+    notify_user(db_session, item.user_id, item, NotificationKind.PAYMENT_VOIDED, current_time)

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from yamaa.auth.user_locks import lock_active_user
 from yamaa.core.errors import NotFoundError
 from yamaa.favourites.schemas import FavouriteTargetType
 from yamaa.models.catalog import Activity, Coach
@@ -28,6 +29,7 @@ async def add_favourite(
     target_id: UUID,
     current_time: datetime,
 ) -> None:
+    await lock_active_user(db_session, user.id)
     select_target = SELECT_VISIBLE_IDS_BY_TARGET_TYPE[target_type].filter_by(id=target_id)
     # FOR KEY SHARE prevents the target's deletion before the insert.
     if not await db_session.scalar(select_target.with_for_update(read=True, key_share=True)):

@@ -3,10 +3,11 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
+from sqlalchemy.orm import joinedload
 
+from yamaa.catalog.schemas import SessionAvailability
 from yamaa.check_ins.schemas import RosterCounts
 from yamaa.dependencies import AppContext
-from yamaa.live.schemas import SessionAvailability
 from yamaa.models.auth import AuthSession
 from yamaa.models.catalog import Activity, ActivitySession, Coach
 from yamaa.models.users import User
@@ -30,7 +31,9 @@ async def fetch_availability(
 ) -> list[SessionAvailability]:
     async with context.create_db_session() as db_session:
         sessions = await db_session.scalars(
-            select(ActivitySession).where(build_id_condition(ActivitySession.id, session_ids))
+            select(ActivitySession)
+            .options(joinedload(ActivitySession.tournament))
+            .where(build_id_condition(ActivitySession.id, session_ids))
         )
         return [SessionAvailability.model_validate(session) for session in sessions]
 
@@ -43,6 +46,7 @@ async def fetch_roster_states(
             select(ActivitySession, Coach.user_id)
             .join(ActivitySession.activity)
             .outerjoin(Activity.coach)
+            .options(joinedload(ActivitySession.tournament))
             .where(build_id_condition(ActivitySession.id, session_ids))
         )
         return {

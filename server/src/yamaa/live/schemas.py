@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field, RootModel
 
 from yamaa.adapters.push import PushNotification
+from yamaa.catalog.schemas import SessionAvailability
 from yamaa.check_ins.schemas import RosterCounts
 from yamaa.core.schemas import ApiModel
 
@@ -23,12 +24,6 @@ class AuthenticateMessage(ApiModel):
 
     type: Literal["authenticate"]
     token: str | None = Field(description="The bearer token, or null to continue as a guest.")
-
-
-class SessionAvailability(ApiModel):
-    id: UUID
-    capacity: int
-    spots_left: int
 
 
 class AvailabilityMessage(ApiModel):

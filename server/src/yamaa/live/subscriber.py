@@ -2,12 +2,12 @@ import asyncio
 from collections import deque
 from uuid import UUID
 
+from yamaa.catalog.schemas import SessionAvailability
 from yamaa.check_ins.schemas import RosterCounts
 from yamaa.live.schemas import (
     AvailabilityMessage,
     OutgoingMessage,
     RosterMessage,
-    SessionAvailability,
 )
 from yamaa.models.auth import AuthSession
 

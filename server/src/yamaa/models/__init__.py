@@ -11,6 +11,7 @@ from yamaa.models import (
     packages,
     payments,
     scans,
+    tournaments,
     users,
 )
 from yamaa.models.base import Base
@@ -27,5 +28,6 @@ __all__ = [
     "packages",
     "payments",
     "scans",
+    "tournaments",
     "users",
 ]

@@ -20,6 +20,8 @@ class AuditAction(StrEnum):
     PAYMENT_VOIDED = auto()
     CHECKED_IN_MANUALLY = auto()
     CHECK_IN_UNDONE = auto()
+    FEE_CHANGED = auto()
+    ACCOUNT_DELETED = auto()
 
 
 class AuditEntry(Base):

@@ -13,6 +13,18 @@ from yamaa.models.users import User
 
 if TYPE_CHECKING:
     from yamaa.models.payments import Payment
+    from yamaa.models.tournaments import TournamentEntry
+
+
+class BookingKind(StrEnum):
+    SESSION = auto()
+    TEAM = auto()
+    PLAYER = auto()
+    SUPPORTER = auto()
+
+
+# The kinds that have tournament entries.
+PLAYING_KINDS = (BookingKind.TEAM, BookingKind.PLAYER)
 
 
 class BookingStatus(StrEnum):
@@ -38,6 +50,8 @@ class CancellationReason(StrEnum):
     STAFF_CANCELLED = auto()
     SESSION_CANCELLED = auto()
     PAYMENT_VOIDED = auto()
+    # The account was deleted after the cancellation deadline, so nothing is refunded.
+    FORFEITED = auto()
 
 
 class Booking(Base):
@@ -46,6 +60,7 @@ class Booking(Base):
         CheckConstraint("qty > 0", "positive_qty"),
         CheckConstraint("amount_fils >= 0 AND discount_fils >= 0", "non_negative_amounts"),
         CheckConstraint("credits_used BETWEEN 0 AND qty", "credits_within_qty"),
+        CheckConstraint("(kind = 'team') = (team_name IS NOT NULL)", "team_name_matches_kind"),
         Index(None, "created_at", "id"),
         UniqueConstraint("user_id", "idempotency_key"),
         Index(
@@ -61,7 +76,12 @@ class Booking(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id"), index=True)
+    kind: Mapped[BookingKind] = mapped_column(default=BookingKind.SESSION, server_default="session")
+    # 1 for a team, whatever its size.
     qty: Mapped[int]
+    team_name: Mapped[str | None]
+    invitation_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    position_note: Mapped[str] = mapped_column(default="", server_default="")
     # The total to pay, after discount_fils.
     amount_fils: Mapped[int]
     discount_fils: Mapped[int] = mapped_column(default=0)
@@ -91,6 +111,22 @@ class Booking(Base):
         viewonly=True,
     )
     reminder: Mapped["Reminder | None"] = relationship(lazy="raise", viewonly=True)
+    entries: Mapped[list["TournamentEntry"]] = relationship(
+        lazy="raise", order_by="TournamentEntry.sort_index"
+    )
+
+    @property
+    def members(self) -> list["TournamentEntry"]:
+        return self.entries if self.kind is BookingKind.TEAM else []
+
+    @property
+    def person_count(self) -> int:
+        return len(self.entries) if self.kind is BookingKind.TEAM else self.qty
+
+    @property
+    def place_count(self) -> int:
+        """The places that the booking takes from its session's capacity."""
+        return 0 if self.kind is BookingKind.TEAM else self.qty
 
 
 class Reminder(Base):

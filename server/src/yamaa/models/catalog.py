@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
@@ -8,6 +9,9 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from yamaa.models.base import Base, PrimaryKey, Version, build_enum_type
+
+if TYPE_CHECKING:
+    from yamaa.models.tournaments import Tournament
 
 CHECK_IN_LEAD_TIME = timedelta(minutes=60)
 
@@ -155,6 +159,7 @@ class ActivitySession(Base):
     activity_id: Mapped[UUID] = mapped_column(ForeignKey("activities.id"))
     starts_at: Mapped[datetime]
     duration_min: Mapped[int]
+    # In a tournament, solo players and supporters share these places, and teams take none.
     capacity: Mapped[int]
     # Confirmed places, including checked-in and no-show ones.
     booked: Mapped[int] = mapped_column(default=0)
@@ -162,11 +167,25 @@ class ActivitySession(Base):
     held_count: Mapped[int] = mapped_column(default=0)
     # The places of booked that are checked in.
     checked_in_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    # For a tournament, its lowest fee, which cards and filters use.
     price_fils: Mapped[int]
     status: Mapped[SessionStatus] = mapped_column(default=SessionStatus.SCHEDULED)
     version: Mapped[Version]
 
     activity: Mapped[Activity] = relationship(lazy="raise", innerjoin=True)
+    tournament: Mapped["Tournament | None"] = relationship(lazy="raise", back_populates="session")
+
+    def get_tournament(self) -> "Tournament":
+        assert self.tournament, f"session {self.id} has no tournament terms"
+        return self.tournament
+
+    @property
+    def total_capacity(self) -> int:
+        return self.tournament.total_capacity if self.tournament else self.capacity
+
+    @property
+    def total_spots_left(self) -> int:
+        return self.tournament.total_spots_left if self.tournament else self.spots_left
 
     @property
     def taken_count(self) -> int:

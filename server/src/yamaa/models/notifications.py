@@ -22,6 +22,13 @@ class NotificationKind(StrEnum):
     DUPLICATE_CAPTURE = auto()
     REFUND_SUCCEEDED = auto()
     REMINDER = auto()
+    TEAM_JOINED = auto()
+    TEAM_REMOVED = auto()
+    TEAM_MEMBER_LEFT = auto()
+    TEAM_INCOMPLETE = auto()
+    TEAM_TICKET_REPLACED = auto()
+    TEAM_RESCHEDULED = auto()
+    TEAM_WITHDRAWN = auto()
 
 
 class MessageStatus(StrEnum):

@@ -36,3 +36,5 @@ class User(Base):
     reminder_lead_min: Mapped[int] = mapped_column(default=180)
     push_token: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
+    # A deleted account keeps an anonymous row; see yamaa.account_deletion.erasure.
+    deleted_at: Mapped[datetime | None]

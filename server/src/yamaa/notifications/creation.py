@@ -1,17 +1,25 @@
 """Notifications are written in the transaction of the change that they report."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.payments import PayableItem, build_item_columns
 
-KINDS_WITHOUT_MESSAGE = {NotificationKind.REFUND_SUCCEEDED, NotificationKind.REMINDER}
+KINDS_WITHOUT_MESSAGE = {
+    NotificationKind.REFUND_SUCCEEDED,
+    NotificationKind.REMINDER,
+    NotificationKind.TEAM_TICKET_REPLACED,
+    # The invitation is a MemberMessage, with or without an account.
+    NotificationKind.TEAM_JOINED,
+}
 
 
-def notify_owner(
+def notify_user(
     db_session: AsyncSession,
+    user_id: UUID,
     item: PayableItem,
     kind: NotificationKind,
     current_time: datetime,
@@ -20,12 +28,12 @@ def notify_owner(
     returned_credits: int = 0,
     send_at: datetime | None = None,
 ) -> None:
-    """Tell item's user about an event of kind. The worker sends the push and the SMS or e-mail."""
+    """Tell a user about an event of item. The worker sends the push and the SMS or e-mail."""
     has_message = kind not in KINDS_WITHOUT_MESSAGE
     db_session.add(
         Notification(
             **build_item_columns(item),
-            user_id=item.user_id,
+            user_id=user_id,
             kind=kind,
             refund_fils=refund_fils,
             returned_credits=returned_credits,

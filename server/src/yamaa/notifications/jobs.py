@@ -16,7 +16,11 @@ from yamaa.models.notifications import MessageStatus, Notification, Notification
 from yamaa.notifications.texts import SELECT_NOTIFICATIONS_FOR_TEXT, build_content
 
 RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 30, 120, 360))
-CHANGE_KINDS = (NotificationKind.TIME_CHANGED, NotificationKind.VENUE_CHANGED)
+CHANGE_KINDS = (
+    NotificationKind.TIME_CHANGED,
+    NotificationKind.VENUE_CHANGED,
+    NotificationKind.TEAM_RESCHEDULED,
+)
 
 logger = logging.getLogger(__name__)
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.models.bookings import Booking
-from yamaa.models.catalog import ActivitySession, Category
+from yamaa.models.catalog import Category
 from yamaa.models.packages import PackageOwnership
 from yamaa.packages.validity import is_valid
 
@@ -46,7 +46,8 @@ def calculate_saving(
 async def list_savings(
     db_session: AsyncSession,
     user_id: UUID,
-    session: ActivitySession,
+    category: Category,
+    price_fils: int,
     qty: int,
     replaced_hold: Booking | None,
     current_time: datetime,
@@ -58,9 +59,9 @@ async def list_savings(
         .order_by(PackageOwnership.expires_at, PackageOwnership.id)
     )
     savings = (
-        calculate_saving(ownership, session.price_fils, qty, replaced_hold)
+        calculate_saving(ownership, price_fils, qty, replaced_hold)
         for ownership in ownerships
-        if is_applicable(ownership, session.activity.category, current_time)
+        if is_applicable(ownership, category, current_time)
     )
     positive_savings = [saving for saving in savings if saving.discount_fils > 0]
     return sorted(positive_savings, key=lambda saving: -saving.discount_fils)

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from yamaa.auth.user_locks import lock_active_user
 from yamaa.core.database import lock_row
 from yamaa.core.idempotency import check_same_request, hash_request
 from yamaa.models.packages import CreditReason, PackageOwnership, PurchaseStatus
@@ -34,7 +35,7 @@ async def create_purchase(
     current_time: datetime,
 ) -> PackageOwnership:
     # The user lock makes a retry wait for the first request.
-    await lock_row(db_session, User, user.id)
+    await lock_active_user(db_session, user.id)
     if existing_purchase := await db_session.scalar(
         select(PackageOwnership).filter_by(user_id=user.id, idempotency_key=idempotency_key)
     ):

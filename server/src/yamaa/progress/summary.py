@@ -11,6 +11,7 @@ from yamaa.models.bookings import Booking, BookingStatus
 from yamaa.models.catalog import Activity, ActivitySession, Category
 from yamaa.models.users import User
 from yamaa.progress.schemas import CategoryProgress, MonthProgress, ProgressResponse
+from yamaa.tournaments.entries import build_participant_condition
 
 MONTH_COUNT = 6
 WEEK = timedelta(weeks=1)
@@ -19,7 +20,7 @@ WEEK = timedelta(weeks=1)
 async def list_attended_sessions(db_session: AsyncSession, user: User) -> Sequence[ActivitySession]:
     """Return each session that user attended once, however many bookings they had in it."""
     session_ids = select(Booking.session_id).where(
-        Booking.user_id == user.id, Booking.status == BookingStatus.CHECKED_IN
+        build_participant_condition(user), Booking.status == BookingStatus.CHECKED_IN
     )
     sessions = await db_session.scalars(
         select(ActivitySession)

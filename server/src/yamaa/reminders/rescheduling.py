@@ -1,6 +1,6 @@
 """Keeps each reminder at its session's start minus its user's lead time."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.models.bookings import Booking, Reminder
 from yamaa.models.catalog import ActivitySession
+from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
 
 UPDATE_SEND_TIMES = (
@@ -21,10 +22,19 @@ UPDATE_SEND_TIMES = (
 )
 
 
+def calculate_send_time(session: ActivitySession, user: User) -> datetime:
+    return session.starts_at - timedelta(minutes=user.reminder_lead_min)
+
+
 async def move_session_reminders(db_session: AsyncSession, session_id: UUID) -> None:
     """Schedule each reminder of a locked session for its new start, even one that was sent."""
     await db_session.execute(
         UPDATE_SEND_TIMES.where(ActivitySession.id == session_id).values(sent=False)
+    )
+    await db_session.execute(
+        update(TournamentEntry)
+        .filter_by(session_id=session_id, is_active=True)
+        .values(is_reminder_sent=False)
     )
 
 

@@ -13,7 +13,7 @@ from yamaa.models.catalog import Coach
 from yamaa.models.users import Role, User
 from yamaa.roles.errors import CoachAlreadyLinkedError, LastStaffError
 from yamaa.users.accounts import find_user
-from yamaa.users.contacts import ContactChannel, parse_contact
+from yamaa.users.contacts import parse_phone_or_email
 
 
 async def lock_roles(db_session: AsyncSession) -> None:
@@ -21,10 +21,11 @@ async def lock_roles(db_session: AsyncSession) -> None:
     await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext("roles"))))
 
 
-async def check_other_staff_exists(db_session: AsyncSession, user: User) -> None:
+async def find_last_staff_refusal(db_session: AsyncSession, user: User) -> LastStaffError | None:
     has_other_staff = exists().where(User.role == Role.STAFF, User.id != user.id)
-    if not await db_session.scalar(select(has_other_staff)):
-        raise LastStaffError(f"user {user.id} is the last staff account").attach_fields("role")
+    if user.role is Role.STAFF and not await db_session.scalar(select(has_other_staff)):
+        return LastStaffError(f"user {user.id} is the last staff account").attach_fields("role")
+    return None
 
 
 async def change_role(
@@ -32,10 +33,12 @@ async def change_role(
 ) -> User:
     await lock_roles(db_session)
     user = await lock_row(db_session, User, user_id)
+    if user.deleted_at:
+        raise NotFoundError(f"User {user_id} is deleted")
     if user.role is role:
         return user
-    if user.role is Role.STAFF:
-        await check_other_staff_exists(db_session, user)
+    if refusal := await find_last_staff_refusal(db_session, user):
+        raise refusal
     change = RoleChange(user_id=user.id, old_role=user.role, new_role=role)
     record_action(db_session, actor, change, current_time)
     user.role = role
@@ -62,12 +65,11 @@ async def link_coach(db_session: AsyncSession, user: User, coach_id: UUID | None
 async def grant_role_by_contact(
     db_session: AsyncSession, contact_text: str, role: Role, current_time: datetime
 ) -> None:
-    channel = ContactChannel.EMAIL if "@" in contact_text else ContactChannel.PHONE
-    contact = parse_contact(channel, contact_text)
+    contact = parse_phone_or_email(contact_text)
     user = await find_user(db_session, contact)
     if user is None:
         raise NotFoundError(
-            f"no account has {channel} {contact.destination}. "
+            f"no account has {contact.channel} {contact.destination}. "
             "Sign up with it in the app, then run this command again."
         )
     await change_role(db_session, None, user.id, role, current_time)

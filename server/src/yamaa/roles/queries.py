@@ -32,7 +32,9 @@ async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -
 
 
 async def list_users(db_session: AsyncSession, query: UserListQuery) -> ManagedUserPage:
-    statement = select(User).where(build_user_search_condition(query.search))
+    statement = select(User).where(
+        User.deleted_at.is_(None), build_user_search_condition(query.search)
+    )
     if query.role:
         statement = statement.where(User.role == query.role)
     users, next_cursor = await fetch_newest_first(db_session, statement, query)

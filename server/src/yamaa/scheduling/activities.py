@@ -4,7 +4,7 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings import holds
@@ -15,12 +15,13 @@ from yamaa.catalog.staff_schemas import ActivityUpdate
 from yamaa.core.database import lock_row
 from yamaa.core.versioning import apply_edit
 from yamaa.models.bookings import ACTIVE_STATUSES, Booking
-from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.catalog import Activity, ActivitySession, Category
 from yamaa.models.notifications import NotificationKind
+from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
 from yamaa.packages.purchases import lock_ownerships
 from yamaa.scheduling.booker_updates import announce_change
-from yamaa.scheduling.errors import BookerExcludedError
+from yamaa.scheduling.errors import BookerExcludedError, CategoryLockedError
 
 VENUE_COLUMNS = (
     "area_id",
@@ -55,8 +56,9 @@ def build_unfinished_condition(activity: Activity, current_time: datetime) -> Co
 
 
 async def check_bookers_eligible(
-    db_session: AsyncSession, activity: Activity, current_time: datetime
+    db_session: AsyncSession, activity: Activity, old_rules: Activity, current_time: datetime
 ) -> None:
+    """Refuse to exclude a booker, or a team member whom old_rules admitted."""
     is_unfinished = build_unfinished_condition(activity, current_time)
     # A checkout reads the activity under its session's lock. It has therefore either committed
     # a booking that the query below returns, or it waits and reads the edited activity.
@@ -67,12 +69,32 @@ async def check_bookers_eligible(
         .join(Booking.session)
         .where(is_unfinished, Booking.status.in_(ACTIVE_STATUSES))
     )
-    for user, starts_at in bookers:
+    members = await db_session.execute(
+        select(User, ActivitySession.starts_at)
+        .select_from(TournamentEntry)
+        .join(TournamentEntry.user)
+        .join(ActivitySession, ActivitySession.id == TournamentEntry.session_id)
+        .where(is_unfinished, TournamentEntry.is_active)
+    )
+    eligible_members = [
+        row for row in members if find_restriction(row.User, old_rules, row.starts_at) is None
+    ]
+    for user, starts_at in [*bookers, *eligible_members]:
         if restriction := find_restriction(user, activity, starts_at):
             field = "audience" if isinstance(restriction, AudienceMismatchError) else "ageMin"
             raise BookerExcludedError(f"{field} excludes a booker", context=field).attach_fields(
                 field
             )
+
+
+async def check_category_change(
+    db_session: AsyncSession, activity: Activity, category: Category
+) -> None:
+    """Keep tournament terms on the sessions of tournaments, and on no others."""
+    if (activity.category is Category.TOURNAMENT) == (category is Category.TOURNAMENT):
+        return
+    if await db_session.scalar(select(exists().where(ActivitySession.activity_id == activity.id))):
+        raise CategoryLockedError(f"activity {activity.id} has sessions").attach_fields("category")
 
 
 async def update_activity(
@@ -86,12 +108,14 @@ async def update_activity(
     activity = await lock_row(db_session, Activity, activity_id)
     if activity.published:
         check_publishable(body)
+    await check_category_change(db_session, activity, body.category)
     values = body.model_dump(by_alias=False, exclude={"version"})
     # Filling in an empty column, such as a pin or a translation, describes the same venue.
     known_venue_columns = {column for column in VENUE_COLUMNS if getattr(activity, column)}
+    old_rules = Activity(audience=activity.audience, age_min=activity.age_min)
     changed_columns = apply_edit(activity, body.version, values)
     if changed_columns & {"audience", "age_min"}:
-        await check_bookers_eligible(db_session, activity, current_time)
+        await check_bookers_eligible(db_session, activity, old_rules, current_time)
     if changed_columns & known_venue_columns:
         is_unfinished = build_unfinished_condition(activity, current_time)
         await lock_sessions(db_session, is_unfinished, current_time)

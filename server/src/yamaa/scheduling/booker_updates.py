@@ -11,8 +11,9 @@ from yamaa.core.kuwait_time import get_kuwait_date
 from yamaa.models.bookings import ACTIVE_STATUSES, Booking
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.notifications import NotificationKind
-from yamaa.notifications.creation import notify_owner
+from yamaa.notifications.creation import notify_user
 from yamaa.reminders.rescheduling import move_session_reminders
+from yamaa.tournaments.notices import notify_members
 
 
 async def announce_change(
@@ -28,7 +29,8 @@ async def announce_change(
         select(Booking).where(is_affected, Booking.status.in_(ACTIVE_STATUSES))
     ):
         booking.has_session_changed = True
-        notify_owner(db_session, booking, kind, current_time)
+        notify_user(db_session, booking.user_id, booking, kind, current_time)
+        await notify_members(db_session, booking, NotificationKind.TEAM_RESCHEDULED, current_time)
 
 
 async def apply_new_start(

@@ -11,7 +11,13 @@ from yamaa.audit.log import SessionCancellation, record_action
 from yamaa.bookings import holds
 from yamaa.bookings.cancellation import cancel_booking
 from yamaa.catalog.capacity import lock_session
-from yamaa.models.bookings import ACTIVE_STATUSES, BOOKED_STATUSES, Booking, CancellationReason
+from yamaa.models.bookings import (
+    ACTIVE_STATUSES,
+    BOOKED_STATUSES,
+    Booking,
+    BookingKind,
+    CancellationReason,
+)
 from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.users import User
 from yamaa.packages.purchases import lock_ownerships
@@ -24,11 +30,15 @@ async def preview_cancellation(
     db_session: AsyncSession, session: ActivitySession, current_time: datetime
 ) -> SessionCancellationPreview:
     is_booked = Booking.status.in_(BOOKED_STATUSES)
+    is_team = Booking.kind == BookingKind.TEAM
     totals = await db_session.execute(
         select(
             func.count(Booking.user_id.distinct()).label("person_count"),
             func.count().filter(holds.IS_HOLD).label("hold_count"),
-            func.coalesce(func.sum(Booking.qty).filter(is_booked), 0).label("place_count"),
+            func.coalesce(func.sum(Booking.qty).filter(is_booked, ~is_team), 0).label(
+                "place_count"
+            ),
+            func.count().filter(is_booked, is_team).label("team_count"),
             func.coalesce(func.sum(Booking.amount_fils).filter(is_booked), 0).label("refund_fils"),
             func.coalesce(func.sum(Booking.credits_used), 0).label("credits"),
         ).where(

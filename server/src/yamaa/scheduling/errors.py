@@ -41,3 +41,8 @@ class RepeatEmptyError(ApiError):
 class RepeatLimitExceededError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = ErrorCode.REPEAT_LIMIT_EXCEEDED
+
+
+class CategoryLockedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = ErrorCode.CATEGORY_LOCKED

@@ -5,15 +5,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from yamaa.catalog.schemas import MAX_PRICE_FILS, SessionOffer
+from yamaa.catalog.schemas import MAX_CAPACITY, MAX_PRICE_FILS, SessionSummary
 from yamaa.catalog.staff_schemas import StaffActivitySummary
 from yamaa.core.pagination import Page, PageQuery
 from yamaa.core.schemas import ApiModel
 from yamaa.core.versioning import ExpectedVersion
 from yamaa.models.catalog import SessionStatus
+from yamaa.tournaments.schemas import StaffTournament, TournamentTerms
 
 MAX_DURATION_MIN = 7 * 24 * 60
-MAX_CAPACITY = 10_000
 
 KuwaitDay = Annotated[
     date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31), description="A calendar day in Kuwait.")
@@ -44,7 +44,10 @@ class SessionStart(ApiModel):
 class SessionTerms(ApiModel):
     duration_min: int = Field(ge=1, le=MAX_DURATION_MIN)
     capacity: int = Field(ge=1, le=MAX_CAPACITY)
-    price_fils: int = Field(ge=0, le=MAX_PRICE_FILS)
+    price_fils: int = Field(ge=0, le=MAX_PRICE_FILS, description="Ignored for a tournament.")
+    tournament: TournamentTerms | None = Field(
+        default=None, description="Set if, and only if, the activity's category is tournament."
+    )
 
 
 class SessionRecurrence(SessionStart):
@@ -63,7 +66,13 @@ class SessionsPreview(ApiModel):
     start_times: list[datetime]
 
 
-class StaffSession(SessionOffer):
+class StaffSession(SessionSummary):
+    """In a tournament, places are those of solo players and supporters; teams take none."""
+
+    price_fils: int
+    capacity: int
+    spots_left: int
+    tournament: StaffTournament | None
     activity: StaffActivitySummary
     status: SessionStatus
     booked: int = Field(description="Confirmed places.")
@@ -77,6 +86,7 @@ class StaffSession(SessionOffer):
 class SessionCancellationPreview(ApiModel):
     person_count: int = Field(description="Accounts that a cancellation or a move notifies.")
     place_count: int = Field(description="Confirmed places.")
+    team_count: int = Field(description="Confirmed teams.")
     hold_count: int = Field(description="Unpaid bookings that would end.")
     refund_fils: int
     credits: int

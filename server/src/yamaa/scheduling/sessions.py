@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.audit.log import PriceChange, record_action
 from yamaa.bookings import holds
+from yamaa.catalog.capacity import lock_session
 from yamaa.core.database import lock_row
-from yamaa.core.versioning import apply_edit
+from yamaa.core.versioning import apply_edit, increment_version
 from yamaa.models.catalog import Activity, ActivitySession, SessionStatus
 from yamaa.models.notifications import NotificationKind
 from yamaa.models.users import User
@@ -22,21 +23,36 @@ from yamaa.scheduling.errors import (
     SessionNotEditableError,
 )
 from yamaa.scheduling.schemas import SessionsInput, SessionTerms, SessionUpdate
+from yamaa.tournaments.schemas import TournamentTerms
+from yamaa.tournaments.terms import (
+    build_tournament,
+    calculate_lowest_fee,
+    check_terms_match_category,
+    update_terms,
+)
 
 TIME_COLUMNS = {"starts_at", "duration_min"}
 
 
 def extract_terms(body: SessionTerms) -> dict[str, object]:
-    return body.model_dump(by_alias=False, include=set(SessionTerms.model_fields))
+    price_fils = calculate_lowest_fee(body.tournament) if body.tournament else body.price_fils
+    return {"duration_min": body.duration_min, "capacity": body.capacity, "price_fils": price_fils}
 
 
 async def create_sessions(
     db_session: AsyncSession, body: SessionsInput, current_time: datetime
 ) -> list[UUID]:
     activity = await lock_row(db_session, Activity, body.activity_id)
+    check_terms_match_category(body.tournament, activity)
     terms = extract_terms(body)
     sessions = [
-        ActivitySession(id=uuid4(), activity_id=activity.id, starts_at=starts_at, **terms)
+        ActivitySession(
+            id=uuid4(),
+            activity_id=activity.id,
+            starts_at=starts_at,
+            tournament=build_tournament(body.tournament),
+            **terms,
+        )
         for starts_at in recurrence.list_start_times(body, current_time)
     ]
     db_session.add_all(sessions)
@@ -49,7 +65,7 @@ async def lock_session_for_edit(
     """Lock a session after its activity, and release its overdue holds."""
     session = await queries.get_session(db_session, session_id)
     await lock_row(db_session, Activity, session.activity_id)
-    session = await lock_row(db_session, ActivitySession, session_id)
+    session = await lock_session(db_session, session_id)
     await holds.expire_overdue_holds(db_session, session_id, current_time)
     return session
 
@@ -75,6 +91,7 @@ async def update_session(
     current_time: datetime,
 ) -> None:
     session = await lock_session_for_edit(db_session, session_id, current_time)
+    check_terms_match_category(body.tournament, session.activity)
     old_price_fils = session.price_fils
     has_taken_place = session.booked > 0 and session.ends_at <= current_time
     values = extract_terms(body)
@@ -84,6 +101,12 @@ async def update_session(
         values["starts_at"] = starts_at
     changed_columns = apply_edit(session, body.version, values)
     check_edited_session(session, changed_columns, current_time)
+    tournament, terms = session.tournament, body.tournament
+    if tournament and terms and terms != TournamentTerms.model_validate(tournament):
+        # The session's version covers its terms, and one save increments it once.
+        if not changed_columns:
+            increment_version(session, body.version)
+        await update_terms(db_session, actor, tournament, terms, current_time)
 
     if changed_columns & TIME_COLUMNS:
         if has_taken_place:
@@ -96,7 +119,7 @@ async def update_session(
         )
     if "starts_at" in changed_columns:
         await booker_updates.apply_new_start(db_session, session, current_time)
-    if "price_fils" in changed_columns:
+    if "price_fils" in changed_columns and tournament is None:
         change = PriceChange(
             activity_id=session.activity_id,
             session_id=session.id,

@@ -1,17 +1,14 @@
 from datetime import date, datetime
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.core.database import lock_row
 from yamaa.core.kuwait_time import get_kuwait_date
 from yamaa.models.users import User
-from yamaa.reminders.rescheduling import move_user_reminders
 from yamaa.users.contacts import Contact, ContactChannel
 from yamaa.users.errors import InvalidDobError
-from yamaa.users.schemas import NewUserProfile, UserUpdate
+from yamaa.users.schemas import NewUserProfile
 
 EARLIEST_DOB = date(1900, 1, 1)
 COLUMN_BY_CHANNEL = {ContactChannel.PHONE: User.phone, ContactChannel.EMAIL: User.email}
@@ -38,12 +35,3 @@ async def get_or_create_user(
         .returning(User)
     )
     return users.one()
-
-
-async def update_user(db_session: AsyncSession, user_id: UUID, update: UserUpdate) -> None:
-    user = await lock_row(db_session, User, user_id)
-    if update.language:
-        user.language = update.language
-    if update.reminder_lead_min:
-        user.reminder_lead_min = update.reminder_lead_min.value
-        await move_user_reminders(db_session, user.id)

@@ -56,6 +56,10 @@ def parse_contact(channel: ContactChannel, text: str) -> Contact:
     return Contact(channel, normalize_email(text))
 
 
+def parse_phone_or_email(text: str) -> Contact:
+    return parse_contact(ContactChannel.EMAIL if "@" in text else ContactChannel.PHONE, text)
+
+
 def check_sms_country(phone: str, allowed_country_codes: Collection[int]) -> None:
     country_code = phonenumbers.parse(phone).country_code
     if country_code not in allowed_country_codes:

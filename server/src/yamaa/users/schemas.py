@@ -23,6 +23,8 @@ class NewUserProfile(ApiModel):
 class UserUpdate(ApiModel):
     """A field that is absent or null keeps its value."""
 
+    name: Name | None = None
+    gender: Gender | None = None
     language: Language | None = None
     reminder_lead_min: ReminderLeadMin | None = None
 
