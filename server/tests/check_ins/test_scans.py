@@ -23,7 +23,9 @@ async def test_result_has_name_party_size_and_audience(staff_client, open_bookin
 async def test_response_counts_whole_party(staff_client, open_booking, open_session):
     response = read_json(await post_scans(staff_client, build_scan(open_booking)))
 
-    assert response["sessions"] == [{"id": str(open_session.id), "booked": 2, "checkedInCount": 2}]
+    assert response["sessions"] == [
+        {"id": str(open_session.id), "booked": 2, "checkedInCount": 2, "tournament": None}
+    ]
 
 
 async def test_second_scan_has_time_of_first(staff_client, open_booking, clock):

@@ -128,7 +128,9 @@ async def test_dalal_has_session_open_for_noura_after_each_start(
 
 
 @pytest.mark.parametrize("restart_delay", [timedelta(), timedelta(days=20)])
-async def test_three_tournaments_are_upcoming_after_each_start(context, clock, guest_client, restart_delay):
+async def test_three_tournaments_are_upcoming_after_each_start(
+    context, clock, guest_client, restart_delay
+):
     clock.advance_time(restart_delay)
     await seed_demo_data(context)
 

@@ -2,7 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.requests import fetch_booking, get_refusal, list_items, read_json
+from tests.support.requests import (
+    fetch_booking,
+    get_refusal,
+    list_items,
+    post_cancellation,
+    read_json,
+)
 from tests.support.tournament_requests import (
     BADER,
     FAHAD,
@@ -14,6 +20,7 @@ from tests.support.tournament_requests import (
     post_member,
     post_team,
 )
+from yamaa.checkout.jobs import process_refunds
 
 
 async def test_member_who_signs_up_later_finds_team(team_booking, create_client):
@@ -138,3 +145,12 @@ async def test_leaving_flags_team_to_captain(client, member_client, team_booking
     [notification] = await list_items(client, "/notifications")
     assert (booking["status"], booking["team"]["missingMemberCount"]) == ("confirmed", 1)
     assert notification["kind"] == "team_incomplete"
+
+
+async def test_member_sees_refunded_team_as_cancelled(client, member_client, team_booking, context):
+    await post_cancellation(client, team_booking)
+    await process_refunds(context)
+
+    [booking] = await list_items(member_client, "/bookings", tab="cancelled")
+
+    assert (booking["status"], booking["cancellationReason"]) == ("cancelled", None)

@@ -2,8 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from dev.factories import build_terms
 from tests.support.requests import list_items, post_cancellation
-from tests.support.staff_requests import put_activity
+from tests.support.staff_requests import put_activity, put_session
 from tests.support.tournament_requests import BADER, FAHAD, post_team
 from yamaa.adapters.senders import DeliveryError
 from yamaa.notifications.jobs import send_notifications
@@ -82,3 +83,16 @@ async def test_member_is_reminded_once_at_own_lead_time(
 
     kinds = [item["kind"] for item in await list_items(member_client, "/notifications")]
     assert kinds.count("reminder") == expected_count
+
+
+async def test_member_is_reminded_again_after_move(
+    staff_client, member_client, tournament, team_booking, clock, context
+):
+    clock.freeze_time(tournament.starts_at - timedelta(hours=1))
+    await send_reminders(context)
+    await put_session(staff_client, tournament, time="13:00", tournament=build_terms().model_dump())
+
+    await send_reminders(context)
+
+    kinds = [item["kind"] for item in await list_items(member_client, "/notifications")]
+    assert sorted(kinds) == ["reminder", "reminder", "team_joined", "team_rescheduled"]

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.factories import build_terms
-from tests.support.requests import get_refusal, read_json
+from tests.support.requests import fetch_booking, get_refusal, read_json
 from tests.support.staff_requests import post_sessions, put_activity, put_session
 from tests.support.tournament_requests import build_members, post_role, post_team
 from yamaa.models.audit import AuditEntry
@@ -93,3 +93,12 @@ async def test_tournament_with_abandoned_hold_can_be_deleted(client, staff_clien
     await client.post(f"/bookings/{hold['id']}/release")
 
     assert (await staff_client.delete(f"/staff/sessions/{tournament.id}")).status_code == 204
+
+
+async def test_session_cancellation_refunds_team(
+    client, staff_client, tournament, team_booking, list_violations
+):
+    read_json(await staff_client.post(f"/staff/sessions/{tournament.id}/cancel"))
+
+    assert (await fetch_booking(client, team_booking["id"]))["refund"]["status"] == "queued"
+    assert await list_violations() == []

@@ -8,7 +8,7 @@ from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.schemas import ActivityWithVenue, SessionSummary
 from yamaa.core.error_responses import Refusal
 from yamaa.core.settings import Settings
-from yamaa.models.bookings import Booking, BookingStatus
+from yamaa.models.bookings import Booking, BookingStatus, CancellationReason
 from yamaa.models.users import User
 from yamaa.packages.validity import calculate_extension
 from yamaa.reminders.rescheduling import calculate_send_time
@@ -37,6 +37,11 @@ def apply_member_view(response: BookingResponse, booking: Booking, member: User)
     response.amount_fils = response.discount_fils = 0
     response.package_ownership = response.payment_id = response.refund = None
     response.cancellable_until = response.cancellation_return = None
+    # The other reasons describe what the captain did or paid.
+    if booking.cancellation_reason is not CancellationReason.SESSION_CANCELLED:
+        response.cancellation_reason = None
+    if booking.status is BookingStatus.REFUNDED:
+        response.status = BookingStatus.CANCELLED
     if response.reminder_at:
         response.reminder_at = calculate_send_time(session, member)
     if restriction := find_restriction(member, session.activity, session.starts_at):

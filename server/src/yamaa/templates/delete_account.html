@@ -16,7 +16,7 @@
             {% if booking.team_name %}<small><bdi>{{ booking.team_name }}</bdi></small>{% endif %}
             <small>{{ format_instant(booking.session.starts_at) }}</small>
           </div>
-          {% if booking.amount_fils is defined %}{{ render_amount(booking.amount_fils) }}{% endif %}
+          {% if booking.amount_fils | default(0) %}{{ render_amount(booking.amount_fils) }}{% endif %}
         </div>
       {% endfor %}
     </section>
