@@ -1,3 +1,5 @@
+import accountAr from '../../translations/account/ar.json';
+import accountEn from '../../translations/account/en.json';
 import activityAr from '../../translations/activity/ar.json';
 import activityEn from '../../translations/activity/en.json';
 import sharedAr from '../../translations/ar.json';
@@ -34,12 +36,15 @@ import staffAr from '../../translations/staff/ar.json';
 import staffEn from '../../translations/staff/en.json';
 import staffSalesAr from '../../translations/staffSales/ar.json';
 import staffSalesEn from '../../translations/staffSales/en.json';
+import tournamentsAr from '../../translations/tournaments/ar.json';
+import tournamentsEn from '../../translations/tournaments/en.json';
 
 /** The words that every screen shares, and one section for each area of the app. */
 export const resources = {
   en: {
     translation: {
       ...sharedEn,
+      account: accountEn,
       activity: activityEn,
       auth: authEn,
       bookings: bookingsEn,
@@ -57,11 +62,13 @@ export const resources = {
       refusals: refusalsEn,
       staff: staffEn,
       staffSales: staffSalesEn,
+      tournaments: tournamentsEn,
     },
   },
   ar: {
     translation: {
       ...sharedAr,
+      account: accountAr,
       activity: activityAr,
       auth: authAr,
       bookings: bookingsAr,
@@ -79,6 +86,7 @@ export const resources = {
       refusals: refusalsAr,
       staff: staffAr,
       staffSales: staffSalesAr,
+      tournaments: tournamentsAr,
     },
   },
 };
