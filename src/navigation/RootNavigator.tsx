@@ -21,6 +21,7 @@ import {PaymentHistoryScreen} from '../screens/payments/PaymentHistoryScreen';
 import {ReceiptScreen} from '../screens/payments/ReceiptScreen';
 import {useIsSignedIn} from '../store/authStore';
 import {usePreferencesStore} from '../store/preferencesStore';
+import {accountScreens} from './account/screens';
 import {ParticipantTabs} from './ParticipantTabs';
 import {renderWithSignIn} from './SignInGuard';
 import {Stack} from './stack';
@@ -60,6 +61,7 @@ export function RootNavigator() {
         <Stack.Screen name="PaymentHistory" component={PaymentHistoryScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
       </Stack.Group>
+      {accountScreens}
       {staffScreens}
     </Stack.Navigator>
   );

@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 
+import {ACCOUNT_PATHS} from './account/routes';
 import {STAFF_PATHS} from './staff/routes';
 import type {RootStackParamList} from './types';
 
@@ -30,6 +31,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       PaymentHistory: 'receipts',
       Receipt: 'receipts/:paymentId',
       Ticket: 'tickets/:bookingId',
+      ...ACCOUNT_PATHS,
       ...STAFF_PATHS,
     },
   },

@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {SentCode} from '../hooks/auth/useCodeRequest';
 import type {ContactChannel} from '../services/generated/models';
+import type {AccountStackParamList} from './account/routes';
 import type {StaffStackParamList} from './staff/routes';
 
 export type ParticipantTabParamList = {
@@ -13,7 +14,11 @@ export type ParticipantTabParamList = {
   Profile: undefined;
 };
 
-export type RootStackParamList = StaffStackParamList & {
+export type RootStackParamList = ParticipantStackParamList &
+  AccountStackParamList &
+  StaffStackParamList;
+
+type ParticipantStackParamList = {
   Welcome: undefined;
   SignIn: {channel: ContactChannel};
   VerifyCode: SentCode;
