@@ -10,6 +10,7 @@ import type {
   StaffPayment,
   StaffRoster,
   StaffSession,
+  StaffTournament,
 } from '../services/generated/models';
 import {buildActivity, buildSession, buildUser, CURRENT_TIME} from './builders';
 import {buildPayment} from './paymentBuilders';
@@ -36,6 +37,29 @@ export function buildStaffSession(overrides: Partial<StaffSession> = {}): StaffS
   };
 }
 
+export function buildStaffTournament(overrides: Partial<StaffTournament> = {}): StaffTournament {
+  return {
+    teamMin: 3,
+    teamMax: 5,
+    maxTeams: 4,
+    maxSupporters: null,
+    team: {feeFils: 40_000, isOpen: true, capacity: 4, spotsLeft: 4},
+    player: {feeFils: 8000, isOpen: true, capacity: 8, spotsLeft: 8},
+    supporter: {feeFils: 1500, isOpen: true, capacity: 8, spotsLeft: 8},
+    teamFeeFils: 40_000,
+    playerFeeFils: 8000,
+    supporterFeeFils: 1500,
+    isTeamOpen: true,
+    isPlayerOpen: true,
+    isSupporterOpen: true,
+    registeredTeams: 0,
+    confirmedTeams: 0,
+    checkedInTeams: 0,
+    supporterCount: 0,
+    ...overrides,
+  };
+}
+
 export function buildDaySchedule(sessions: StaffSession[]): DaySchedule {
   return {sessions, sessionCount: sessions.length, placesSold: 0, salesFils: 0, attentionCount: 0};
 }
@@ -54,6 +78,8 @@ export function buildStaffPayment(overrides: Partial<StaffPayment> = {}): StaffP
 export function buildStaffBooking(overrides: Partial<StaffBooking> = {}): StaffBooking {
   return {
     id: 'booking-1',
+    kind: 'session',
+    teamName: null,
     qty: 1,
     session: buildStaffSession(),
     user: buildUser(),
@@ -89,6 +115,13 @@ export function buildRosterEntry(overrides: Partial<RosterEntry> = {}): RosterEn
   return {
     bookingId: 'booking-1',
     attendeeName: 'Noura',
+    kind: 'session',
+    teamName: null,
+    members: [],
+    positionNote: '',
+    missingMemberCount: 0,
+    memberRestrictions: {},
+    personCount: 2,
     qty: 2,
     status: 'confirmed',
     checkedInAt: null,
@@ -96,6 +129,20 @@ export function buildRosterEntry(overrides: Partial<RosterEntry> = {}): RosterEn
     payloadDigest: bytesToHex(sha256(utf8ToBytes(QR_PAYLOAD))),
     ...overrides,
   };
+}
+
+export function buildTeamEntry(overrides: Partial<RosterEntry> = {}): RosterEntry {
+  return buildRosterEntry({
+    kind: 'team',
+    teamName: 'Falcons',
+    members: [
+      {id: 'member-1', name: 'Noura', isCaptain: true},
+      {id: 'member-2', name: 'Fahad', isCaptain: false},
+    ],
+    personCount: 2,
+    qty: 1,
+    ...overrides,
+  });
 }
 
 export function buildStaffRoster(overrides: Partial<StaffRoster> = {}): StaffRoster {

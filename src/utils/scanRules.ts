@@ -49,13 +49,24 @@ export function evaluateScan(scan: ScanInput, rosters: StaffRoster[]): ScanResul
   for (const {session, entries} of rosters) {
     const entry = entries.find(item => item.payloadDigest === digest || item.ticketCode === code);
     if (entry) {
-      const {bookingId, attendeeName, qty, checkedInAt} = entry;
+      const {bookingId, attendeeName, kind, teamName, members, personCount, qty, checkedInAt} =
+        entry;
       const outcome = getOutcome(scan, entry, session);
       return {
         id: scan.id,
         outcome,
         checkedInAt: outcome === 'checked_in' ? scan.scannedAt : checkedInAt,
-        booking: {id: bookingId, attendeeName, qty, session, audience: session.activity.audience},
+        booking: {
+          id: bookingId,
+          attendeeName,
+          kind,
+          teamName,
+          members,
+          personCount,
+          qty,
+          session,
+          audience: session.activity.audience,
+        },
       };
     }
   }
@@ -67,16 +78,20 @@ export function applyCheckIns(
   roster: StaffRoster,
   timeByBookingId: Map<string, string>,
 ): StaffRoster {
-  let {checkedInCount} = roster.session;
+  let {checkedInCount, tournament} = roster.session;
   const entries = roster.entries.map((entry): RosterEntry => {
     const checkedInAt = timeByBookingId.get(entry.bookingId);
     if (!checkedInAt || entry.status === 'checked_in' || isVoidEntry(entry)) {
       return entry;
     }
-    checkedInCount += entry.qty;
+    if (tournament && entry.kind === 'team') {
+      tournament = {...tournament, checkedInTeams: tournament.checkedInTeams + 1};
+    } else {
+      checkedInCount += entry.qty;
+    }
     return {...entry, status: 'checked_in', checkedInAt};
   });
-  return {...roster, entries, session: {...roster.session, checkedInCount}};
+  return {...roster, entries, session: {...roster.session, checkedInCount, tournament}};
 }
 
 export function applyQueuedScans(roster: StaffRoster, queue: QueuedScan[]): StaffRoster {

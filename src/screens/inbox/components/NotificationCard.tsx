@@ -21,6 +21,13 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, {icon: IconName; tone: Tone}>
   late_capture: {icon: 'refund', tone: 'info'},
   duplicate_capture: {icon: 'refund', tone: 'info'},
   refund_succeeded: {icon: 'refund', tone: 'success'},
+  team_joined: {icon: 'trophy', tone: 'success'},
+  team_removed: {icon: 'people', tone: 'danger'},
+  team_member_left: {icon: 'people', tone: 'info'},
+  team_incomplete: {icon: 'userAdd', tone: 'warning'},
+  team_ticket_replaced: {icon: 'qrCode', tone: 'info'},
+  team_rescheduled: {icon: 'clock', tone: 'warning'},
+  team_withdrawn: {icon: 'closeCircle', tone: 'danger'},
 };
 
 interface NotificationCardProps {
