@@ -19,6 +19,8 @@ import {CreditHistoryScreen} from '../screens/packages/CreditHistoryScreen';
 import {EndedPackagesScreen} from '../screens/packages/EndedPackagesScreen';
 import {PaymentHistoryScreen} from '../screens/payments/PaymentHistoryScreen';
 import {ReceiptScreen} from '../screens/payments/ReceiptScreen';
+import {RegistrationScreen} from '../screens/tournaments/RegistrationScreen';
+import {TeamScreen} from '../screens/tournaments/TeamScreen';
 import {useIsSignedIn} from '../store/authStore';
 import {usePreferencesStore} from '../store/preferencesStore';
 import {accountScreens} from './account/screens';
@@ -52,9 +54,11 @@ export function RootNavigator() {
       <Stack.Group screenLayout={renderWithSignIn}>
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
         <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Registration" component={RegistrationScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
+        <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="PackageCheckout" component={PackageCheckoutScreen} />
         <Stack.Screen name="EndedPackages" component={EndedPackagesScreen} />
         <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />

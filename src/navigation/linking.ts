@@ -23,7 +23,11 @@ export const linking: LinkingOptions<RootStackParamList> = {
       CoachProfile: 'coaches/:coachId',
       Favourites: 'favourites',
       Inbox: 'inbox',
-      Checkout: {path: 'checkout/:sessionId', parse: {qty: Number}},
+      Checkout: {
+        path: 'checkout/:sessionId',
+        // Only the tournament form supplies a registration.
+        parse: {qty: Number, registration: () => undefined},
+      },
       Payment: 'payments/:paymentId',
       PackageCheckout: 'packages/:packageId/checkout',
       EndedPackages: 'packages/ended',

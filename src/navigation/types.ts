@@ -2,7 +2,8 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {SentCode} from '../hooks/auth/useCodeRequest';
-import type {ContactChannel} from '../services/generated/models';
+import type {ContactChannel, Refusal} from '../services/generated/models';
+import type {Registration, TournamentRole} from '../utils/tournament';
 import type {AccountStackParamList} from './account/routes';
 import type {StaffStackParamList} from './staff/routes';
 
@@ -29,7 +30,13 @@ type ParticipantStackParamList = {
   CoachProfile: {coachId: string};
   Favourites: undefined;
   Inbox: undefined;
-  Checkout: {sessionId: string; qty?: number};
+  Registration: {
+    activityId: string;
+    sessionId: string;
+    role?: TournamentRole;
+    membersRefusal?: Refusal;
+  };
+  Checkout: {sessionId: string; qty?: number; registration?: Registration};
   Payment: {paymentId: string};
   PackageCheckout: {packageId: string};
   EndedPackages: undefined;
@@ -37,6 +44,7 @@ type ParticipantStackParamList = {
   PaymentHistory: undefined;
   Receipt: {paymentId: string};
   Ticket: {bookingId: string};
+  Team: {bookingId: string};
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatDateTime, formatPrice, getLocalizedText} from '../../i18n/formatters';
+import {formatDateTime, getLocalizedText} from '../../i18n/formatters';
 import type {ActivityListing} from '../../services/generated/models';
 import {FavouriteButton} from '../favourites/FavouriteButton';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
@@ -12,6 +12,7 @@ import {AppText} from '../primitives/AppText';
 import {Badge} from '../primitives/Badge';
 import {ActivityCover} from './ActivityCover';
 import {AudienceBadge} from './AudienceBadge';
+import {formatOfferPrice} from './offerLabels';
 import {SpotsLeft} from './SpotsLeft';
 import {useListingButton} from './useListingButton';
 
@@ -41,7 +42,7 @@ function ActivityCardContent({listing}: {listing: ActivityListing}) {
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-0.5">
             <AppText variant="subheading" color="accent">
-              {formatPrice(listing.priceFils)}
+              {formatOfferPrice(listing)}
             </AppText>
             <SpotsLeft session={listing} />
           </View>

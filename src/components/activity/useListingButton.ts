@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useLiveAvailability} from '../../hooks/live/useLiveAvailability';
-import {formatDateTime, formatList, formatPrice, getLocalizedText} from '../../i18n/formatters';
+import {formatDateTime, formatList, getLocalizedText} from '../../i18n/formatters';
 import type {ActivityListing} from '../../services/generated/models';
+import {describeAvailability, formatOfferPrice} from './offerLabels';
 
 interface ListingButton {
   accessibilityLabel: string;
@@ -16,9 +17,8 @@ interface ListingButton {
 export function useListingButton(listing: ActivityListing): ListingButton {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {spotsLeft} = useLiveAvailability(listing);
   const {activity} = listing;
-  const spotsText = spotsLeft === 0 ? t('common.full') : t('units.spotsLeft', {count: spotsLeft});
+  const spotsText = describeAvailability(useLiveAvailability(listing)).label;
 
   return {
     accessibilityLabel: formatList([
@@ -26,7 +26,7 @@ export function useListingButton(listing: ActivityListing): ListingButton {
       ...(activity.audience === 'all' ? [] : [t(`audiences.${activity.audience}`)]),
       formatDateTime(listing.startsAt),
       getLocalizedText(activity.area, 'name'),
-      formatPrice(listing.priceFils),
+      formatOfferPrice(listing),
       spotsText,
     ]),
     spotsText,

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {formatDateTime, formatMoney, joinDetails} from '../../i18n/formatters';
 import type {Receipt as ReceiptResponse, RefundResponse} from '../../services/generated/models';
 import {getPaymentState} from '../../utils/paymentState';
+import {formatBookingLabel} from '../activity/bookingLabel';
 import {Divider} from '../layout/Card';
 import {DetailRow} from '../layout/DetailRow';
 import {AppText} from '../primitives/AppText';
@@ -62,7 +63,7 @@ export function ReceiptCard({payment}: {payment: ReceiptResponse}) {
               <AppText variant="caption" color="textSecondary">
                 {joinDetails([
                   formatDateTime(booking.session.startsAt),
-                  t('units.places', {count: booking.qty}),
+                  formatBookingLabel(booking),
                 ])}
               </AppText>
             )}

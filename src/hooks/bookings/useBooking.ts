@@ -1,5 +1,6 @@
 import {useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 
+import {ApiError} from '../../services/apiError';
 import {getBooking} from '../../services/generated/bookings';
 import type {BookingResponse} from '../../services/generated/models';
 import {PERSISTED_QUERY_OPTIONS} from '../../services/queryPersistence';
@@ -7,7 +8,7 @@ import {getServerTime} from '../../services/serverClock';
 import {hasUsableTicket} from '../../utils/bookingState';
 import {HOUR_MS} from '../../utils/kuwaitTime';
 import {getRefundPollInterval, getUnpaidPollInterval} from '../payments/pollIntervals';
-import {getBookingQueryKey, recordBookingChange} from './bookingCache';
+import {discardBooking, getBookingQueryKey, recordBookingChange} from './bookingCache';
 
 const CHECK_IN_POLL_INTERVAL_MS = 3000;
 
@@ -28,9 +29,17 @@ export function useBooking(bookingId: string): UseQueryResult<BookingResponse> {
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getBookingQueryKey(bookingId),
     async queryFn({signal}) {
-      const booking = await getBooking(bookingId, undefined, signal);
-      recordBookingChange(queryClient, booking);
-      return booking;
+      try {
+        const booking = await getBooking(bookingId, undefined, signal);
+        recordBookingChange(queryClient, booking);
+        return booking;
+      } catch (error) {
+        // A member who was replaced loses access to the team's booking.
+        if (error instanceof ApiError && error.refusal?.code === 'not_found') {
+          discardBooking(queryClient, bookingId);
+        }
+        throw error;
+      }
     },
     refetchInterval: ({state: {data: booking}}) =>
       booking &&

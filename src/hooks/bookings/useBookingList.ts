@@ -4,7 +4,7 @@ import {getListBookingsQueryKey, listBookings} from '../../services/generated/bo
 import type {BookingResponse, BookingTab} from '../../services/generated/models';
 import {useIsSignedIn} from '../../store/authStore';
 import {type PagedQuery, usePagedQuery} from '../lists/usePagedQuery';
-import {cacheBookings} from './bookingCache';
+import {cacheBookings, discardUnlistedTeams} from './bookingCache';
 
 // The server's maximum, so that one request caches the next 100 tickets.
 const UPCOMING_PAGE_SIZE = 100;
@@ -20,6 +20,9 @@ export function useBookingList(tab: BookingTab): PagedQuery<BookingResponse> {
     async fetchPage(cursor, signal) {
       const page = await listBookings({tab, cursor, limit}, undefined, signal);
       cacheBookings(queryClient, page.items);
+      if (cursor === undefined && tab === 'upcoming') {
+        discardUnlistedTeams(queryClient, page);
+      }
       return page;
     },
     isPersisted: true,

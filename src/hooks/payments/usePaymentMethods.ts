@@ -9,7 +9,7 @@ import type {Order} from '../../utils/order';
 export function usePaymentMethods(order: Order): UseQueryResult<PaymentMethod[]> {
   const params =
     order.kind === 'booking'
-      ? {sessionId: order.booking.session.id, qty: order.booking.qty}
+      ? {sessionId: order.booking.session.id, kind: order.booking.kind, qty: order.booking.qty}
       : {packageId: order.ownership.packageId};
 
   return useQuery({

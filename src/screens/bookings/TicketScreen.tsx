@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {IncompleteTeamBanner} from '../../components/activity/IncompleteTeamBanner';
 import {OpenInMapsButton} from '../../components/activity/OpenInMapsButton';
+import {RefusalBanner} from '../../components/activity/RefusalBanner';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
 import {Banner} from '../../components/feedback/Banner';
 import {ErrorState} from '../../components/feedback/ErrorState';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
@@ -30,11 +33,14 @@ function TicketContent({booking}: {booking: BookingResponse}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
-  const {activity, session, ticket} = booking;
+  const {activity, session, team, ticket} = booking;
   const state = getBookingState(booking, currentTime);
   const isUsable = hasUsableTicket(booking, currentTime);
+  const hasEnded = Date.parse(session.endsAt) < currentTime;
+  const restriction = state === 'confirmed' || state === 'checked_in' ? booking.restriction : null;
+  const isBooker = team?.isCaptain ?? true;
   const explanation = t(
-    `bookings.explanations.${state === 'confirmed' && !isUsable ? 'ended' : state}`,
+    `bookings.explanations.${state === 'confirmed' && hasEnded ? 'ended' : state}`,
   );
 
   if (state === 'pending_payment') {
@@ -51,6 +57,8 @@ function TicketContent({booking}: {booking: BookingResponse}) {
         <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
       )}
       <ReturnBanners booking={booking} />
+      {restriction && <RefusalBanner refusal={restriction} audience={activity.audience} />}
+      {team && isUsable && <IncompleteTeamBanner team={team} />}
       <TicketCard booking={booking} state={state}>
         {ticket ? (
           <TicketQrCode ticket={ticket} />
@@ -60,12 +68,22 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           </AppText>
         )}
         <AppText variant={ticket ? 'caption' : 'body'} color="textSecondary" align="center">
-          {explanation}
+          {restriction ? t('tournaments.team.restricted') : explanation}
         </AppText>
       </TicketCard>
-      {isUsable ? (
-        <OpenInMapsButton activity={activity} variant="outline" />
-      ) : (
+      {team && (
+        <MenuCard>
+          <MenuRow
+            icon="people"
+            tone="brand"
+            label={t('tournaments.team.title')}
+            value={t('tournaments.memberCount', {count: team.members.length})}
+            onPress={() => navigation.navigate('Team', {bookingId: booking.id})}
+          />
+        </MenuCard>
+      )}
+      {isUsable && <OpenInMapsButton activity={activity} variant="outline" />}
+      {!isUsable && !restriction && (
         <Button
           label={t('bookings.bookAgain')}
           onPress={() =>
@@ -73,7 +91,7 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           }
         />
       )}
-      {state === 'confirmed' && isUsable && (
+      {state === 'confirmed' && isUsable && isBooker && (
         <CancellationSection booking={booking} currentTime={currentTime} />
       )}
     </>

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,8 @@ import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetQuote} from '../../services/generated/checkout';
-import type {BookingResponse} from '../../services/generated/models';
+import type {BookingResponse, Refusal} from '../../services/generated/models';
+import {isMembersRefusal} from '../../utils/tournament';
 import {CheckoutForm} from './components/CheckoutForm';
 import type {PackageChoice} from './components/PackageToggle';
 import {QuotePlaceholder} from './components/QuotePlaceholder';
@@ -22,14 +24,15 @@ function getInitialQty(qty = 1) {
 
 export function CheckoutScreen({navigation, route}: RootStackScreenProps<'Checkout'>) {
   const {t} = useTranslation();
+  const {sessionId, registration} = route.params;
   const [qty, setQty] = useState(getInitialQty(route.params.qty));
   const [packageChoice, setPackageChoice] = useState<PackageChoice>({isEnabled: true});
   const [confirmedBooking, setConfirmedBooking] = useState<BookingResponse>();
-  const checkout = useCheckout();
   // With a gcTime of 0, returning to a choice never shows its earlier quote as current.
   const quoteQuery = useGetQuote(
     {
-      sessionId: route.params.sessionId,
+      sessionId,
+      kind: registration?.kind,
       qty,
       ...(packageChoice.isEnabled && {
         packageOwnershipId: packageChoice.ownershipId,
@@ -38,6 +41,7 @@ export function CheckoutScreen({navigation, route}: RootStackScreenProps<'Checko
     },
     {query: {placeholderData: keepPreviousData, gcTime: 0}},
   );
+  const checkout = useCheckout(handleRefusal);
 
   // The chosen package can expire or be spent elsewhere. No other one is applied in its place.
   const isChoiceIneligible =
@@ -49,8 +53,26 @@ export function CheckoutScreen({navigation, route}: RootStackScreenProps<'Checko
     setPackageChoice({isEnabled: false});
   }
 
+  function handleRefusal(refusal: Refusal) {
+    if (isMembersRefusal(refusal) && quoteQuery.data && navigation.isFocused()) {
+      const activityId = quoteQuery.data.activity.id;
+      navigation.popTo('Registration', {activityId, sessionId, membersRefusal: refusal});
+    }
+  }
+
+  /** Makes Back lead to the tournament instead of a form that is already submitted. */
+  function removeRegistrationRoute() {
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(({name}) => name !== 'Registration');
+      return CommonActions.reset({...state, routes, index: routes.length - 1});
+    });
+  }
+
   function submitCheckout(input: CheckoutInput) {
     checkout.mutate(input, ({booking, payment}) => {
+      if (registration) {
+        removeRegistrationRoute();
+      }
       if (payment) {
         navigation.replace('Payment', {paymentId: payment.id});
       } else {
@@ -67,6 +89,7 @@ export function CheckoutScreen({navigation, route}: RootStackScreenProps<'Checko
     return (
       <CheckoutForm
         quote={quote}
+        registration={registration}
         isQuoteStale={isPlaceholderData}
         quoteError={error}
         onQuoteRetry={refetch}

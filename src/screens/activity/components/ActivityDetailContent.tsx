@@ -11,9 +11,11 @@ import {useIsGalleryHidden} from '../hooks/useIsGalleryHidden';
 import {ActivityOverview} from './ActivityOverview';
 import {BookingBar} from './BookingBar';
 import {CoachSection} from './CoachSection';
+import {ConfirmedTeamsSection} from './ConfirmedTeamsSection';
 import {FadingHeader} from './FadingHeader';
 import {Gallery} from './Gallery';
 import {GoodToKnowSection} from './GoodToKnowSection';
+import {RoleSection} from './RoleSection';
 import {SessionSection} from './SessionSection';
 import {VenueSection} from './VenueSection';
 
@@ -59,6 +61,12 @@ export function ActivityDetailContent({
             selectedSession={selectedSession}
             onSelect={setSelectedId}
           />
+          {selectedSession?.tournament && (
+            <>
+              <RoleSection activity={activity} session={selectedSession} />
+              <ConfirmedTeamsSection teams={selectedSession.teams} />
+            </>
+          )}
           {coach && <CoachSection coach={coach} />}
           <VenueSection activity={activity} />
           <GoodToKnowSection />

@@ -2,18 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {describeAvailability, formatOfferPrice} from '../../../components/activity/offerLabels';
 import {RefusalBanner} from '../../../components/activity/RefusalBanner';
 import {Button} from '../../../components/controls/Button';
 import {TextButton} from '../../../components/controls/TextButton';
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {ActionBar} from '../../../components/layout/ActionBar';
 import {AppText} from '../../../components/primitives/AppText';
-import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {useLiveAvailability} from '../../../hooks/live/useLiveAvailability';
-import {formatDate, formatPrice} from '../../../i18n/formatters';
+import {formatDate, joinDetails} from '../../../i18n/formatters';
 import type {ActivityDetail, SessionOption} from '../../../services/generated/models';
-import {useIsSignedIn} from '../../../store/authStore';
 import {useFiltersStore} from '../../../store/filtersStore';
+import {useBookingStart} from '../hooks/useBookingStart';
 
 export function BookingBar({
   activity,
@@ -24,17 +24,17 @@ export function BookingBar({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
-  const isOffline = useIsOffline();
-  const isFull = useLiveAvailability(session).spotsLeft === 0;
+  const {isBlocked, startBooking} = useBookingStart(activity, session);
+  const availability = describeAvailability(useLiveAvailability(session));
+  const isFull = availability.spotsLeft === 0;
   const {restriction} = session;
 
-  function startBooking() {
-    if (isSignedIn) {
-      navigation.navigate('Checkout', {sessionId: session.id});
-    } else {
-      navigation.navigate('SignIn', {channel: 'phone'});
+  function getCaption() {
+    const date = formatDate(session.startsAt);
+    if (session.tournament) {
+      return joinDetails([date, isFull && availability.label]);
     }
+    return t(isFull ? 'activity.sessionFull' : 'activity.perPerson', {date});
   }
 
   function showSimilarActivities() {
@@ -55,18 +55,16 @@ export function BookingBar({
             <TextButton label={t('activity.seeSimilar')} onPress={showSimilarActivities} />
           ) : (
             <>
-              <AppText variant="heading">{formatPrice(session.priceFils)}</AppText>
+              <AppText variant="heading">{formatOfferPrice(session)}</AppText>
               <AppText variant="caption" color={isFull ? 'danger' : 'textSecondary'}>
-                {t(isFull ? 'activity.sessionFull' : 'activity.perPerson', {
-                  date: formatDate(session.startsAt),
-                })}
+                {getCaption()}
               </AppText>
             </>
           )}
         </View>
         <Button
-          label={t('activity.book')}
-          isDisabled={restriction !== null || isFull || isOffline || !activity.published}
+          label={t(session.tournament ? 'tournaments.register' : 'activity.book')}
+          isDisabled={isBlocked || isFull}
           onPress={startBooking}
           className="w-[45%]"
         />

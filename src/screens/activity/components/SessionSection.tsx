@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {DateTile} from '../../../components/activity/DateTile';
+import {formatOfferPrice} from '../../../components/activity/offerLabels';
 import {SpotsLeft} from '../../../components/activity/SpotsLeft';
 import {Button} from '../../../components/controls/Button';
 import {RadioCard} from '../../../components/controls/RadioCard';
 import {Banner} from '../../../components/feedback/Banner';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {AppText} from '../../../components/primitives/AppText';
-import {formatMonth, formatPrice, formatTimeRange} from '../../../i18n/formatters';
+import {formatMonth, formatTimeRange} from '../../../i18n/formatters';
 import type {SessionOption} from '../../../services/generated/models';
 
 const INITIAL_SESSION_COUNT = 3;
@@ -32,7 +33,7 @@ function SessionRow({session, isSelected, hasPrice, onPress}: SessionRowProps) {
           <SpotsLeft session={session} />
           {hasPrice && (
             <AppText variant="caption" weight="SemiBold" color="accent">
-              {formatPrice(session.priceFils)}
+              {formatOfferPrice(session)}
             </AppText>
           )}
         </View>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {ActivityRow} from '../../../components/activity/ActivityRow';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {formatBookingLabel} from '../../../components/activity/bookingLabel';
 import {Badge} from '../../../components/primitives/Badge';
 import {formatRelativeDateTime, getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {BookingResponse} from '../../../services/generated/models';
@@ -19,10 +20,13 @@ interface BookingRowProps {
 
 export function BookingRow({booking, currentTime, badge, trailing}: BookingRowProps) {
   const {t} = useTranslation();
-  const {activity, session, qty} = booking;
+  const {activity, session, team} = booking;
   const details = [
     formatRelativeDateTime(session.startsAt, currentTime),
-    joinDetails([getLocalizedText(activity.area, 'name'), t('units.places', {count: qty})]),
+    joinDetails([
+      getLocalizedText(activity.area, 'name'),
+      formatBookingLabel({...booking, teamName: team?.name}),
+    ]),
   ];
 
   return (
@@ -31,6 +35,12 @@ export function BookingRow({booking, currentTime, badge, trailing}: BookingRowPr
         {badge}
         {booking.hasSessionChanged && hasUsableTicket(booking, currentTime) && (
           <Badge tone="warning" label={t('bookings.changed.badge')} />
+        )}
+        {team && team.missingMemberCount > 0 && hasUsableTicket(booking, currentTime) && (
+          <Badge tone="warning" label={t('tournaments.team.incompleteBadge')} />
+        )}
+        {booking.restriction && (
+          <Badge tone="danger" label={t('tournaments.team.restrictedBadge')} />
         )}
         <AudienceBadge audience={activity.audience} isSmall />
       </View>

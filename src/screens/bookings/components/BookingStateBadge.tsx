@@ -18,6 +18,7 @@ const APPEARANCE_BY_STATE: Record<BookingState, {icon: IconName; tone?: Tone}> =
   user_cancelled: {icon: 'closeCircle', tone: 'danger'},
   staff_cancelled: {icon: 'closeCircle', tone: 'danger'},
   session_cancelled: {icon: 'closeCircle', tone: 'danger'},
+  forfeited: {icon: 'closeCircle', tone: 'danger'},
   payment_voided: {icon: 'closeCircle', tone: 'danger'},
 };
 

@@ -82,6 +82,9 @@ export function CancelBookingSheet({
       isBusy={isPending}
       error={error}
       onConfirm={() => mutate({bookingId: booking.id})}>
+      {booking.team && (
+        <Banner tone="warning" icon="people" message={t('tournaments.team.withdrawal')} />
+      )}
       {booking.cancellationReturn && (
         <ReturnSummary {...booking.cancellationReturn} ownership={booking.packageOwnership} />
       )}

@@ -57,7 +57,10 @@ interface TicketCardProps {
 
 export function TicketCard({booking, state, children}: TicketCardProps) {
   const {t} = useTranslation();
-  const {activity, session} = booking;
+  const {activity, session, kind, team, positionNote} = booking;
+  const teamRole = t(
+    team?.isCaptain ? 'tournaments.members.captain' : 'tournaments.members.member',
+  );
 
   return (
     <View>
@@ -96,8 +99,29 @@ export function TicketCard({booking, state, children}: TicketCardProps) {
             <TicketField
               className="w-2/5"
               label={t('bookings.ticket.admits')}
-              value={t('units.people', {count: booking.qty})}
+              value={t('units.people', {count: booking.personCount})}
             />
+            {team && (
+              <TicketField
+                className="w-3/5 pe-3"
+                label={t('tournaments.teamName')}
+                value={isolateDirection(team.name)}
+              />
+            )}
+            {positionNote !== '' && (
+              <TicketField
+                className="w-3/5 pe-3"
+                label={t('tournaments.position.title')}
+                value={isolateDirection(positionNote)}
+              />
+            )}
+            {kind !== 'session' && (
+              <TicketField
+                className="w-2/5"
+                label={t('tournaments.role')}
+                value={team ? teamRole : t(`tournaments.roles.${kind}`)}
+              />
+            )}
           </View>
         </View>
       </View>

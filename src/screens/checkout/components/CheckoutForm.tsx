@@ -8,20 +8,22 @@ import {CancellationNote} from '../../../components/payments/CancellationNote';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {formatMoney} from '../../../i18n/formatters';
 import type {QuoteResponse} from '../../../services/generated/models';
+import type {Registration} from '../../../utils/tournament';
 import type {CheckoutInput} from '../hooks/useCheckout';
 import {useLiveQuoteRefresh} from '../hooks/useLiveQuoteRefresh';
 import {CheckoutLayout, type CheckoutRequestState} from './CheckoutLayout';
 import {type PackageChoice, PackageToggle} from './PackageToggle';
+import {RegistrationSummary} from './RegistrationSummary';
 import {SessionRow} from './SessionRow';
 
 function LineItems({quote}: {quote: QuoteResponse}) {
   const {t} = useTranslation();
-  const {appliedPackage, qty, session} = quote;
+  const {appliedPackage, qty, unitPriceFils} = quote;
 
   return (
     <>
       <DetailRow
-        label={t('checkout.lineItem', {qty, price: formatMoney(session.priceFils)})}
+        label={t('checkout.lineItem', {qty, price: formatMoney(unitPriceFils)})}
         value={formatMoney(quote.subtotalFils)}
       />
       {appliedPackage && (
@@ -45,6 +47,7 @@ function LineItems({quote}: {quote: QuoteResponse}) {
 
 interface CheckoutFormProps extends CheckoutRequestState {
   quote: QuoteResponse;
+  registration: Registration | undefined;
   qty: number;
   onQtyChange: (qty: number) => void;
   packageChoice: PackageChoice;
@@ -54,6 +57,7 @@ interface CheckoutFormProps extends CheckoutRequestState {
 
 export function CheckoutForm({
   quote,
+  registration,
   qty,
   onQtyChange,
   packageChoice,
@@ -64,6 +68,7 @@ export function CheckoutForm({
   const {t} = useTranslation();
   const isDisabled = useIsOffline() || requestState.isSubmitting;
   const {activity, session} = quote;
+  const isQtyEditable = quote.kind === 'session' || quote.kind === 'supporter';
   useLiveQuoteRefresh(session);
 
   return (
@@ -76,6 +81,7 @@ export function CheckoutForm({
       note={<CancellationNote cancellableUntil={quote.cancellableUntil} />}
       onSubmit={method =>
         onSubmit({
+          ...registration,
           sessionId: session.id,
           qty: quote.qty,
           packageOwnershipId: quote.appliedPackage?.ownership.id,
@@ -86,16 +92,19 @@ export function CheckoutForm({
       <Card className="gap-3 px-4 pb-3 pt-4">
         <SessionRow activity={activity} session={session} />
         <Divider />
-        <Stepper
-          label={t('checkout.places')}
-          decrementLabel={t('checkout.removePlace')}
-          incrementLabel={t('checkout.addPlace')}
-          value={qty}
-          min={1}
-          max={quote.maxQty}
-          onChange={onQtyChange}
-          isDisabled={isDisabled}
-        />
+        {registration && <RegistrationSummary {...registration} />}
+        {isQtyEditable && (
+          <Stepper
+            label={t('checkout.places')}
+            decrementLabel={t('checkout.removePlace')}
+            incrementLabel={t('checkout.addPlace')}
+            value={qty}
+            min={1}
+            max={quote.maxQty}
+            onChange={onQtyChange}
+            isDisabled={isDisabled}
+          />
+        )}
       </Card>
       {activity.audience !== 'all' && qty > 1 && (
         <Banner

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ActivityRow} from '../../../components/activity/ActivityRow';
@@ -10,20 +9,18 @@ import type {ActivitySummary, SessionSummary} from '../../../services/generated/
 interface SessionRowProps {
   activity: ActivitySummary;
   session: SessionSummary;
-  qty?: number;
+  /** What was booked, such as "2 places". */
+  bookingLabel?: string;
 }
 
 /** The session that is being booked, for use inside a card. */
-export function SessionRow({activity, session, qty}: SessionRowProps) {
-  const {t} = useTranslation();
-  const placeCountText = qty !== undefined && t('units.places', {count: qty});
-
+export function SessionRow({activity, session, bookingLabel}: SessionRowProps) {
   return (
     <ActivityRow activity={activity} details={[formatDateTime(session.startsAt)]}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <AudienceBadge audience={activity.audience} isSmall />
         <AppText variant="caption" color="textSecondary">
-          {joinDetails([getLocalizedText(activity.area, 'name'), placeCountText])}
+          {joinDetails([getLocalizedText(activity.area, 'name'), bookingLabel])}
         </AppText>
       </View>
     </ActivityRow>

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {formatBookingLabel} from '../../../components/activity/bookingLabel';
 import {Card} from '../../../components/layout/Card';
 import {OwnershipCard} from '../../../components/packages/OwnershipCard';
 import {Receipt} from '../../../components/payments/Receipt';
@@ -24,7 +25,13 @@ function usePermissionPrompt({isEnabled}: {isEnabled: boolean}) {
 }
 
 function BookedSessionRow({booking}: {booking: BookingResponse}) {
-  return <SessionRow activity={booking.activity} session={booking.session} qty={booking.qty} />;
+  return (
+    <SessionRow
+      activity={booking.activity}
+      session={booking.session}
+      bookingLabel={formatBookingLabel({...booking, teamName: booking.team?.name})}
+    />
+  );
 }
 
 /** Appears once it is refetched, because a cached balance predates the booking. */

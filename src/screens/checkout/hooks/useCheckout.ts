@@ -12,6 +12,7 @@ import type {
   BookingResponse,
   PaymentMethod,
   PaymentResponse,
+  Refusal,
 } from '../../../services/generated/models';
 import {invalidatePaths} from '../../../services/queryClient';
 
@@ -27,7 +28,9 @@ interface CheckoutResult {
 }
 
 /** Holds places and starts their payment. Both requests share a key, so a retry replays both. */
-export function useCheckout(): IdempotentMutation<CheckoutInput, CheckoutResult> {
+export function useCheckout(
+  onRefusal: (refusal: Refusal) => void,
+): IdempotentMutation<CheckoutInput, CheckoutResult> {
   const queryClient = useQueryClient();
 
   return useIdempotentMutation<CheckoutInput, CheckoutResult>({
@@ -40,6 +43,9 @@ export function useCheckout(): IdempotentMutation<CheckoutInput, CheckoutResult>
       const payment = await startResumablePayment({bookingId: booking.id, method}, headers);
       return {booking, payment};
     },
-    onRefusal: () => invalidatePaths(queryClient, ['/quote']),
+    onRefusal(refusal) {
+      onRefusal(refusal);
+      return invalidatePaths(queryClient, ['/quote']);
+    },
   });
 }

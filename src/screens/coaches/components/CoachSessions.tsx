@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {ActivityRow} from '../../../components/activity/ActivityRow';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {formatOfferPrice} from '../../../components/activity/offerLabels';
 import {SpotsLeft} from '../../../components/activity/SpotsLeft';
 import {useListingButton} from '../../../components/activity/useListingButton';
 import {Banner} from '../../../components/feedback/Banner';
@@ -10,7 +11,7 @@ import {TouchableCard} from '../../../components/layout/Card';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {AppText} from '../../../components/primitives/AppText';
 import {Icon} from '../../../components/primitives/Icon';
-import {formatDateTime, formatPrice, getLocalizedText, joinDetails} from '../../../i18n/formatters';
+import {formatDateTime, getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {ActivityListing} from '../../../services/generated/models';
 
 function SessionCard({listing}: {listing: ActivityListing}) {
@@ -29,7 +30,7 @@ function SessionCard({listing}: {listing: ActivityListing}) {
       </ActivityRow>
       <View className="flex-row items-center justify-between gap-3 px-1">
         <AppText variant="label" color="accent">
-          {formatPrice(listing.priceFils)}
+          {formatOfferPrice(listing)}
         </AppText>
         <SpotsLeft session={listing} />
       </View>

@@ -4,11 +4,12 @@ import type {SharedValue} from 'react-native-reanimated';
 
 import {ActivityCover} from '../../../components/activity/ActivityCover';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
+import {formatOfferPrice} from '../../../components/activity/offerLabels';
 import {useListingButton} from '../../../components/activity/useListingButton';
 import {AppText} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
 import {Touchable} from '../../../components/primitives/Touchable';
-import {formatDate, formatPrice, getLocalizedText, joinDetails} from '../../../i18n/formatters';
+import {formatDate, getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {ActivityListing} from '../../../services/generated/models';
 import {applyOpacity} from '../../../theme/colors';
 import {useTheme} from '../../../theme/ThemeProvider';
@@ -59,7 +60,7 @@ export function FeaturedCard({listing, slideOffset}: FeaturedCardProps) {
             </AppText>
             <View className="rounded-full bg-white px-3 py-1">
               <AppText variant="caption" weight="SemiBold" color="onFill">
-                {formatPrice(listing.priceFils)}
+                {formatOfferPrice(listing)}
               </AppText>
             </View>
           </View>

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
+import type {ActivityDetail, SessionOption} from '../../../services/generated/models';
+import {useIsSignedIn} from '../../../store/authStore';
+import type {TournamentRole} from '../../../utils/tournament';
+
+interface BookingStart {
+  /** Whether something other than availability prevents booking. */
+  isBlocked: boolean;
+  /** Opens the first step of booking. `role` preselects a tournament's role. */
+  startBooking: (role?: TournamentRole) => void;
+}
+
+export function useBookingStart(activity: ActivityDetail, session: SessionOption): BookingStart {
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
+
+  function startBooking(role?: TournamentRole) {
+    if (!isSignedIn) {
+      navigation.navigate('SignIn', {channel: 'phone'});
+    } else if (session.tournament) {
+      navigation.navigate('Registration', {activityId: activity.id, sessionId: session.id, role});
+    } else {
+      navigation.navigate('Checkout', {sessionId: session.id});
+    }
+  }
+
+  return {
+    isBlocked: session.restriction !== null || isOffline || !activity.published,
+    startBooking,
+  };
+}
