@@ -6,6 +6,9 @@ const path = require('node:path');
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', path.sep);
 const BUNDLE_NAMES = {android: 'index.android.bundle', ios: 'main.jsbundle'};
+// The flags of the native release builds.
+const HERMES_FLAGS = ['-emit-binary', '-O', '-w', '-output-source-map'];
+const MAX_BYTECODE_BYTES = 8_000_000;
 const HERMES_COMPILERS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -51,7 +54,14 @@ function compileBytecode(bundlePath) {
     return;
   }
   const compilerPath = require.resolve(`hermes-compiler/hermesc/${HERMES_COMPILERS[host]}`);
-  runCommand(compilerPath, ['-emit-binary', '-O', '-w', `-out=${bundlePath}.hbc`, bundlePath]);
+  const bytecodePath = `${bundlePath}.hbc`;
+  runCommand(compilerPath, [...HERMES_FLAGS, `-out=${bytecodePath}`, bundlePath]);
+
+  const {size} = fs.statSync(bytecodePath);
+  console.log(`${path.relative(ROOT_DIRECTORY, bytecodePath)}: ${size} bytes`);
+  if (size > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
+  }
 }
 
 if (!process.env.API_URL?.startsWith('https://')) {

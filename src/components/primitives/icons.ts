@@ -13,7 +13,7 @@ import Card from 'iconsax-react-nativejs/dist/esm/Card';
 import CardReceive from 'iconsax-react-nativejs/dist/esm/CardReceive';
 import Cards from 'iconsax-react-nativejs/dist/esm/Cards';
 import Category from 'iconsax-react-nativejs/dist/esm/Category';
-import Chart1 from 'iconsax-react-nativejs/dist/esm/Chart1';
+import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
@@ -79,7 +79,7 @@ export const ICONS = {
   camera: Camera,
   card: Card,
   cards: Cards,
-  chart: Chart1,
+  chart: Chart,
   checkCircle: TickCircle,
   clock: Clock,
   closeCircle: CloseCircle,
