@@ -3,6 +3,7 @@
 import asyncio
 from dataclasses import dataclass
 from datetime import timedelta
+from itertools import chain
 from types import SimpleNamespace
 
 import httpx
@@ -179,9 +180,10 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
 
     @stateful.rule()
     def handle_attention_list(self):
-        for payment in self.wait_for(
-            requests.list_items(self.staff_client, "/staff/payments", needsAttention=True)
-        ):
+        pages = self.wait_for(
+            requests.list_pages(self.staff_client, "/staff/payments", needsAttention=True)
+        )
+        for payment in chain.from_iterable(pages):
             was_refunded = self.gateway.transactions[payment["reference"]].refunded_fils > 0
             action = "refund/retry" if "retry_refund" in payment["actions"] else "refund/resolve"
             self.send_request(

@@ -49,6 +49,7 @@ async def test_preview_totals_people_money_and_credits(
     assert read_json(response) == {
         "personCount": 2,
         "placeCount": 5,
+        "teamCount": 0,
         "holdCount": 1,
         "refundFils": 10_000,
         "credits": 3,

@@ -33,13 +33,14 @@ async def preview_deletion(
     db_session: AsyncSession, user: User, current_time: datetime
 ) -> DeletionPreview:
     refunded_bookings, forfeited_bookings, left_teams = [], [], []
-    for booking in await db_session.scalars(
+    bookings = await db_session.scalars(
         SELECT_BOOKING_DETAILS.where(
             build_participant_condition(user),
             Booking.status.in_(BOOKED_STATUSES),
             ActivitySession.starts_at > current_time,
         ).order_by(ActivitySession.starts_at, Booking.id)
-    ):
+    )
+    for booking in bookings.unique():
         if booking.user_id != user.id:
             left_teams.append(booking)
         elif can_user_cancel(booking, current_time):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from sqlalchemy.orm import contains_eager, joinedload
 
 from yamaa.bookings.schemas import BookingListQuery, BookingTab
 from yamaa.core.errors import NotFoundError
@@ -23,7 +23,7 @@ SELECT_BOOKING_DETAILS = (
         .joinedload(ActivitySession.activity)
         .joinedload(Activity.area),
         contains_eager(Booking.session).joinedload(ActivitySession.tournament),
-        selectinload(Booking.entries),
+        joinedload(Booking.entries),
         joinedload(Booking.package_ownership),
         joinedload(Booking.reminder),
         joinedload(Booking.payment).joinedload(Payment.refund),

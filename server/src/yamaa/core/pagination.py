@@ -64,7 +64,8 @@ async def fetch_page(
         columns, last_key = tuple_(*sort_columns), decode_cursor(query.cursor)
         statement = statement.where(columns < last_key if descending else columns > last_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = (await db_session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
+    result = await db_session.scalars(statement.order_by(*ordering).limit(query.limit + 1))
+    rows = result.unique().all()
 
     items = rows[: query.limit]
     has_next_page = len(rows) > query.limit
