@@ -7,7 +7,7 @@ from itertools import chain
 from types import SimpleNamespace
 
 import httpx
-from hypothesis import HealthCheck, seed, settings, stateful
+from hypothesis import HealthCheck, Phase, seed, settings, stateful
 from hypothesis import strategies as st
 
 from dev.database import clear_database
@@ -238,6 +238,8 @@ async def test_no_sequence_loses_money_credits_or_places(
         stateful_step_count=20,
         deadline=None,
         database=None,
+        # Shrinking a failure replays the sequence for several minutes.
+        phases=[Phase.generate],
         suppress_health_check=[HealthCheck.too_slow],
     )
 
