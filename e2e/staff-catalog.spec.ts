@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {fillField, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {openApp} from './support/phone';
 import {choosePhotos} from './support/photos';
@@ -13,14 +14,6 @@ import {
   findListing,
   readJson,
 } from './support/server';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', {name, exact: true}).fill(text);
-}
 
 async function signOut(page: Page) {
   await page.getByRole('tab', {name: 'Profile'}).click();

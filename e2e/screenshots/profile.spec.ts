@@ -14,6 +14,8 @@ test('profile and its sheets', async ({api, page, saveScreenshot, t}) => {
   await openApp(page, '/profile', token);
   await expect(page.getByText('Noura')).toBeVisible();
   await saveScreenshot('profile/signed-in');
+  await page.getByRole('button', {name: t('account.deletion.title')}).scrollIntoViewIfNeeded();
+  await saveScreenshot('profile/help');
 
   const rowLabelBySheet = {
     language: t('profile.language.title'),

@@ -29,8 +29,6 @@ export function ContactField({channel, control, onSubmit}: ContactFieldProps) {
 
   return (
     <FormTextField
-      // A new input, so that the keyboard changes with the channel.
-      key={channel}
       control={control}
       name="destination"
       label={t(`auth.${channel}.label`)}

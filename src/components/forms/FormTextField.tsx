@@ -12,7 +12,7 @@ import {OutlinedInput, type OutlinedInputProps} from './OutlinedInput';
 interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Pick<FieldProps, 'label' | 'hint'>, OutlinedInputProps {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | undefined>;
   /** Other fields to validate whenever this one is validated. */
   deps?: FieldPath<Values>[];
 }

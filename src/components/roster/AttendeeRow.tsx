@@ -9,11 +9,12 @@ import {AppText} from '../primitives/AppText';
 import {Avatar} from '../primitives/Avatar';
 import {IconTile} from '../primitives/IconTile';
 import {getAttendance} from './attendance';
+import {MemberBadges, type TeamFlags} from './MemberBadges';
 
 const AVATAR_SIZE = 44;
 
 interface AttendeeRowProps {
-  attendee: Attendee;
+  attendee: Attendee & TeamFlags & {positionNote?: string};
   /** Shown after the party size. */
   detail?: string;
   /** Badges under the text. */
@@ -24,10 +25,11 @@ interface AttendeeRowProps {
 
 export function AttendeeRow({attendee, detail, children, action}: AttendeeRowProps) {
   const {t} = useTranslation();
-  const {attendeeName, qty, status, checkedInAt} = attendee;
+  const {personCount, members, positionNote = '', status, checkedInAt} = attendee;
+  const name = attendee.teamName ?? attendee.attendeeName;
   const appearance = {
     expected: {
-      picture: <Avatar name={attendeeName} size={AVATAR_SIZE} tone="accent" />,
+      picture: <Avatar name={name} size={AVATAR_SIZE} tone="accent" />,
       color: 'textSecondary' as const,
       label: t(status === 'no_show' ? 'door.roster.noShow' : 'door.roster.notArrived'),
     },
@@ -44,28 +46,36 @@ export function AttendeeRow({attendee, detail, children, action}: AttendeeRowPro
   }[getAttendance(attendee)];
 
   return (
-    <Card className="flex-row items-center gap-3 p-3">
-      {appearance.picture}
-      <View accessible className="flex-1 items-start">
-        <AppText variant="label" numberOfLines={2}>
-          {attendeeName}
-        </AppText>
-        <View className="flex-row flex-wrap gap-x-2.5 self-stretch">
-          <AppText variant="caption" color="textSecondary">
-            {t('units.people', {count: qty})}
+    <Card className="gap-3 p-3">
+      <View className="flex-row items-center gap-3">
+        {appearance.picture}
+        <View accessible className="flex-1 items-start">
+          <AppText variant="label" numberOfLines={2}>
+            {name}
           </AppText>
-          {detail !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {detail}
+          {positionNote !== '' && (
+            <AppText variant="caption" color="accent">
+              {positionNote}
             </AppText>
           )}
+          <View className="flex-row flex-wrap gap-x-2.5 self-stretch">
+            <AppText variant="caption" color="textSecondary">
+              {t('units.people', {count: personCount})}
+            </AppText>
+            {detail !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="caption" color={appearance.color}>
+            {appearance.label}
+          </AppText>
+          {children}
         </View>
-        <AppText variant="caption" color={appearance.color}>
-          {appearance.label}
-        </AppText>
-        {children}
+        {action}
       </View>
-      {action}
+      {members.length > 0 && <MemberBadges members={members} flags={attendee} />}
     </Card>
   );
 }

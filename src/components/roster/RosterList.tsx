@@ -14,7 +14,9 @@ import {RowsSkeleton} from '../feedback/Skeleton';
 import {GradientCard} from '../layout/GradientCard';
 import {HorizontalRow} from '../layout/HorizontalRow';
 import {QueryList} from '../layout/QueryList';
+import {SectionHeader} from '../layout/SectionHeader';
 import {type Attendance, getAttendance} from './attendance';
+import {buildRosterRows} from './rosterRows';
 import {RosterSummary} from './RosterSummary';
 
 type SearchableEntry = Attendee & {ticketCode?: string};
@@ -22,13 +24,17 @@ type RosterFilter = Attendance | 'all';
 
 const BASE_FILTERS: RosterFilter[] = ['all', 'expected', 'checkedIn'];
 
-/** Returns the `entries` whose name or ticket code matches `searchText`, in their own order. */
+function listNames({attendeeName, teamName, members}: Attendee) {
+  return [attendeeName, teamName ?? '', ...members.map(member => member.name)];
+}
+
+/** Returns the `entries` whose names or ticket code match `searchText`, in their own order. */
 function useEntrySearch<Entry extends SearchableEntry>(
   entries: Entry[] | undefined,
   searchText: string,
 ) {
   const searchNames = useMemo(
-    () => createTextSearch(entries ?? [], entry => [{texts: [entry.attendeeName], weight: 1}]),
+    () => createTextSearch(entries ?? [], entry => [{texts: listNames(entry), weight: 1}]),
     [entries],
   );
   const code = normalizeTicketCode(searchText);
@@ -70,9 +76,16 @@ export function RosterList<Entry extends SearchableEntry>({
 
   return (
     <QueryList
-      query={{data: entries, error, refetch}}
-      keyExtractor={entry => entry.bookingId}
-      renderItem={({item}) => renderEntry(item)}
+      query={{data: entries && buildRosterRows(entries), error, refetch}}
+      keyExtractor={row => (typeof row === 'string' ? row : row.bookingId)}
+      getItemType={row => (typeof row === 'string' ? 'heading' : row.kind)}
+      renderItem={({item}) =>
+        typeof item === 'string' ? (
+          <SectionHeader title={t(`door.roster.groups.${item}`)} />
+        ) : (
+          renderEntry(item)
+        )
+      }
       ListHeaderComponent={
         roster && (
           <View className="gap-3 pb-3">

@@ -10,9 +10,9 @@ import {useIsSignedIn} from '../../store/authStore';
 const STALE_TIME_MS = 5000;
 
 /** Returns the query of the signed-in user. For a guest, its `data` is undefined. */
-export function useAccount(): UseQueryResult<UserResponse> {
+export function useAccount({staleTime = STALE_TIME_MS} = {}): UseQueryResult<UserResponse> {
   const isSignedIn = useIsSignedIn();
   return useGetAccount<UserResponse, ApiError>({
-    query: {...PERSISTED_QUERY_OPTIONS, enabled: isSignedIn, staleTime: STALE_TIME_MS},
+    query: {...PERSISTED_QUERY_OPTIONS, enabled: isSignedIn, staleTime},
   });
 }

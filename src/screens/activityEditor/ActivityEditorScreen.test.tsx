@@ -37,7 +37,7 @@ async function pickPhotos({pickImages}, photoCount) {
 
 async function saveAndGetBody() {
   await pressButton('Save');
-  await waitFor(() => expect(fakeApi.history.put).toHaveLength(1));
+  await waitFor(() => expect(getRequestBodies('put', ACTIVITY_URL)).toHaveLength(1));
   return getRequestBodies('put', ACTIVITY_URL)[0];
 }
 
@@ -131,7 +131,7 @@ it.each([
   await pressButton('Save');
 
   expect(await screen.findByText(/hasn’t uploaded yet/)).toBeOnTheScreen();
-  expect(fakeApi.history.put).toEqual([]);
+  expect(getRequestBodies('put', ACTIVITY_URL)).toEqual([]);
 });
 
 it('retries a failed upload', async () => {

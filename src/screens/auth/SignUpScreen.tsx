@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {AuthLayout} from '../../components/account/AuthLayout';
 import {GenderField} from '../../components/account/GenderField';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {FormTextField} from '../../components/forms/FormTextField';
@@ -11,7 +12,6 @@ import {getErrorMessage} from '../../i18n/errorMessages';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useSignUp} from '../../services/generated/auth';
 import {signUpSchema} from '../../utils/validation/signUpSchema';
-import {AuthLayout} from './components/AuthLayout';
 import {DobField} from './components/DobField';
 import {useLeaveSignIn} from './hooks/useLeaveSignIn';
 

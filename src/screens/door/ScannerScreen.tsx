@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListScreen} from '../../components/layout/ListScreen';
+import {RecordPlaceholder} from '../../components/layout/RecordPlaceholder';
 import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {useCurrentTime} from '../../hooks/time/useCurrentTime';
@@ -10,7 +11,6 @@ import type {RootStackScreenProps} from '../../navigation/types';
 import {ThemeProvider} from '../../theme/ThemeProvider';
 import {findCurrentSession, isScannable} from '../../utils/checkInWindow';
 import {MINUTE_MS} from '../../utils/kuwaitTime';
-import {RecordPlaceholder} from '../staff/components/RecordPlaceholder';
 import {SessionScanner} from './components/SessionScanner';
 
 export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner'>) {

@@ -1,10 +1,15 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {CURRENT_TIME} from '../../testing/builders';
+import {buildRefusal, CURRENT_TIME} from '../../testing/builders';
 import {fakeApi, receiveLiveMessage} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
-import {buildRosterEntry, buildStaffRoster, STAFF_USER} from '../../testing/staffBuilders';
+import {
+  buildRosterEntry,
+  buildStaffRoster,
+  buildTeamEntry,
+  STAFF_USER,
+} from '../../testing/staffBuilders';
 
 const ROSTER_URL = '/staff/sessions/session-1/roster';
 const CHECK_IN_URL = '/staff/bookings/booking-1/check-in';
@@ -89,4 +94,24 @@ it('lists a duplicate scan as a conflict', async () => {
   });
 
   expect(screen.getByText('This ticket was used twice.')).toBeOnTheScreen();
+});
+
+it('finds a team by one of its members', async () => {
+  await renderRoster({entries: [CHECKED_IN_ENTRY, buildTeamEntry({bookingId: 'booking-2'})]});
+
+  await userEvent.paste(screen.getByRole('searchbox'), 'fahad');
+
+  expect(screen.getByText('Falcons')).toBeOnTheScreen();
+  expect(screen.queryByText('Noura')).not.toBeOnTheScreen();
+});
+
+it.each([
+  [{missingMemberCount: 1}, /1 member short/],
+  [{memberRestrictions: {'member-2': buildRefusal('audience_mismatch')}}, /Fahad.*gender/],
+])('flags a team with %j', async (flags, expectedText) => {
+  await renderRoster({
+    entries: [CHECKED_IN_ENTRY, buildTeamEntry({bookingId: 'booking-2', ...flags})],
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -19,8 +19,11 @@ interface CheckDescription {
 }
 
 /** "Noura · 2 people" */
-export function formatParty({attendeeName, qty}: ScannedBooking): string {
-  return joinDetails([isolateDirection(attendeeName), t('units.people', {count: qty})]);
+export function formatParty({attendeeName, teamName, personCount}: ScannedBooking): string {
+  return joinDetails([
+    isolateDirection(teamName ?? attendeeName),
+    t('units.people', {count: personCount}),
+  ]);
 }
 
 /** Returns why a ticket is invalid, or undefined for the outcome of a valid one. */

@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {fakeApi} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
@@ -46,4 +47,26 @@ it('deletes the saved token on sign-out while offline', async () => {
   await signOut();
 
   expect(await tokenStorage.loadToken()).toBeNull();
+});
+
+describe('with only a terms address in the settings', () => {
+  beforeEach(async () => {
+    fakeApi
+      .onGet('/app-settings')
+      .reply(200, {termsUrl: 'https://example.com/terms', privacyUrl: null});
+    await renderApp('Tabs', {screen: 'Profile'});
+    await screen.findByText('Terms of use');
+  });
+
+  it('opens the terms', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+
+    await userEvent.press(screen.getByRole('button', {name: 'Terms of use'}));
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/terms');
+  });
+
+  it('has no privacy row', () => {
+    expect(screen.queryByText('Privacy policy')).not.toBeOnTheScreen();
+  });
 });

@@ -1,17 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {CoachTodaySection} from '../../components/coach/CoachTodaySection';
 import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {useAccount} from '../../hooks/auth/useAccount';
 import {useStaffMode} from '../../navigation/staff/useStaffMode';
-import {useIsSignedIn} from '../../store/authStore';
 import {ProfileLayout} from './components/ProfileLayout';
 
 export function ProfileScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
   const {data: account} = useAccount();
   const {openConsole} = useStaffMode();
 
@@ -25,16 +21,6 @@ export function ProfileScreen() {
             tone="brand"
             label={t('profile.console.open')}
             onPress={openConsole}
-          />
-        </MenuCard>
-      )}
-      {isSignedIn && (
-        <MenuCard>
-          <MenuRow
-            icon="receipt"
-            tone="success"
-            label={t('payments.title')}
-            onPress={() => navigation.navigate('PaymentHistory')}
           />
         </MenuCard>
       )}

@@ -1,11 +1,13 @@
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {APPEARANCE_BY_CATEGORY} from '../../../components/activity/categories';
 import {Chip} from '../../../components/controls/Chip';
-import {ChipGroup} from '../../../components/controls/ChipGroup';
 import {ToggleRow} from '../../../components/controls/ToggleRow';
+import {Banner} from '../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
+import {FormField} from '../../../components/forms/FormField';
 import {FormSection} from '../../../components/forms/FormSection';
 import {FormSelectField} from '../../../components/forms/FormSelectField';
 import {Divider} from '../../../components/layout/Card';
@@ -14,9 +16,6 @@ import {useCoaches} from '../../../hooks/catalog/useCoaches';
 import {getLocalizedText} from '../../../i18n/formatters';
 import {Category, Sport} from '../../../services/generated/models';
 import {type ActivityFieldsProps, canHaveSport} from '../activityForm';
-
-// A tournament needs team sizes and fees, which this form does not collect.
-const CATEGORIES = Object.values(Category).filter(category => category !== 'tournament');
 
 function CoachField({control}: ActivityFieldsProps) {
   const {t} = useTranslation();
@@ -44,25 +43,38 @@ function CoachField({control}: ActivityFieldsProps) {
 
 export function DetailsSection({control}: ActivityFieldsProps) {
   const {t} = useTranslation();
-  const {field: categoryField} = useController({control, name: 'category'});
+  const selectedCategory = useWatch({control, name: 'category'});
   const {field: featuredField} = useController({control, name: 'featured'});
 
   return (
     <FormSection title={t('catalogEditor.activity.details')}>
-      <ChipGroup label={t('catalogEditor.activity.category')}>
-        {CATEGORIES.map(category => (
-          <Chip
-            key={category}
-            role="radio"
-            label={t(`categories.${category}`)}
-            icon={APPEARANCE_BY_CATEGORY[category].icon}
-            iconColor={APPEARANCE_BY_CATEGORY[category].tone}
-            isSelected={category === categoryField.value}
-            onPress={() => categoryField.onChange(category)}
-          />
-        ))}
-      </ChipGroup>
-      {canHaveSport(categoryField.value) && (
+      <FormField
+        control={control}
+        name="category"
+        label={t('catalogEditor.activity.category')}
+        renderControl={({value, onChange}) => (
+          <View
+            role="group"
+            aria-label={t('catalogEditor.activity.category')}
+            className="flex-row flex-wrap gap-2">
+            {Object.values(Category).map(category => (
+              <Chip
+                key={category}
+                role="radio"
+                label={t(`categories.${category}`)}
+                icon={APPEARANCE_BY_CATEGORY[category].icon}
+                iconColor={APPEARANCE_BY_CATEGORY[category].tone}
+                isSelected={category === value}
+                onPress={() => onChange(category)}
+              />
+            ))}
+          </View>
+        )}
+      />
+      {selectedCategory === 'tournament' && (
+        <Banner tone="info" icon="trophy" message={t('catalogEditor.activity.tournamentHint')} />
+      )}
+      {canHaveSport(selectedCategory) && (
         <FormSelectField
           control={control}
           name="sport"

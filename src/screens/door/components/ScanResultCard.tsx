@@ -6,8 +6,10 @@ import {Button} from '../../../components/controls/Button';
 import {AppText, type AppTextProps} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
 import {Icon} from '../../../components/primitives/Icon';
+import {MemberBadges} from '../../../components/roster/MemberBadges';
 import type {TicketCheck} from '../../../hooks/checkIn/ticketCheck';
 import {formatRelativeDateTime} from '../../../i18n/formatters';
+import type {StaffRoster} from '../../../services/generated/models';
 import {getServerTime} from '../../../services/serverClock';
 import {ThemeProvider, useTheme} from '../../../theme/ThemeProvider';
 import {describeCheck} from '../scanMessages';
@@ -20,16 +22,22 @@ function ResultLine(textProps: AppTextProps) {
 
 interface ScanResultCardProps {
   result: TicketCheck;
-  /** When the cached roster was read from the server. */
-  syncedAt: string;
+  /** The cached roster, which gives the sync time and a team's flags. */
+  roster: StaffRoster;
   onDismiss: () => void;
 }
 
-export function ScanResultCard({result, syncedAt, onDismiss}: ScanResultCardProps) {
+export function ScanResultCard({
+  result,
+  roster: {syncedAt, entries},
+  onDismiss,
+}: ScanResultCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {color, icon} = getScanSignal(result.outcome);
   const {heading, reason, party} = describeCheck(result);
+  const {booking} = result;
+  const isValidTeam = booking?.kind === 'team' && reason === undefined;
   const offlineLabel =
     result.outcome === 'checked_in'
       ? t('door.result.savedOffline')
@@ -47,8 +55,16 @@ export function ScanResultCard({result, syncedAt, onDismiss}: ScanResultCardProp
           <ResultLine variant="subheading" weight="Medium">
             {party}
           </ResultLine>
+          {isValidTeam && (
+            <View className="self-stretch rounded-input bg-surface p-3">
+              <MemberBadges
+                members={booking.members}
+                flags={entries.find(entry => entry.bookingId === booking.id)}
+              />
+            </View>
+          )}
           <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
-            {result.booking && <AudienceBadge audience={result.booking.audience} />}
+            {booking && <AudienceBadge audience={booking.audience} />}
             {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
           </View>
         </View>

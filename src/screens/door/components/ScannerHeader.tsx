@@ -8,6 +8,7 @@ import {AppText} from '../../../components/primitives/AppText';
 import {Icon} from '../../../components/primitives/Icon';
 import type {IconName} from '../../../components/primitives/icons';
 import {Touchable} from '../../../components/primitives/Touchable';
+import {formatCheckInCount} from '../../../components/roster/CheckInProgress';
 import {formatStartAndArea} from '../../../components/roster/RosterSummary';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {useTopInset} from '../../../hooks/layout/useTopInset';
@@ -21,7 +22,6 @@ function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const queuedCount = useScanQueueStore(({queue}) => queue.length);
-  const {checkedInCount, booked} = session;
   const syncLabel = joinDetails([
     isOffline && t('door.sync.offline'),
     queuedCount > 0 && t('door.sync.pending', {queuedCount}),
@@ -43,7 +43,7 @@ function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
 
   return (
     <View className="flex-row flex-wrap justify-center gap-2">
-      {renderPill('people', t('door.checkedInOfBooked', {checkedInCount, booked}))}
+      {renderPill('people', formatCheckInCount(session))}
       {syncLabel !== '' && renderPill(isOffline ? 'offline' : 'refresh', syncLabel)}
       {conflicts.length > 0 &&
         renderPill('warning', t('door.conflicts.count', {count: conflicts.length}))}

@@ -5,13 +5,13 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ActionBar} from '../../../components/layout/ActionBar';
+import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
 import {Screen} from '../../../components/layout/Screen';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useDeviceServices} from '../../../device/DeviceServicesContext';
 import {useStaffRoster} from '../../../hooks/checkIn/useStaffRoster';
 import type {RosterSession} from '../../../services/generated/models';
 import {applyOpacity, COLORS_BY_SCHEME} from '../../../theme/colors';
-import {RecordPlaceholder} from '../../staff/components/RecordPlaceholder';
 import {useCamera} from '../hooks/useCamera';
 import {useScanner} from '../hooks/useScanner';
 import {CodeEntrySheet} from './CodeEntrySheet';
@@ -78,11 +78,7 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
           <Viewfinder outcome={result?.outcome} isChecking={isChecking} />
         )}
         {result && (
-          <ScanResultCard
-            result={result}
-            syncedAt={roster.syncedAt}
-            onDismiss={scanner.clearResult}
-          />
+          <ScanResultCard result={result} roster={roster} onDismiss={scanner.clearResult} />
         )}
       </ScrollView>
       <ActionBar isPlain>

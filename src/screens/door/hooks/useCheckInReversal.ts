@@ -19,7 +19,7 @@ interface CheckInReversal {
 export function useCheckInReversal(): CheckInReversal {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
-  const [{bookingId, attendeeName}, setEntry] = useState({bookingId: '', attendeeName: ''});
+  const [{bookingId, name}, setEntry] = useState({bookingId: '', name: ''});
   const isOffline = useIsOffline();
   // A queued scan may have reached the server, so removing it from the queue would not undo it.
   const isUnavailable = useIsQueued(bookingId) || isOffline;
@@ -30,15 +30,13 @@ export function useCheckInReversal(): CheckInReversal {
 
   return {
     openConfirmation(entry) {
-      setEntry(entry);
+      setEntry({bookingId: entry.bookingId, name: entry.teamName ?? entry.attendeeName});
       action.openConfirmation();
     },
     sheetProps: {
       ...action.sheetProps,
       title: t('door.undo.title'),
-      message: isUnavailable
-        ? t('door.undo.offline')
-        : t('door.undo.message', {name: attendeeName}),
+      message: isUnavailable ? t('door.undo.offline') : t('door.undo.message', {name}),
       confirmLabel: t('door.undo.confirm'),
       isConfirmDisabled: isUnavailable,
       isDestructive: true,

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {ActionBar} from '../../../components/layout/ActionBar';
+import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {deleteActivity, useGetStaffActivity} from '../../../services/generated/staff';
 import {DeleteButton} from '../components/DeleteButton';
-import {RecordPlaceholder} from '../components/RecordPlaceholder';
 import {ActivitySessionList} from './components/ActivitySessionList';
 import {ActivitySummaryCard} from './components/ActivitySummaryCard';
 import {PublishButton, UnpublishButton} from './components/PublicationButtons';

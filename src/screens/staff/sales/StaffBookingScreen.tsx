@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
+import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
+import {RecordScreen} from '../../../components/layout/RecordScreen';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {AppText} from '../../../components/primitives/AppText';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {useGetStaffBooking} from '../../../services/generated/staff';
-import {RecordPlaceholder} from '../components/RecordPlaceholder';
-import {RecordScreen} from '../components/RecordScreen';
 import {BookingSummaryCard} from './components/BookingSummaryCard';
 import {CustomerCard} from './components/CustomerCard';
 import {PaymentCard} from './components/PaymentCard';

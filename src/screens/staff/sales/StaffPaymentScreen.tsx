@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {MenuCard, MenuRow} from '../../../components/layout/MenuRow';
+import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
+import {RecordScreen} from '../../../components/layout/RecordScreen';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {useGetStaffPayment} from '../../../services/generated/staff';
-import {RecordPlaceholder} from '../components/RecordPlaceholder';
-import {RecordScreen} from '../components/RecordScreen';
 import {CustomerCard} from './components/CustomerCard';
 import {PaymentCard} from './components/PaymentCard';
 import {getPaymentPollInterval} from './paymentPolling';

@@ -18,6 +18,8 @@ import {SalesFields} from './components/SalesFields';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {TimeChange} from './components/TimeChange';
 import {TimeFields} from './components/TimeFields';
+import {TournamentFields} from './components/TournamentFields';
+import {hasBookings} from './sessionCounts';
 import {
   NO_REPEAT,
   type SessionForm,
@@ -25,6 +27,7 @@ import {
   type SessionFormValues,
   sessionSchema,
 } from './sessionSchema';
+import {buildTournamentValues} from './tournamentSchema';
 
 const TIME_FIELDS = ['day', 'time', 'durationMin'] as const;
 
@@ -35,6 +38,7 @@ function buildFormValues(session: StaffSession): SessionFormValues {
     durationMin: String(session.durationMin),
     capacity: String(session.capacity),
     priceFils: formatDinars(session.priceFils),
+    tournament: session.tournament ? buildTournamentValues(session.tournament) : undefined,
     repeat: NO_REPEAT,
   };
 }
@@ -42,7 +46,7 @@ function buildFormValues(session: StaffSession): SessionFormValues {
 function EditSessionForm({session, onReload}: {session: StaffSession; onReload: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const hasBookers = session.takenCount > 0;
+  const hasBookers = hasBookings(session);
   const defaultValues = buildFormValues(session);
   const form: SessionForm = useForm({
     resolver: zodResolver(sessionSchema),
@@ -53,9 +57,16 @@ function EditSessionForm({session, onReload}: {session: StaffSession; onReload: 
     return TIME_FIELDS.some(field => String(values[field]) !== defaultValues[field]);
   }
 
-  function saveSession({day, time, durationMin, capacity, priceFils}: SessionFormOutput) {
+  function saveSession({
+    day,
+    time,
+    durationMin,
+    capacity,
+    priceFils,
+    tournament,
+  }: SessionFormOutput) {
     const {id, version} = session;
-    return updateSession(id, {day, time, durationMin, capacity, priceFils, version});
+    return updateSession(id, {day, time, durationMin, capacity, priceFils, tournament, version});
   }
 
   function finishEdit() {
@@ -81,7 +92,11 @@ function EditSessionForm({session, onReload}: {session: StaffSession; onReload: 
       <SectionHeader title={t('staff.session.timeSection')} />
       {hasBookers && <Banner tone="info" icon="bell" message={t('staff.session.move.notice')} />}
       <TimeFields form={form} />
-      <SalesFields form={form} takenCount={session.takenCount} />
+      {session.tournament ? (
+        <TournamentFields form={form} hasSales={hasBookers} />
+      ) : (
+        <SalesFields form={form} takenCount={session.takenCount} />
+      )}
     </EditorScreen>
   );
 }

@@ -16,7 +16,9 @@ import {RepeatFields} from './components/RepeatFields';
 import {SalesFields} from './components/SalesFields';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {TimeFields} from './components/TimeFields';
+import {TournamentFields} from './components/TournamentFields';
 import {buildWeeklyRepeat, NO_REPEAT, type SessionForm, sessionSchema} from './sessionSchema';
+import {NEW_TOURNAMENT_VALUES} from './tournamentSchema';
 
 /** Returns `requestedDay`, or tomorrow if it is missing or past. */
 function getInitialDay(requestedDay: string | undefined) {
@@ -29,6 +31,7 @@ function getInitialDay(requestedDay: string | undefined) {
 function NewSessionForm({activity, day}: {activity: StaffActivity; day?: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isTournament = activity.category === 'tournament';
   const form: SessionForm = useForm({
     resolver: zodResolver(sessionSchema),
     defaultValues: {
@@ -36,7 +39,9 @@ function NewSessionForm({activity, day}: {activity: StaffActivity; day?: string}
       time: '18:00',
       durationMin: '60',
       capacity: '',
-      priceFils: '',
+      // A tournament's fees replace the price.
+      priceFils: isTournament ? '0' : '',
+      tournament: isTournament ? NEW_TOURNAMENT_VALUES : undefined,
       repeat: NO_REPEAT,
     },
   });
@@ -60,7 +65,7 @@ function NewSessionForm({activity, day}: {activity: StaffActivity; day?: string}
       <SessionActivityCard activity={activity} />
       <SectionHeader title={t('staff.session.timeSection')} />
       <TimeFields form={form} />
-      <SalesFields form={form} />
+      {isTournament ? <TournamentFields form={form} /> : <SalesFields form={form} />}
       <RepeatFields form={form} />
     </EditorScreen>
   );

@@ -6,20 +6,21 @@ import {ActionBar} from '../../../components/layout/ActionBar';
 import {Card, Divider} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/layout/DetailRow';
 import {MenuCard, MenuRow} from '../../../components/layout/MenuRow';
+import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
+import {RecordScreen} from '../../../components/layout/RecordScreen';
 import {AppText} from '../../../components/primitives/AppText';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {formatPrice} from '../../../i18n/formatters';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {deleteSession, useGetStaffSession} from '../../../services/generated/staff';
 import {DeleteButton} from '../components/DeleteButton';
-import {RecordPlaceholder} from '../components/RecordPlaceholder';
-import {RecordScreen} from '../components/RecordScreen';
 import {AttendanceCard} from './components/AttendanceCard';
 import {CancelSessionRow} from './components/CancelSessionRow';
 import {OccupancyCard} from './components/OccupancyCard';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {SessionTimeRows} from './components/SessionTimeRows';
 import {getHoldPollInterval} from './hooks/useLiveCounts';
+import {hasBookings} from './sessionCounts';
 
 export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'StaffSession'>) {
   const {t} = useTranslation();
@@ -44,7 +45,7 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
       title={t('staff.session.title')}
       query={query}
       headerAction={
-        session.takenCount === 0 &&
+        !hasBookings(session) &&
         session.status !== 'cancelled' && (
           <DeleteButton recordType="session" deleteRecord={() => deleteSession(sessionId)} />
         )
@@ -77,11 +78,21 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
           label={t('staff.session.capacity')}
           value={t('units.places', {count: session.capacity})}
         />
-        <DetailRow
-          label={t('staff.session.price')}
-          value={formatPrice(session.priceFils)}
-          valueColor="accent"
-        />
+        {session.tournament ? (
+          <DetailRow
+            label={t('staff.tournament.teamSize')}
+            value={t('staff.tournament.teamSizeRange', {
+              teamMin: session.tournament.teamMin,
+              teamMax: session.tournament.teamMax,
+            })}
+          />
+        ) : (
+          <DetailRow
+            label={t('staff.session.price')}
+            value={formatPrice(session.priceFils)}
+            valueColor="accent"
+          />
+        )}
         <DetailRow
           label={t('staff.session.statusLabel')}
           value={t(`staff.session.status.${session.status}`)}
@@ -96,7 +107,7 @@ export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'St
         />
         {session.status === 'scheduled' && <CancelSessionRow sessionId={sessionId} />}
       </MenuCard>
-      {session.takenCount > 0 && (
+      {hasBookings(session) && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('staff.session.delete.unavailable')}
         </AppText>

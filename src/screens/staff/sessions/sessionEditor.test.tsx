@@ -3,7 +3,12 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {buildRefusal} from '../../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../../testing/fakeNetwork';
 import {renderApp} from '../../../testing/renderApp';
-import {buildStaffActivity, buildStaffSession, STAFF_USER} from '../../../testing/staffBuilders';
+import {
+  buildStaffActivity,
+  buildStaffSession,
+  buildStaffTournament,
+  STAFF_USER,
+} from '../../../testing/staffBuilders';
 
 const SESSION_URL = '/staff/sessions/session-1';
 
@@ -92,4 +97,44 @@ it('requires a weekday for a weekly repeat', async () => {
   await pressSave();
 
   expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
+});
+
+describe('a tournament with one team', () => {
+  beforeEach(async () => {
+    const tournament = buildStaffTournament({registeredTeams: 1});
+    fakeApi.onGet(SESSION_URL).reply(200, buildStaffSession({tournament}));
+    await renderApp('EditSession', {sessionId: 'session-1'}, {user: STAFF_USER});
+    await screen.findByLabelText('Fee per team');
+  });
+
+  it('refuses a maximum size below the minimum', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Maximum size'), '٢');
+    await pressSave();
+
+    expect(screen.getByText('Can’t be below the minimum.')).toBeOnTheScreen();
+  });
+
+  it('requires the fee of an open role', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Fee per player'), '');
+    await pressSave();
+
+    expect(screen.getByText('Enter a price, or 0 if it’s free.')).toBeOnTheScreen();
+  });
+
+  it('saves a closed role without a fee', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Fee per player'), '');
+    await userEvent.press(screen.getByRole('switch', {name: /Solo players/}));
+    await pressSave();
+
+    expect(getRequestBodies('put', SESSION_URL)).toMatchObject([
+      {tournament: {isPlayerOpen: false, playerFeeFils: 0, teamFeeFils: 40_000}},
+    ]);
+  });
+
+  it('asks before it is moved', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Duration'), '60');
+    await pressSave();
+
+    expect(screen.getByText('Move this session?')).toBeOnTheScreen();
+  });
 });

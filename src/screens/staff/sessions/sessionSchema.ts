@@ -4,11 +4,11 @@ import * as z from 'zod';
 
 import {Weekday, type WeeklyRepeat} from '../../../services/generated/models';
 import {buildIntegerSchema, priceSchema} from '../../../utils/validation/numbers';
+import {MAX_CAPACITY, tournamentSchema} from './tournamentSchema';
 
 const {t} = i18next;
 
 const MAX_DURATION_MIN = 7 * 24 * 60;
-const MAX_CAPACITY = 10_000;
 
 export const sessionSchema = z.object({
   day: z.string(),
@@ -16,6 +16,7 @@ export const sessionSchema = z.object({
   durationMin: buildIntegerSchema(1, MAX_DURATION_MIN),
   capacity: buildIntegerSchema(1, MAX_CAPACITY),
   priceFils: priceSchema,
+  tournament: tournamentSchema.optional(),
   repeat: z
     .object({isEnabled: z.boolean(), weekdays: z.array(z.enum(Weekday)), until: z.string()})
     .refine(({isEnabled, weekdays}) => !isEnabled || weekdays.length > 0, {

@@ -30,7 +30,9 @@ import {SessionCard} from '../../sessions/components/SessionCard';
 const PERIODS = ['upcoming', 'past'] as const;
 
 function SessionListItem({session}: {session: StaffSession}) {
-  const {startsAt, endsAt, priceFils} = session;
+  const {t} = useTranslation();
+  const {startsAt, endsAt, priceFils, tournament} = session;
+  const price = formatPrice(priceFils);
 
   return (
     <SessionCard session={session}>
@@ -39,7 +41,10 @@ function SessionListItem({session}: {session: StaffSession}) {
         <View className="flex-1">
           <AppText variant="label">{formatTimeRange(startsAt, endsAt)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {joinDetails([formatDateWithYear(startsAt), formatPrice(priceFils)])}
+            {joinDetails([
+              formatDateWithYear(startsAt),
+              tournament ? t('staff.tournament.lowestFee', {price}) : price,
+            ])}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {formatOccupancy(session)}

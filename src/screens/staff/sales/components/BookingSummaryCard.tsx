@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {formatBookingLabel} from '../../../../components/activity/bookingLabel';
 import {Card, Divider} from '../../../../components/layout/Card';
 import {DetailRow} from '../../../../components/layout/DetailRow';
 import {MenuRow} from '../../../../components/layout/MenuRow';
@@ -47,7 +48,11 @@ export function BookingSummaryCard({booking}: {booking: StaffBooking}) {
           label={t('staff.session.timeSection')}
           value={formatDateTime(session.startsAt)}
         />
-        <DetailRow label={t('staffSales.booking.places')} value={String(booking.qty)} />
+        {booking.kind === 'session' ? (
+          <DetailRow label={t('staffSales.booking.places')} value={String(booking.qty)} />
+        ) : (
+          <DetailRow label={t('staffSales.booking.role')} value={formatBookingLabel(booking)} />
+        )}
         {ticketCode !== null && (
           <DetailRow
             label={t('staffSales.booking.ticketCode')}

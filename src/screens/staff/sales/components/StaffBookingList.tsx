@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {formatBookingLabel} from '../../../../components/activity/bookingLabel';
 import {usePagedQuery} from '../../../../hooks/lists/usePagedQuery';
 import {formatDateTime, getLocalizedText, joinDetails} from '../../../../i18n/formatters';
 import type {ListStaffBookingsParams} from '../../../../services/generated/models';
@@ -19,7 +19,6 @@ interface StaffBookingListProps {
 }
 
 export function StaffBookingList({filters, emptyState}: StaffBookingListProps) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const query = usePagedQuery({
     queryKey: getListStaffBookingsQueryKey(filters),
@@ -36,7 +35,7 @@ export function StaffBookingList({filters, emptyState}: StaffBookingListProps) {
           title={getLocalizedText(booking.session.activity, 'title')}
           details={joinDetails([
             formatDateTime(booking.session.startsAt),
-            t('units.places', {count: booking.qty}),
+            formatBookingLabel(booking),
           ])}
           badge={<StaffBookingBadge booking={booking} />}
           amountFils={booking.amountFils}

@@ -14,12 +14,15 @@ import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 
 function CancellationPreview({preview}: {preview: SessionCancellationPreview}) {
   const {t} = useTranslation();
-  const {personCount, placeCount, holdCount, credits, refundFils} = preview;
+  const {personCount, placeCount, teamCount, holdCount, credits, refundFils} = preview;
 
   return (
     <SheetDetails>
       <DetailRow label={t('staff.session.cancel.people')} value={String(personCount)} />
       <DetailRow label={t('staff.session.cancel.places')} value={String(placeCount)} />
+      {teamCount > 0 && (
+        <DetailRow label={t('door.roster.groups.team')} value={String(teamCount)} />
+      )}
       {holdCount > 0 && (
         <DetailRow label={t('staff.session.cancel.holds')} value={String(holdCount)} />
       )}

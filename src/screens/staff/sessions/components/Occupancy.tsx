@@ -5,24 +5,39 @@ import {getAvailabilityTone} from '../../../../components/activity/SpotsLeft';
 import {ProgressRing} from '../../../../components/primitives/ProgressRing';
 import {joinDetails} from '../../../../i18n/formatters';
 import type {StaffSession} from '../../../../services/generated/models';
+import {countHolds} from '../sessionCounts';
 
 const {t} = i18next;
 
-/** "6 of 8 booked", "Full · 8 of 8 booked" or "Cancelled" */
-export function formatOccupancy({
-  status,
-  booked,
-  heldCount,
-  capacity,
-  spotsLeft,
-}: StaffSession): string {
+/** Returns the `capacity` and `spotsLeft` of a session, where a team counts as one place. */
+function getAvailability({capacity, spotsLeft, takenCount, tournament}: StaffSession) {
+  if (!tournament) {
+    return {capacity, spotsLeft};
+  }
+  const totalCapacity = capacity + tournament.maxTeams;
+  return {
+    capacity: totalCapacity,
+    spotsLeft: totalCapacity - takenCount - tournament.registeredTeams,
+  };
+}
+
+/** "6 of 8 booked", "Full · 8 of 8 booked", "3 of 4 teams · 6 of 8 places" or "Cancelled" */
+export function formatOccupancy(session: StaffSession): string {
+  const {status, booked, capacity, tournament} = session;
+  const {spotsLeft} = getAvailability(session);
+  const heldCount = countHolds(session);
   if (status === 'cancelled') {
     return t('staff.session.status.cancelled');
   }
   return joinDetails([
     status === 'completed' && t('staff.session.status.completed'),
     status === 'scheduled' && spotsLeft === 0 && t('common.full'),
-    t('staff.session.bookedOfCapacity', {booked, capacity}),
+    tournament &&
+      t('staff.tournament.teamsOfLimit', {
+        confirmedTeams: tournament.confirmedTeams,
+        maxTeams: tournament.maxTeams,
+      }),
+    t(`staff.${tournament ? 'tournament' : 'session'}.bookedOfCapacity`, {booked, capacity}),
     heldCount > 0 && t('staff.session.heldCount', {heldCount}),
   ]);
 }
@@ -34,14 +49,14 @@ interface OccupancyRingProps {
 }
 
 export function OccupancyRing({session, size, children}: OccupancyRingProps) {
-  const {status, spotsLeft, capacity} = session;
+  const {spotsLeft, capacity} = getAvailability(session);
 
   return (
     <ProgressRing
       size={size}
       strokeWidth={Math.max(4, size / 10)}
       fraction={1 - spotsLeft / capacity}
-      tone={status === 'scheduled' ? getAvailabilityTone(spotsLeft, capacity) : 'accent'}>
+      tone={session.status === 'scheduled' ? getAvailabilityTone(spotsLeft, capacity) : 'accent'}>
       {children}
     </ProgressRing>
   );

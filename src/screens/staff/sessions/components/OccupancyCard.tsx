@@ -6,11 +6,19 @@ import type {StaffSession} from '../../../../services/generated/models';
 import {Statistic} from '../../components/Statistic';
 import {useLiveCounts} from '../hooks/useLiveCounts';
 import {OccupancyRing} from './Occupancy';
+import {RoleCounts} from './RoleCounts';
 
 export function OccupancyCard({session}: {session: StaffSession}) {
   const {t} = useTranslation();
   useLiveCounts(session);
 
+  if (session.tournament) {
+    return (
+      <GradientCard startTone="accent" endTone="brand" className="gap-3 p-4">
+        <RoleCounts tournament={session.tournament} takenCount={session.takenCount} />
+      </GradientCard>
+    );
+  }
   return (
     <GradientCard
       startTone="accent"

@@ -2,21 +2,30 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {useLiveAvailability} from '../../../../hooks/live/useLiveAvailability';
-import type {StaffSession} from '../../../../services/generated/models';
+import type {SessionAvailability, StaffSession} from '../../../../services/generated/models';
 import {invalidatePaths} from '../../../../services/queryClient';
+import {countHolds} from '../sessionCounts';
 
 const HOLD_POLL_INTERVAL_MS = 5000;
 
 /** Returns a `refetchInterval`. Paying for a hold changes `booked` but not the live `spotsLeft`. */
 export function getHoldPollInterval(sessions: StaffSession[]): number | false {
-  return sessions.some(session => session.heldCount > 0) && HOLD_POLL_INTERVAL_MS;
+  return sessions.some(session => countHolds(session) > 0) && HOLD_POLL_INTERVAL_MS;
+}
+
+/** Returns a comparable value. A tournament's live `spotsLeft` includes teams, so roles are used. */
+function serializeSpotsLeft({spotsLeft, tournament}: SessionAvailability) {
+  const offers = tournament
+    ? [tournament.team, tournament.player, tournament.supporter]
+    : [{spotsLeft}];
+  return offers.map(offer => offer.spotsLeft).join();
 }
 
 /** Refetches the queries that contain `session` when its live availability differs from it. */
 export function useLiveCounts(session: StaffSession): void {
   const queryClient = useQueryClient();
-  const {spotsLeft} = useLiveAvailability(session);
-  const isOutdated = spotsLeft !== session.spotsLeft;
+  const spotsLeft = serializeSpotsLeft(useLiveAvailability(session));
+  const isOutdated = spotsLeft !== serializeSpotsLeft(session);
 
   useEffect(() => {
     if (isOutdated) {

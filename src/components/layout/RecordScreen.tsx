@@ -2,13 +2,13 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
-import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
-import {Screen} from '../../../components/layout/Screen';
-import {ScreenHeader} from '../../../components/layout/ScreenHeader';
-import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
-import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
-import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
+import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
+import {useRefreshControl} from '../../hooks/lists/useRefreshControl';
+import {ErrorBanner} from '../feedback/ErrorBanner';
+import {OfflineBanner} from '../feedback/OfflineBanner';
+import {Screen} from './Screen';
+import {ScreenHeader} from './ScreenHeader';
+import {ScreenScrollView} from './ScreenScrollView';
 
 interface RecordScreenProps {
   title: string;

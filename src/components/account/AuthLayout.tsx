@@ -2,14 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, type ButtonProps} from '../../../components/controls/Button';
-import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
-import {ActionBar} from '../../../components/layout/ActionBar';
-import {Screen} from '../../../components/layout/Screen';
-import {ScreenHeader} from '../../../components/layout/ScreenHeader';
-import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
-import {AppText} from '../../../components/primitives/AppText';
-import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
+import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
+import {Button, type ButtonProps} from '../controls/Button';
+import {OfflineBanner} from '../feedback/OfflineBanner';
+import {ActionBar} from '../layout/ActionBar';
+import {Screen} from '../layout/Screen';
+import {ScreenHeader} from '../layout/ScreenHeader';
+import {ScreenScrollView} from '../layout/ScreenScrollView';
+import {AppText} from '../primitives/AppText';
 
 interface AuthLayoutProps {
   title: string;
@@ -18,7 +18,7 @@ interface AuthLayoutProps {
   children: ReactNode;
 }
 
-/** One step of signing in. */
+/** One step of signing in or of changing a phone or an e-mail. */
 export function AuthLayout({title, description, submitButton, children}: AuthLayoutProps) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();

@@ -1,8 +1,8 @@
-import {ErrorState} from '../../../components/feedback/ErrorState';
-import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
-import {Screen} from '../../../components/layout/Screen';
-import {ScreenHeader} from '../../../components/layout/ScreenHeader';
-import type {ApiError} from '../../../services/apiError';
+import type {ApiError} from '../../services/apiError';
+import {ErrorState} from '../feedback/ErrorState';
+import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {Screen} from './Screen';
+import {ScreenHeader} from './ScreenHeader';
 
 interface RecordPlaceholderProps {
   title: string;
