@@ -11,7 +11,7 @@ import {
   FAHAD,
   fillMemberSheet,
 } from './support/registration';
-import {createUser, getLatestCode} from './support/server';
+import {advanceClock, createUser, getLatestCode} from './support/server';
 import {openSheet} from './support/sheets';
 
 function pressButton(page: Page, name: string) {
@@ -29,7 +29,7 @@ async function openRegistration(api: APIRequestContext, page: Page, roleName: st
 }
 
 async function verifyContact(api: APIRequestContext, page: Page, destination: string) {
-  await page.getByRole('textbox').fill(destination);
+  await page.getByRole('textbox', {name: /number|mail/i}).fill(destination);
   await pressButton(page, 'Send code');
   await expect(page.getByLabel('6-digit code')).toBeAttached();
   await page.getByLabel('6-digit code').fill(await getLatestCode(api));
@@ -99,6 +99,8 @@ test('a supporter books up to four places', async ({api, page, t}) => {
 
 test('an invited member who signs up afterwards finds the team', async ({api, page}) => {
   await createTeam(api, (await createUser(api)).id, (await createTournament(api)).id);
+  // Sends the invitations, so that the sign-in code is the latest SMS.
+  await advanceClock(api, 1);
   await openApp(page);
 
   await pressButton(page, 'Continue with phone');

@@ -1,4 +1,3 @@
-import {getTicketQrCode} from '../support/checkout';
 import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, openApp} from '../support/phone';
 import {addMember, BADER, createTeam, createTournament} from '../support/registration';
@@ -52,7 +51,7 @@ test('the captain’s ticket and team', async ({api, apiUrl, page, saveScreensho
   await createTeam(api, captain.id, (await createTournament(api)).id);
   await openApp(page, '/bookings', captain.token);
   await page.getByRole('button', {name: t('bookings.showTicket')}).click();
-  await expect(getTicketQrCode(page)).toBeVisible();
+  await expect(page.getByRole('img', {name: t('bookings.ticket.qrCode')})).toBeVisible();
   await saveScreenshot('tournaments/ticket');
 
   await page.getByRole('button', {name: t('tournaments.team.title')}).click();
