@@ -1,8 +1,10 @@
 """Session, booking and payment rows in the state that a real checkout leaves them in."""
 
 from datetime import datetime, timedelta
+from random import Random
 
 from dev.demo.content import build_demo_id
+from dev.demo.logins import DEMO_LOGINS
 from dev.demo.schedule import PlannedBooking, PlannedSession
 from yamaa.bookings.holds import HOLD_DURATION
 from yamaa.bookings.tickets import TicketKeys, issue_ticket
@@ -11,7 +13,9 @@ from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.users import User
 
-BOOKING_AGE = timedelta(days=2)
+LOGIN_BOOKING_AGE = timedelta(days=2)
+# The other bookings are spread over this period, which gives the sales report a value for each day.
+MAX_BOOKING_AGE = timedelta(days=30)
 ARRIVAL_LEAD_TIME = timedelta(minutes=10)
 
 
@@ -38,7 +42,9 @@ def build_booking(
     current_time: datetime,
 ) -> Booking:
     booking_id = build_demo_id("booking", session.id, user.phone)
-    created_at = min(current_time, session.starts_at) - BOOKING_AGE
+    random_age = MAX_BOOKING_AGE * Random(booking_id.int).random()
+    age = LOGIN_BOOKING_AGE if plan.login in DEMO_LOGINS else random_age
+    created_at = min(current_time, session.starts_at) - age
     booking = Booking(
         id=booking_id,
         user_id=user.id,

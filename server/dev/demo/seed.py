@@ -6,12 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo import catalog, rows
 from dev.demo.account_history import insert_account_history
 from dev.demo.attendance import plan_attendance
+from dev.demo.audit import insert_audit_entries
 from dev.demo.content import DemoActivity, load_activities
 from dev.demo.logins import NOURA
 from dev.demo.packages import insert_packages
 from dev.demo.schedule import PlannedSession, plan_bookings, plan_sessions
 from dev.demo.tournaments import insert_tournaments
 from dev.demo.users import get_or_create_users
+from dev.demo.waitlists import insert_waitlists
 from dev.purchases import add_captured_payment
 from yamaa.bookings.tickets import TicketKeys
 from yamaa.dependencies import AppContext
@@ -41,6 +43,8 @@ async def seed_demo_data(context: AppContext) -> None:
             db_session, context, session_plans, users_by_phone, current_time
         )
         await insert_tournaments(db_session, context, users_by_phone, current_time)
+        await insert_waitlists(db_session, session_plans, users_by_phone, current_time)
+        await insert_audit_entries(db_session, session_plans, users_by_phone, current_time)
 
 
 async def plan_missing_sessions(

@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import Depends, FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 from starlette.types import Lifespan
@@ -16,17 +17,23 @@ from yamaa.app_settings.router import router as app_settings_router
 from yamaa.auth.dependencies import require_staff_user
 from yamaa.auth.router import router as auth_router
 from yamaa.bookings.router import router as bookings_router
+from yamaa.calendar_files.router import router as calendar_router
 from yamaa.catalog.router import router as catalog_router
 from yamaa.catalog.staff_router import router as staff_catalog_router
 from yamaa.check_ins.coach_router import router as coach_router
 from yamaa.check_ins.staff_router import router as check_ins_router
 from yamaa.checkout.router import router as checkout_router
+from yamaa.checkout.waitlist_router import router as waitlist_joining_router
 from yamaa.core import error_responses
 from yamaa.core.errors import ApiError
 from yamaa.core.server_time import ServerTimeMiddleware
 from yamaa.core.settings import Settings
 from yamaa.customer_service.bookings_router import router as staff_bookings_router
 from yamaa.customer_service.payments_router import router as staff_payments_router
+from yamaa.downloads.links import InvalidLinkError
+from yamaa.downloads.responses import handle_invalid_link
+from yamaa.exports.router import file_router as export_files_router
+from yamaa.exports.router import link_router as export_links_router
 from yamaa.favourites.router import router as favourites_router
 from yamaa.health.router import router as health_router
 from yamaa.inbox.router import router as inbox_router
@@ -40,10 +47,15 @@ from yamaa.packages.staff_router import router as staff_packages_router
 from yamaa.payments.router import router as payments_router
 from yamaa.profiles.router import router as profiles_router
 from yamaa.progress.router import router as progress_router
+from yamaa.reports.router import router as reports_router
 from yamaa.roles.router import router as roles_router
 from yamaa.runtime import open_app_context
+from yamaa.scheduling.publication_router import router as publication_router
 from yamaa.scheduling.router import router as scheduling_router
+from yamaa.sharing.covers import COVERS_DIRECTORY, COVERS_PATH
+from yamaa.sharing.router import router as sharing_router
 from yamaa.teams.router import router as teams_router
+from yamaa.waitlist.router import router as waitlist_router
 
 MAX_BODY_BYTES = 256 * 1024
 
@@ -66,15 +78,23 @@ ROUTERS = (
     deletion_router,
     deletion_page_router,
     app_settings_router,
+    waitlist_router,
+    waitlist_joining_router,
+    calendar_router,
+    export_files_router,
+    sharing_router,
 )
 STAFF_ROUTERS = (
     staff_catalog_router,
+    publication_router,
     scheduling_router,
     media_router,
     roles_router,
     staff_packages_router,
     staff_bookings_router,
     check_ins_router,
+    reports_router,
+    export_links_router,
 )
 
 
@@ -91,6 +111,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"4XX": {"model": error_responses.Refusal}},
         exception_handlers={
             ApiError: error_responses.handle_api_error,
+            InvalidLinkError: handle_invalid_link,
             RequestValidationError: error_responses.handle_validation_error,
             exc.OperationalError: error_responses.handle_database_outage,
             exc.TimeoutError: error_responses.handle_database_outage,
@@ -115,6 +136,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     app = create_api(open_resources)
     app.mount(MEDIA_PATH, MediaFiles(directory=settings.media_directory, check_dir=False))
+    app.mount(COVERS_PATH, StaticFiles(directory=COVERS_DIRECTORY))
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(ServerTimeMiddleware, get_time=adapters.clock.get_time)
     return app

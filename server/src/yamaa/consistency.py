@@ -18,16 +18,43 @@ KEPT_PAYMENTS = """(
 # Each query returns the rows that violate an invariant; its columns fill the message.
 QUERY_BY_MESSAGE = {
     "session {id}: booked is {booked} and held_count is {held_count}, "
-    "but its bookings give {booked_sum} and {held_sum}": f"""
+    "but its bookings and offers give {booked_sum} and {held_sum}": f"""
         SELECT * FROM (
             SELECT s.id, s.booked, s.held_count,
                 coalesce(sum(b.qty) FILTER (WHERE b.status IN {BOOKED}), 0) AS booked_sum,
-                coalesce(sum(b.qty) FILTER (WHERE b.status = 'pending_payment'), 0) AS held_sum
+                coalesce(sum(b.qty) FILTER (WHERE b.status = 'pending_payment'), 0) + (
+                    SELECT coalesce(sum(w.qty), 0) FROM waitlist_entries w
+                    WHERE w.session_id = s.id AND w.status = 'offered'
+                ) AS held_sum
             FROM activity_sessions s
             LEFT JOIN bookings b ON b.session_id = s.id AND b.kind <> 'team'
             GROUP BY s.id
         ) totals
         WHERE booked <> booked_sum OR held_count <> held_sum
+    """,
+    "session {id}: waitlist_count is {waitlist_count}, but it has {total} open entries": """
+        SELECT s.id, s.waitlist_count, count(w.id) AS total
+        FROM activity_sessions s
+        LEFT JOIN waitlist_entries w ON w.session_id = s.id AND w.status IN ('waiting', 'offered')
+        GROUP BY s.id
+        HAVING s.waitlist_count <> count(w.id)
+    """,
+    "waitlist entry {id}: waits for {qty} places that are free": """
+        SELECT w.id, w.qty
+        FROM waitlist_entries w JOIN activity_sessions s ON s.id = w.session_id
+        JOIN activities a ON a.id = s.activity_id
+        WHERE w.status = 'waiting' AND a.published AND w.qty <= s.capacity - s.booked - s.held_count
+    """,
+    "waitlist entry {id}: is {status} in a cancelled session": """
+        SELECT w.id, w.status
+        FROM waitlist_entries w JOIN activity_sessions s ON s.id = w.session_id
+        WHERE s.status = 'cancelled' AND w.status IN ('waiting', 'offered')
+    """,
+    "waitlist entry {id}: its offer outlasts the sale of its session": """
+        SELECT w.id
+        FROM waitlist_entries w JOIN activity_sessions s ON s.id = w.session_id
+        JOIN activities a ON a.id = s.activity_id
+        WHERE w.status = 'offered' AND (w.offer_expires_at > s.starts_at OR NOT a.published)
     """,
     "session {id}: checked_in_count is {checked_in_count}, but its bookings give {total}": """
         SELECT s.id, s.checked_in_count, coalesce(sum(b.qty), 0) AS total

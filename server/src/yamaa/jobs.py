@@ -15,12 +15,14 @@ from yamaa.notifications.jobs import send_notifications
 from yamaa.notifications.pushes import send_pushes
 from yamaa.reminders.jobs import send_reminders
 from yamaa.tournaments.jobs import send_member_messages
+from yamaa.waitlist.jobs import advance_waitlists
 
 Job = Callable[[AppContext], Awaitable[None]]
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     reconcile_payments: 5,
     expire_holds: 5,
+    advance_waitlists: 5,
     process_refunds: 5,
     send_notifications: 5,
     send_member_messages: 5,

@@ -18,6 +18,7 @@ from yamaa.models.users import Role, User
 from yamaa.packages.purchases import cancel_purchase, lock_ownerships
 from yamaa.roles.assignment import change_role, lock_roles
 from yamaa.teams.members import leave_team
+from yamaa.waitlist.entries import leave_all_queues
 
 
 async def end_unpaid_items(db_session: AsyncSession, user: User, current_time: datetime) -> None:
@@ -52,6 +53,8 @@ async def delete_account(
     preview = await preview_deletion(db_session, user, current_time)
     if preview.refund_fils != expected_refund_fils:
         raise RefundChangedError(f"expectedRefundFils differs from {preview.refund_fils}")
+    # First, so that the places freed below are not offered to this user.
+    await leave_all_queues(db_session, user, current_time)
     for booking in preview.refunded_bookings:
         await cancel_user_booking(db_session, user, booking.id, current_time)
     for booking in preview.forfeited_bookings:

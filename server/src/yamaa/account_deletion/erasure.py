@@ -12,6 +12,7 @@ from yamaa.models.favourites import Favourite
 from yamaa.models.notifications import Notification
 from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import Gender, User
+from yamaa.models.waitlist import WaitlistEntry
 from yamaa.users.accounts import EARLIEST_DOB
 
 # Reads the same in both languages on a past roster or receipt.
@@ -32,6 +33,7 @@ async def erase_personal_data(db_session: AsyncSession, user: User, current_time
         delete(Reminder).where(Reminder.booking_id.in_(own_booking_ids)),
         delete(VerificationCode).where(VerificationCode.destination.in_([user.phone, user.email])),
         delete(Notification).filter_by(user_id=user.id),
+        delete(WaitlistEntry).filter_by(user_id=user.id),
         delete(Favourite).filter_by(user_id=user.id),
         delete(CreationRequest).filter_by(user_id=user.id),
         delete(AuthSession).filter_by(user_id=user.id),

@@ -8,6 +8,15 @@ from yamaa.core.schemas import ApiModel
 from yamaa.models.notifications import NotificationKind
 
 
+class WaitlistTarget(ApiModel):
+    activity_id: UUID
+    session_id: UUID
+    qty: int
+    offer_expires_at: datetime | None = Field(
+        description="Until then a press opens Checkout; if null or past, it opens the activity."
+    )
+
+
 class NotificationContent(ApiModel):
     id: UUID
     kind: NotificationKind
@@ -15,6 +24,7 @@ class NotificationContent(ApiModel):
     body: str
     booking_id: UUID | None = Field(description="The booking that a press opens.")
     package_ownership_id: UUID | None = Field(description="The package that a press opens.")
+    waitlist: WaitlistTarget | None = Field(description="Set for the `waitlist_` kinds.")
 
 
 class PushNotification(NotificationContent):

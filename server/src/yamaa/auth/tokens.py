@@ -1,4 +1,4 @@
-"""Session tokens, and the short-lived tokens that carry a verification to sign-up or deletion."""
+"""Session tokens, and the short-lived tokens of sign-up, account deletion and downloads."""
 
 from datetime import datetime, timedelta
 from functools import cache
@@ -51,8 +51,14 @@ async def verify_session_token(
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("bearer token is invalid") from error
+    return await get_valid_auth_session(db_session, UUID(claims["jti"]), current_time)
+
+
+async def get_valid_auth_session(
+    db_session: AsyncSession, auth_session_id: UUID, current_time: datetime
+) -> AuthSession:
     auth_session = await db_session.get(
-        AuthSession, UUID(claims["jti"]), options=[joinedload(AuthSession.user)]
+        AuthSession, auth_session_id, options=[joinedload(AuthSession.user)]
     )
     if auth_session is None or auth_session.expires_at < current_time:
         raise UnauthenticatedError("bearer token is expired or revoked")
@@ -112,3 +118,20 @@ def verify_deletion_token(secret_key: SecretStr, token: str, current_time: datet
     if claims is None:
         raise UnauthenticatedError("deletion token is invalid or expired")
     return UUID(claims["sub"])
+
+
+def create_download_token(
+    secret_key: SecretStr, auth_session: AuthSession, path: str, expires_at: datetime
+) -> str:
+    claims = {"aud": path, "sid": str(auth_session.id), "exp": expires_at}
+    return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
+
+
+async def verify_download_token(
+    db_session: AsyncSession, secret_key: SecretStr, token: str, path: str, current_time: datetime
+) -> AuthSession:
+    """Return the sign-in that requested token for path, unless it has ended since."""
+    claims = decode_expiring_token(secret_key, token, path, current_time)
+    if claims is None:
+        raise UnauthenticatedError("download token is invalid or expired")
+    return await get_valid_auth_session(db_session, UUID(claims["sid"]), current_time)

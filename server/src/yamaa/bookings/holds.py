@@ -7,15 +7,17 @@ from sqlalchemy import ColumnElement, exists, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings.errors import BookingAlreadyPaidError, HoldEndedError
-from yamaa.bookings.lifecycle import lock_booking, release_places
+from yamaa.bookings.lifecycle import end_booking, lock_booking, release_places
 from yamaa.catalog import capacity
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingStatus, CancellationReason
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.packages import CreditReason
 from yamaa.models.users import User
+from yamaa.models.waitlist import WaitlistEntry, WaitlistStatus, build_overdue_offer_condition
 from yamaa.packages.credits import adjust_credits
 from yamaa.packages.purchases import lock_ownerships
 from yamaa.tournaments.entries import set_entries_active
+from yamaa.waitlist.offers import advance_queue, end_entry
 
 HOLD_DURATION = timedelta(minutes=10)
 
@@ -33,14 +35,20 @@ def build_overdue_condition(current_time: datetime) -> ColumnElement[bool]:
 
 
 async def place_hold(
-    db_session: AsyncSession, booking: Booking, replaced_hold: Booking | None
+    db_session: AsyncSession,
+    booking: Booking,
+    replaced_hold: Booking | None,
+    offer: WaitlistEntry | None,
 ) -> None:
     """Reserve places in the locked booking.session for the new booking.
 
     booking takes over the expiry time of replaced_hold, so a new checkout cannot extend a hold.
+    It takes its places from replaced_hold and the user's offer before the waitlist gets the rest.
     """
+    if offer:
+        await end_entry(db_session, booking.session, offer, WaitlistStatus.ACCEPTED)
     if replaced_hold:
-        await release_places(
+        await end_booking(
             db_session,
             booking.session,
             replaced_hold,
@@ -51,6 +59,8 @@ async def place_hold(
     else:
         booking.hold_expires_at = booking.created_at + HOLD_DURATION
     await reserve_places(db_session, booking, booking.created_at)
+    if replaced_hold or offer:
+        await advance_queue(db_session, booking.session, booking.created_at)
 
 
 async def reserve_places(
@@ -96,9 +106,12 @@ async def release_user_hold(
 async def expire_overdue_holds(
     db_session: AsyncSession, session_id: UUID, current_time: datetime
 ) -> None:
-    """Release the overdue holds of a session. The session is locked only if it has any."""
+    """Release the overdue holds and offers of a session, which is locked only if it has any."""
     is_overdue = (Booking.session_id == session_id) & build_overdue_condition(current_time)
-    if not await db_session.scalar(select(exists().where(is_overdue))):
+    has_overdue_offer = exists().where(
+        WaitlistEntry.session_id == session_id, build_overdue_offer_condition(current_time)
+    )
+    if not await db_session.scalar(select(exists().where(is_overdue) | has_overdue_offer)):
         return
     session = await capacity.lock_session(db_session, session_id)
     await expire_holds_of_locked_session(db_session, session, current_time)
@@ -110,7 +123,7 @@ async def expire_holds_of_locked_session(
     current_time: datetime,
     other_ownership_id: UUID | None = None,
 ) -> None:
-    """Release the overdue holds of session.
+    """Release the overdue holds and offers of session, and offer all their places together.
 
     other_ownership_id is a package that the caller changes next. It is locked together with the
     packages of the holds, to keep the lock order.
@@ -120,9 +133,8 @@ async def expire_holds_of_locked_session(
     ownership_ids = [hold.package_ownership_id for hold in overdue_holds]
     await lock_ownerships(db_session, [other_ownership_id, *ownership_ids])
     for hold in overdue_holds:
-        await release_places(
-            db_session, session, hold, CancellationReason.HOLD_EXPIRED, current_time
-        )
+        await end_booking(db_session, session, hold, CancellationReason.HOLD_EXPIRED, current_time)
+    await advance_queue(db_session, session, current_time)
 
 
 async def void_expired_holds(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -16,10 +16,12 @@ from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.packages import CreditReason
 from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
+from yamaa.models.waitlist import WaitlistEntry
 from yamaa.packages.credits import adjust_credits
 from yamaa.reminders.rescheduling import calculate_send_time
 from yamaa.tournaments.entries import set_entries_active
 from yamaa.tournaments.notices import invite_members
+from yamaa.waitlist.offers import advance_queue
 
 
 async def lock_booking(
@@ -38,11 +40,12 @@ async def lock_booking(
 
 
 async def lock_participant_sessions(db_session: AsyncSession, user: User) -> None:
-    """Lock each session in which the locked user has a booking or a tournament entry."""
+    """Lock each session in which the locked user has a booking or a team or waitlist entry."""
     session_ids = await db_session.scalars(
         union(
             select(Booking.session_id).filter_by(user_id=user.id),
             select(TournamentEntry.session_id).filter_by(phone=user.phone),
+            select(WaitlistEntry.session_id).filter_by(user_id=user.id),
         )
     )
     await capacity.lock_sessions_by_id(db_session, set(session_ids))
@@ -81,7 +84,19 @@ async def release_places(
     reason: CancellationReason,
     current_time: datetime,
 ) -> None:
-    """End an active booking of the locked session, and return its places and credits."""
+    """End an active booking of the locked session, and offer its places to the waitlist."""
+    await end_booking(db_session, session, booking, reason, current_time)
+    await advance_queue(db_session, session, current_time)
+
+
+async def end_booking(
+    db_session: AsyncSession,
+    session: ActivitySession,
+    booking: Booking,
+    reason: CancellationReason,
+    current_time: datetime,
+) -> None:
+    """Return booking's places and credits. The caller must call advance_queue before it commits."""
     if booking.status is BookingStatus.PENDING_PAYMENT:
         await capacity.adjust_counters(db_session, session, booking.kind, held=-booking.qty)
         credit_reason = CreditReason.HOLD_ENDED

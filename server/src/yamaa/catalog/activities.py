@@ -1,14 +1,13 @@
-"""Validation, creation and publication. Edits that concern bookers are in yamaa.scheduling."""
+"""Validation and creation. Edits and publication concern bookers, and are in yamaa.scheduling."""
 
 from datetime import datetime
 from pathlib import Path
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.catalog.errors import PinOutsideKuwaitError, TitleRequiredError
 from yamaa.catalog.staff_schemas import ActivityInput
-from yamaa.core.database import lock_row
 from yamaa.core.errors import ValidationFailedError
 from yamaa.media.storage import check_images_exist
 from yamaa.models.catalog import Activity, Area, Coach
@@ -56,11 +55,3 @@ async def create_draft(
     activity = Activity(id=uuid4(), created_at=current_time, **body.model_dump(by_alias=False))
     db_session.add(activity)
     return activity
-
-
-async def set_published(db_session: AsyncSession, activity_id: UUID, *, published: bool) -> None:
-    """The version stays the same: an edit never writes `published`, so the two cannot conflict."""
-    activity = await lock_row(db_session, Activity, activity_id)
-    if published:
-        check_publishable(activity)
-    activity.published = published

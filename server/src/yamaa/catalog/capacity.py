@@ -1,4 +1,4 @@
-"""The place and team counters of a session. No other module writes them."""
+"""The place, team and waitlist counters of a session. No other module writes them."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -106,3 +106,14 @@ async def adjust_place_counters(
     )
     if updated_id is None:
         raise SessionFullError(added_place_count, session.spots_left)
+
+
+async def adjust_waitlist_count(
+    db_session: AsyncSession, session: ActivitySession, change: int
+) -> None:
+    await db_session.execute(
+        update(ActivitySession)
+        .filter_by(id=session.id)
+        .values(waitlist_count=ActivitySession.waitlist_count + change)
+    )
+    mark_session_changed(db_session, session.id)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, with_expression
 
 from yamaa.catalog.coaches import list_coaches
 from yamaa.catalog.eligibility import find_restriction
@@ -15,14 +15,17 @@ from yamaa.catalog.schemas import (
     ConfirmedTeam,
     SearchIndex,
     SessionOption,
+    WaitlistEntrySummary,
 )
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import NotFoundError
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingKind
 from yamaa.models.catalog import Activity, ActivitySession, Area, Category, SessionStatus
 from yamaa.models.users import Role, User
+from yamaa.models.waitlist import QUEUE_POSITION, WaitlistEntry, build_active_entry_condition
 
 MAX_DETAIL_SESSION_COUNT = 200
+SHARE_PATH = "/share/activities/{activity_id}"
 
 
 async def has_booked_activity(db_session: AsyncSession, user: User, activity_id: UUID) -> bool:
@@ -61,6 +64,24 @@ async def attach_confirmed_teams(db_session: AsyncSession, options: list[Session
         options_by_id[team.session_id].teams.append(ConfirmedTeam.model_validate(team))
 
 
+async def attach_waitlist_entries(
+    db_session: AsyncSession, user: User, options: list[SessionOption], current_time: datetime
+) -> None:
+    options_by_id = {option.id: option for option in options if option.waitlist_count}
+    if not options_by_id:
+        return
+    for entry in await db_session.scalars(
+        select(WaitlistEntry)
+        .options(with_expression(WaitlistEntry.position, QUEUE_POSITION))
+        .where(
+            WaitlistEntry.user_id == user.id,
+            WaitlistEntry.session_id.in_(list(options_by_id)),
+            build_active_entry_condition(current_time),
+        )
+    ):
+        options_by_id[entry.session_id].waitlist_entry = WaitlistEntrySummary.model_validate(entry)
+
+
 async def get_activity_detail(
     db_session: AsyncSession, activity_id: UUID, user: User | None, current_time: datetime
 ) -> ActivityDetail:
@@ -78,6 +99,8 @@ async def get_activity_detail(
         detail.sessions = [build_session_option(session, activity, user) for session in sessions]
         if activity.category is Category.TOURNAMENT:
             await attach_confirmed_teams(db_session, detail.sessions)
+        elif user:
+            await attach_waitlist_entries(db_session, user, detail.sessions, current_time)
         return detail
     if activity and user and await has_booked_activity(db_session, user, activity_id):
         return ActivityDetail.model_validate(activity)

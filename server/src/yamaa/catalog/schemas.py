@@ -121,7 +121,21 @@ class ConfirmedTeam(ApiModel):
     member_count: int
 
 
+class WaitlistEntrySummary(ApiModel):
+    """Has exactly one of `position` and `offerExpiresAt`."""
+
+    id: UUID
+    qty: int
+    position: int | None = Field(description="1 is next in line. Null during an offer.")
+    offer_expires_at: datetime | None = Field(
+        validation_alias="open_offer_expires_at",
+        description="Set during an offer: `qty` places are reserved until then.",
+    )
+
+
 class SessionOption(SessionOffer):
+    waitlist_count: int = Field(description="The entries that wait or have an offer.")
+    waitlist_entry: WaitlistEntrySummary | None = Field(default=None, description="The caller's.")
     teams: list[ConfirmedTeam] = Field(default=[], description="In order of registration.")
     restriction: Refusal | None = Field(
         default=None, description="The audience or age rule that excludes the caller."
@@ -152,6 +166,7 @@ class ActivityDetail(ActivityWithVenue):
     age_min: int | None
     coach: CoachSummary | None
     published: bool
+    share_url: str = Field(default="", description="The absolute URL of the public page.")
     sessions: list[SessionOption] = Field(default=[])
 
 

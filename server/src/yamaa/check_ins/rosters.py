@@ -29,6 +29,8 @@ from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import Role, User
 from yamaa.scheduling.queries import build_day_condition, get_session
 from yamaa.tournaments.responses import count_missing_members
+from yamaa.waitlist.queries import list_session_entries
+from yamaa.waitlist.schemas import RosterWaitlistEntry
 
 # Today's rosters include the sessions that start this long after midnight.
 OVERNIGHT_PERIOD = timedelta(hours=6)
@@ -120,6 +122,7 @@ async def build_staff_rosters(
             session=RosterSession.model_validate(session),
             entries=[],
             conflicts=[],
+            waitlist=[],
             synced_at=current_time,
         )
         for session in sessions
@@ -143,6 +146,9 @@ async def build_staff_rosters(
         SELECT_SCANS.where(is_conflict).order_by(Scan.scanned_at, Scan.id)
     ):
         rosters[scan.session_id].conflicts.append(ScanConflict.model_validate(scan))
+    for waitlist_entry in await list_session_entries(db_session, rosters.keys(), current_time):
+        roster = rosters[waitlist_entry.session_id]
+        roster.waitlist.append(RosterWaitlistEntry.model_validate(waitlist_entry))
     return list(rosters.values())
 
 

@@ -12,6 +12,7 @@ from yamaa.models.bookings import BookingKind, BookingStatus
 from yamaa.models.catalog import Audience, SessionStatus
 from yamaa.models.scans import ScanOutcome
 from yamaa.tournaments.schemas import MemberLabel, TeamCounts
+from yamaa.waitlist.schemas import RosterWaitlistEntry
 
 MAX_SCANS_PER_UPLOAD = 500
 EARLIEST_SCAN_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -118,6 +119,7 @@ class StaffRoster(ApiModel):
         description="By name. Includes void tickets, whose status is `cancelled` or `refunded`."
     )
     conflicts: list[ScanConflict]
+    waitlist: list[RosterWaitlistEntry] = Field(description="In order of joining.")
     synced_at: datetime
 
 

@@ -85,7 +85,7 @@ async def create_booking(
         request_hash=hash_request(request),
         created_at=current_time,
     )
-    await holds.place_hold(db_session, booking, replaced_hold=usage.session_hold)
+    await holds.place_hold(db_session, booking, usage.session_hold, quote.offer)
     if booking.amount_fils == 0:
         await lifecycle.confirm_booking(
             db_session, user, booking, context.settings.ticket_keys, current_time

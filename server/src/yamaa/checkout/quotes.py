@@ -26,12 +26,14 @@ from yamaa.models.bookings import BookingKind
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.packages import Package
 from yamaa.models.users import User
+from yamaa.models.waitlist import WaitlistEntry
 from yamaa.packages import pricing
 from yamaa.packages.errors import PackageNotApplicableError, PackageNotOnSaleError
 from yamaa.packages.queries import build_ownership_response
 from yamaa.packages.validity import calculate_expiry
 from yamaa.payments.errors import PaymentMethodUnavailableError
 from yamaa.tournaments import registration, roles
+from yamaa.waitlist.offers import find_user_offer
 
 
 @dataclass(frozen=True)
@@ -46,6 +48,7 @@ class Quote:
     package_ownership_id: UUID | None
     # Why user cannot play in the tournament.
     entry_refusal: ApiError | None
+    offer: WaitlistEntry | None
 
     @property
     def unit_price_fils(self) -> int:
@@ -73,8 +76,9 @@ class Quote:
 
     @property
     def available_place_count(self) -> int:
-        """The spots left, plus the places of the user's own hold, which a booking replaces."""
-        return roles.count_available(self.session, self.kind, self.usage.session_hold)
+        """The spots left, plus the places of the user's hold and offer, which a booking takes."""
+        offered_qty = self.offer.qty if self.offer else 0
+        return roles.count_available(self.session, self.kind, self.usage.session_hold) + offered_qty
 
 
 async def create_quote(
@@ -101,8 +105,17 @@ async def create_quote(
     entry_refusal = await registration.find_booker_refusal(
         db_session, user, session.id, kind, usage.session_hold
     )
+    offer = await find_user_offer(db_session, user, session)
     return Quote(
-        user, session, usage, kind, qty, savings, selection.package_ownership_id, entry_refusal
+        user,
+        session,
+        usage,
+        kind,
+        qty,
+        savings,
+        selection.package_ownership_id,
+        entry_refusal,
+        offer,
     )
 
 
@@ -158,6 +171,7 @@ def build_quote_response(quote: Quote, adapters: Adapters, current_time: datetim
         unit_price_fils=quote.unit_price_fils,
         qty=quote.qty,
         max_qty=min(quote.available_place_count, allowed_place_count, role_max_qty),
+        waitlist_offer=quote.offer,
         package_options=[build_package_option(saving, current_time) for saving in quote.savings],
         preselected_ownership_id=quote.preselected_ownership_id,
         applied_package=build_package_option(applied, current_time) if applied else None,

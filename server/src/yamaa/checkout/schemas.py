@@ -36,6 +36,17 @@ class PackageOption(ApiModel):
     credits_used: int
 
 
+class WaitlistRequest(ApiModel):
+    session_id: UUID
+    qty: int = Field(ge=1, le=MAX_PLACES_PER_SESSION)
+
+
+class WaitlistOffer(ApiModel):
+    id: UUID = Field(description="The waitlist entry's id.")
+    qty: int
+    offer_expires_at: datetime
+
+
 class QuoteResponse(ApiModel):
     activity: ActivitySummary
     session: SessionOffer
@@ -43,6 +54,9 @@ class QuoteResponse(ApiModel):
     unit_price_fils: int = Field(description="The session's price, or the fee of `kind`.")
     qty: int
     max_qty: int = Field(description="The most places that the caller can book now.")
+    waitlist_offer: WaitlistOffer | None = Field(
+        description="The caller's offer. `maxQty` counts its places; `session.spotsLeft` does not."
+    )
     package_options: list[PackageOption] = Field(description="Eligible; largest saving first.")
     preselected_ownership_id: UUID | None = Field(description="The option that saves most.")
     applied_package: PackageOption | None = Field(description="The discount line of this quote.")

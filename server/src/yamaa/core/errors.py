@@ -36,6 +36,12 @@ class ErrorCode(StrEnum):
     HOLD_ENDED = auto()
     BOOKING_ALREADY_PAID = auto()
     CANCELLATION_WINDOW_CLOSED = auto()
+    # Waitlist
+    WAITLIST_UNAVAILABLE = auto()
+    PLACES_AVAILABLE = auto()
+    ALREADY_WAITING = auto()
+    QTY_EXCEEDS_CAPACITY = auto()
+    WAITLIST_LIMIT_EXCEEDED = auto()
     # Tournaments
     TEAMS_FULL = auto()
     ROLE_CLOSED = auto()
@@ -88,6 +94,8 @@ class ErrorCode(StrEnum):
     IMAGE_UNSUPPORTED = auto()
     IMAGE_TOO_LARGE = auto()
     IMAGE_MISSING = auto()
+    # Reports
+    PERIOD_TOO_LONG = auto()
     # Roles
     LAST_STAFF = auto()
     COACH_ALREADY_LINKED = auto()

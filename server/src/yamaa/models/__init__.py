@@ -13,6 +13,7 @@ from yamaa.models import (
     scans,
     tournaments,
     users,
+    waitlist,
 )
 from yamaa.models.base import Base
 
@@ -30,4 +31,5 @@ __all__ = [
     "scans",
     "tournaments",
     "users",
+    "waitlist",
 ]

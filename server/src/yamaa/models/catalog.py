@@ -163,8 +163,10 @@ class ActivitySession(Base):
     capacity: Mapped[int]
     # Confirmed places, including checked-in and no-show ones.
     booked: Mapped[int] = mapped_column(default=0)
-    # Places of bookings that await payment.
+    # Places of bookings that await payment, and of open waitlist offers.
     held_count: Mapped[int] = mapped_column(default=0)
+    # Open waitlist entries. While it is 0, a change of places skips the waitlist's statements.
+    waitlist_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # The places of booked that are checked in.
     checked_in_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # For a tournament, its lowest fee, which cards and filters use.

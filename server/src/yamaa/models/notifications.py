@@ -9,6 +9,7 @@ from yamaa.models.base import Base, PrimaryKey
 from yamaa.models.bookings import Booking
 from yamaa.models.packages import PackageOwnership
 from yamaa.models.users import User
+from yamaa.models.waitlist import WaitlistEntry
 
 
 class NotificationKind(StrEnum):
@@ -29,6 +30,9 @@ class NotificationKind(StrEnum):
     TEAM_TICKET_REPLACED = auto()
     TEAM_RESCHEDULED = auto()
     TEAM_WITHDRAWN = auto()
+    WAITLIST_OFFER = auto()
+    WAITLIST_OFFER_EXPIRED = auto()
+    WAITLIST_CANCELLED = auto()
 
 
 class MessageStatus(StrEnum):
@@ -55,6 +59,9 @@ class Notification(Base):
         ForeignKey("bookings.id", ondelete="CASCADE"), index=True
     )
     package_ownership_id: Mapped[UUID | None] = mapped_column(ForeignKey("package_ownerships.id"))
+    waitlist_entry_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("waitlist_entries.id", ondelete="CASCADE"), index=True
+    )
     # What the event returned to the user.
     refund_fils: Mapped[int]
     returned_credits: Mapped[int]
@@ -71,3 +78,4 @@ class Notification(Base):
     user: Mapped[User] = relationship(lazy="raise", innerjoin=True)
     booking: Mapped[Booking | None] = relationship(lazy="raise")
     package_ownership: Mapped[PackageOwnership | None] = relationship(lazy="raise")
+    waitlist_entry: Mapped[WaitlistEntry | None] = relationship(lazy="raise")

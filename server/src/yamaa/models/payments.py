@@ -13,6 +13,8 @@ from yamaa.models.users import User
 PayableItem = Booking | PackageOwnership
 
 IS_UNVERIFIED_CAPTURE_SQL = "verification <> 'verified'"
+WAS_CAPTURED_SQL = "status IN ('captured', 'refunded')"
+IS_SUCCEEDED_REFUND_SQL = "status = 'succeeded'"
 IS_OPEN_REFUND_SQL = "status <> 'succeeded'"
 
 
@@ -88,6 +90,7 @@ class Payment(Base):
             postgresql_where=text("is_primary"),
         ),
         Index(None, "created_at", "id"),
+        Index(None, "updated_at", postgresql_where=text(WAS_CAPTURED_SQL)),
         Index(None, "verification", postgresql_where=text(IS_UNVERIFIED_CAPTURE_SQL)),
         Index(None, "next_inquiry_at", postgresql_where=text("next_inquiry_at IS NOT NULL")),
     )
@@ -118,6 +121,7 @@ class Payment(Base):
     idempotency_key: Mapped[str]
     request_hash: Mapped[str]
     created_at: Mapped[datetime]
+    # Once captured, the time of the capture, which reports rely on. A refund leaves it as it is.
     updated_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise", innerjoin=True)
@@ -133,6 +137,7 @@ class Refund(Base):
     __table_args__ = (
         Index(None, "due_at", postgresql_where=text("due_at IS NOT NULL")),
         Index(None, "status", postgresql_where=text(IS_OPEN_REFUND_SQL)),
+        Index(None, "updated_at", postgresql_where=text(IS_SUCCEEDED_REFUND_SQL)),
     )
 
     id: Mapped[PrimaryKey]
@@ -142,6 +147,7 @@ class Refund(Base):
     # When the worker sends a queued refund or polls a submitted one; otherwise NULL.
     due_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    # When status was last set, so for a succeeded refund the time of its success.
     updated_at: Mapped[datetime]
 
     payment: Mapped[Payment] = relationship(lazy="raise", innerjoin=True)

@@ -7,10 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.payments import PayableItem, build_item_columns
+from yamaa.models.waitlist import WaitlistEntry
 
 KINDS_WITHOUT_MESSAGE = {
     NotificationKind.REFUND_SUCCEEDED,
     NotificationKind.REMINDER,
+    NotificationKind.WAITLIST_OFFER_EXPIRED,
     NotificationKind.TEAM_TICKET_REPLACED,
     # The invitation is a MemberMessage, with or without an account.
     NotificationKind.TEAM_JOINED,
@@ -20,7 +22,7 @@ KINDS_WITHOUT_MESSAGE = {
 def notify_user(
     db_session: AsyncSession,
     user_id: UUID,
-    item: PayableItem,
+    item: PayableItem | WaitlistEntry,
     kind: NotificationKind,
     current_time: datetime,
     *,
@@ -30,9 +32,13 @@ def notify_user(
 ) -> None:
     """Tell a user about an event of item. The worker sends the push and the SMS or e-mail."""
     has_message = kind not in KINDS_WITHOUT_MESSAGE
+    if isinstance(item, WaitlistEntry):
+        item_columns = {"waitlist_entry_id": item.id}
+    else:
+        item_columns = build_item_columns(item)
     db_session.add(
         Notification(
-            **build_item_columns(item),
+            **item_columns,
             user_id=user_id,
             kind=kind,
             refund_fils=refund_fils,

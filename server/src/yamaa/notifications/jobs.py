@@ -13,6 +13,7 @@ from yamaa.core.row_processing import process_due_rows
 from yamaa.dependencies import AppContext
 from yamaa.models.bookings import ACTIVE_STATUSES
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
+from yamaa.models.waitlist import WaitlistStatus
 from yamaa.notifications.texts import SELECT_NOTIFICATIONS_FOR_TEXT, build_content
 
 RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 30, 120, 360))
@@ -52,7 +53,9 @@ async def claim_due_message(context: AppContext) -> Notification | None:
 
 
 def is_obsolete(notification: Notification) -> bool:
-    """Return whether notification announces a change to a booking that has since ended."""
+    """Return whether notification announces an offer, or a change to a booking, that has ended."""
+    if notification.kind is NotificationKind.WAITLIST_OFFER and notification.waitlist_entry:
+        return notification.waitlist_entry.status is not WaitlistStatus.OFFERED
     booking = notification.booking
     has_ended = booking is not None and booking.status not in ACTIVE_STATUSES
     return has_ended and notification.kind in CHANGE_KINDS

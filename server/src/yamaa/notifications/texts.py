@@ -6,13 +6,14 @@ from babel.dates import format_datetime
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from yamaa.adapters.push import NotificationContent
+from yamaa.adapters.push import NotificationContent, WaitlistTarget
 from yamaa.core.kuwait_time import KUWAIT_TIMEZONE
 from yamaa.core.money import format_dinars
 from yamaa.models.bookings import Booking
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.notifications import Notification, NotificationKind
 from yamaa.models.users import Language
+from yamaa.models.waitlist import WaitlistEntry
 from yamaa.notifications.wording import (
     CREDITS_SENTENCE,
     DATE_TIME_PATTERN,
@@ -31,6 +32,10 @@ SELECT_NOTIFICATIONS_FOR_TEXT = select(Notification).options(
     joinedload(Notification.user),
     joinedload(Notification.package_ownership),
     joinedload(Notification.booking).options(LOAD_BOOKING_VENUE),
+    joinedload(Notification.waitlist_entry)
+    .joinedload(WaitlistEntry.session)
+    .joinedload(ActivitySession.activity)
+    .joinedload(Activity.area),
 )
 
 
@@ -48,15 +53,19 @@ def describe_venue(activity: Activity, language: Language) -> str:
     return LIST_SEPARATOR.get_text(language).join(part for part in parts if part)
 
 
-def build_booking_placeholders(booking: Booking, language: Language) -> dict[str, str]:
-    activity = booking.session.activity
+def build_session_placeholders(session: ActivitySession, language: Language) -> dict[str, str]:
+    activity = session.activity
     return {
         "name": Bilingual(activity.title_en, activity.title_ar).get_text(language),
-        "start": format_instant(booking.session.starts_at, language),
-        "end": format_instant(booking.session.ends_at, language),
+        "start": format_instant(session.starts_at, language),
+        "end": format_instant(session.ends_at, language),
         "venue": describe_venue(activity, language),
-        "team": isolate_direction(booking.team_name or "", language),
     }
+
+
+def build_booking_placeholders(booking: Booking, language: Language) -> dict[str, str]:
+    team = isolate_direction(booking.team_name or "", language)
+    return build_session_placeholders(booking.session, language) | {"team": team}
 
 
 def isolate_direction(name: str, language: Language) -> str:
@@ -82,7 +91,20 @@ def build_placeholders(notification: Notification, language: Language) -> dict[s
         values["name"] = Bilingual(ownership.name_en, ownership.name_ar).get_text(language)
     if booking := notification.booking:
         values |= build_booking_placeholders(booking, language)
+    if entry := notification.waitlist_entry:
+        values |= build_session_placeholders(entry.session, language)
+        if entry.offer_expires_at:
+            values["deadline"] = format_instant(entry.offer_expires_at, language)
     return values
+
+
+def build_waitlist_target(entry: WaitlistEntry) -> WaitlistTarget:
+    return WaitlistTarget(
+        activity_id=entry.session.activity_id,
+        session_id=entry.session_id,
+        qty=entry.qty,
+        offer_expires_at=entry.open_offer_expires_at,
+    )
 
 
 def build_content(notification: Notification) -> NotificationContent:
@@ -95,13 +117,15 @@ def build_content(notification: Notification) -> NotificationContent:
     if notification.returned_credits:
         sentences.append(CREDITS_SENTENCE)
     template = " ".join(sentence.get_text(language) for sentence in sentences)
-    body = template.format_map(build_placeholders(notification, language))
+    placeholders = build_placeholders(notification, language)
+    entry = notification.waitlist_entry
     can_open_booking = notification.kind is not NotificationKind.TEAM_REMOVED
     return NotificationContent(
         id=notification.id,
         kind=notification.kind,
-        title=title.get_text(language),
-        body=body,
+        title=title.get_text(language).format_map(placeholders),
+        body=template.format_map(placeholders),
         booking_id=notification.booking_id if can_open_booking else None,
         package_ownership_id=notification.package_ownership_id,
+        waitlist=build_waitlist_target(entry) if entry else None,
     )

@@ -134,6 +134,29 @@ TITLE_AND_BODY_BY_KIND = {
             "تم إلغاء تسجيل فريقك في «{name}» يوم {start}.",
         ),
     ),
+    NotificationKind.WAITLIST_OFFER: (
+        Bilingual("It's your turn: {name}", "حان دورك: {name}"),
+        Bilingual(
+            "There is now room for you in {name} on {start}. "
+            "Book it under My bookings in Yamaa by {deadline}.",
+            "أصبح الحجز متاحًا لك في «{name}» يوم {start}. "
+            "أكمله من «حجوزاتي» في تطبيق يمعة قبل {deadline}.",
+        ),
+    ),
+    NotificationKind.WAITLIST_OFFER_EXPIRED: (
+        Bilingual("Your offer has ended", "انتهت مهلة الحجز"),
+        Bilingual(
+            "The time to book {name} on {start} ran out, so you are no longer on its waitlist.",
+            "انتهت مهلة حجز «{name}» يوم {start}، ولم يعد اسمك في قائمة الانتظار.",
+        ),
+    ),
+    NotificationKind.WAITLIST_CANCELLED: (
+        Bilingual("Waitlist closed", "أُغلقت قائمة الانتظار"),
+        Bilingual(
+            "Sorry, we had to cancel {name} on {start}, which you were waiting for.",
+            "نعتذر، اضطررنا إلى إلغاء «{name}» يوم {start}، وأغلقنا قائمة الانتظار.",
+        ),
+    ),
 }
 INVITATION_SENTENCE = Bilingual(
     "Your captain is {captain}. Sign in to the Yamaa app with this number for your ticket.",

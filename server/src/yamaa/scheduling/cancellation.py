@@ -24,6 +24,7 @@ from yamaa.packages.purchases import lock_ownerships
 from yamaa.realtime.publisher import mark_session_changed
 from yamaa.scheduling.errors import SessionNotEditableError
 from yamaa.scheduling.schemas import SessionCancellationPreview
+from yamaa.waitlist.offers import advance_queue
 
 
 async def preview_cancellation(
@@ -74,6 +75,7 @@ async def cancel_session(
         await cancel_booking(
             db_session, actor, booking, CancellationReason.SESSION_CANCELLED, current_time
         )
+    await advance_queue(db_session, session, current_time)
 
     details = SessionCancellation(activity_id=session.activity_id, session_id=session.id)
     record_action(db_session, actor, details, current_time)

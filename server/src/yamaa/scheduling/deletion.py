@@ -24,7 +24,9 @@ IS_ABANDONED_HOLD = (
 
 async def has_sales(db_session: AsyncSession, session_condition: ColumnElement[bool]) -> bool:
     sales = select(Booking).join(Booking.session).where(session_condition, ~IS_ABANDONED_HOLD)
-    return bool(await db_session.scalar(select(sales.exists())))
+    # Staff must cancel a session that people wait for, which notifies them.
+    has_waitlist = exists().where(session_condition, ActivitySession.waitlist_count > 0)
+    return bool(await db_session.scalar(select(sales.exists() | has_waitlist)))
 
 
 async def delete_unsold_sessions(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -77,7 +77,8 @@ class StaffSession(SessionSummary):
     status: SessionStatus
     booked: int = Field(description="Confirmed places.")
     checked_in_count: int = Field(description="The places of `booked` that are checked in.")
-    held_count: int = Field(description="Places that await payment.")
+    held_count: int = Field(description="Places that await payment or are offered.")
+    waitlist_count: int = Field(description="The entries that wait or have an offer.")
     taken_count: int = Field(description="The minimum capacity.")
     version: int
     check_in_opens_at: datetime

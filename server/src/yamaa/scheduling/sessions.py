@@ -30,6 +30,7 @@ from yamaa.tournaments.terms import (
     check_terms_match_category,
     update_terms,
 )
+from yamaa.waitlist.offers import advance_queue
 
 TIME_COLUMNS = {"starts_at", "duration_min"}
 
@@ -127,4 +128,5 @@ async def update_session(
             new_price_fils=session.price_fils,
         )
         record_action(db_session, actor, change, current_time)
+    await advance_queue(db_session, session, current_time)
     mark_session_changed(db_session, session.id)
