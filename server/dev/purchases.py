@@ -19,10 +19,12 @@ from yamaa.packages.schemas import PurchaseRequest
 from yamaa.payments import attempts
 
 
-def add_captured_payment(db_session: AsyncSession, item: PayableItem) -> Payment:
+def add_captured_payment(
+    db_session: AsyncSession, item: PayableItem, method: PaymentMethod = PaymentMethod.KNET
+) -> Payment:
     paid_at = item.created_at
     payment = attempts.create_attempt(
-        db_session, item, PaymentMethod.KNET, item.idempotency_key, item.request_hash, paid_at
+        db_session, item, method, item.idempotency_key, item.request_hash, paid_at
     )
     ids = GatewayIds(gateway_ref=f"TEST-{payment.reference}")
     result = PaymentResult(payment.reference, payment.amount_fils, PaymentOutcome.CAPTURED, ids)

@@ -24,6 +24,7 @@ pytest_plugins = [
     "tests.support.queries",
     "tests.support.sign_in",
     "tests.support.tournaments",
+    "tests.support.waitlist",
 ]
 
 

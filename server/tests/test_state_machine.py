@@ -1,4 +1,4 @@
-"""Random sequences of purchases, gateway faults, expiry, cancellations and refunds."""
+"""Random sequences of purchases, waitlists, gateway faults, expiry, cancellations and refunds."""
 
 import asyncio
 from dataclasses import dataclass
@@ -15,11 +15,13 @@ from tests.support import requests
 from tests.support.staff_requests import post_payment_action
 from tests.support.times import START_TIME
 from tests.support.tournament_requests import build_members, post_role, post_team
+from tests.support.waitlist import list_entries, post_entry
 from yamaa.adapters.payment_gateway import PaymentOutcome, RefundOutcome
 from yamaa.bookings.jobs import expire_holds
 from yamaa.checkout.jobs import process_refunds, reconcile_payments
 from yamaa.models.payments import Payment, Refund
 from yamaa.models.users import Role
+from yamaa.waitlist.jobs import advance_waitlists
 
 PAIR_INDEXES = st.integers(0, 1)
 PAYMENT_OUTCOMES = st.sampled_from([PaymentOutcome.CAPTURED, PaymentOutcome.DECLINED])
@@ -80,6 +82,8 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
             self.complete_payment(paid_attempts[0], PaymentOutcome.CAPTURED, 1, refund_outcome)
             attempts += paid_attempts
             attempts += self.book_places(holder_index, session_index, attempt_count=1, **terms)
+            self.join_waitlist(payer_index, session_index, qty=3)
+            self.join_waitlist(holder_index, session_index, qty=4)
         attempts += self.register_team(user_index=0, team_index=0)
         return stateful.multiple(*attempts)
 
@@ -118,6 +122,16 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
         client = self.clients[user_index]
         booking = self.send_request(post_role(client, self.tournament, kind))
         return self.start_attempts(client, booking, attempt_count=1)
+
+    @stateful.rule(user_index=PAIR_INDEXES, session_index=PAIR_INDEXES, qty=st.integers(1, 6))
+    def join_waitlist(self, user_index, session_index, qty):
+        self.send_request(post_entry(self.clients[user_index], self.sessions[session_index], qty))
+
+    @stateful.rule(user_index=PAIR_INDEXES)
+    def leave_waitlist(self, user_index):
+        client = self.clients[user_index]
+        if entries := self.wait_for(list_entries(client)):
+            assert self.wait_for(client.delete(f"/waitlist-entries/{entries[0]['id']}")).is_success
 
     def start_attempts(self, client, booking, attempt_count):
         if booking is None or booking["status"] == "confirmed":
@@ -171,11 +185,11 @@ class CheckoutMachine(stateful.RuleBasedStateMachine):
         self.send_request(self.staff_client.post(f"/staff/sessions/{session.id}/cancel"))
         self.sessions[session_index] = self.wait_for(self.fixtures.create_session(capacity=6))
 
-    @stateful.rule(minutes=st.sampled_from([1, 11]), is_worker_running=st.booleans())
+    @stateful.rule(minutes=st.sampled_from([1, 11, 31]), is_worker_running=st.booleans())
     def advance_time(self, minutes, is_worker_running):
         self.fixtures.fakes.clock.advance_time(timedelta(minutes=minutes))
         if is_worker_running:
-            for job in (expire_holds, reconcile_payments, process_refunds):
+            for job in (expire_holds, advance_waitlists, reconcile_payments, process_refunds):
                 self.wait_for(job(self.fixtures.context))
 
     @stateful.rule()

@@ -5,12 +5,13 @@ from random import Random
 
 from dev.demo.content import build_demo_id
 from dev.demo.logins import DEMO_LOGINS
-from dev.demo.schedule import PlannedBooking, PlannedSession
+from dev.demo.schedule import MAX_PARTY_SIZE, PlannedBooking, PlannedSession
 from yamaa.bookings.holds import HOLD_DURATION
 from yamaa.bookings.tickets import TicketKeys, issue_ticket
 from yamaa.models.bookings import Booking, BookingStatus, CancellationReason, Reminder
 from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
+from yamaa.models.payments import PaymentMethod
 from yamaa.models.users import User
 
 LOGIN_BOOKING_AGE = timedelta(days=2)
@@ -63,6 +64,10 @@ def build_booking(
         booking.status = BookingStatus.CONFIRMED
         issue_ticket(booking, ticket_keys)
     return booking
+
+
+def choose_payment_method(plan: PlannedBooking) -> PaymentMethod:
+    return PaymentMethod.CARD if plan.qty == MAX_PARTY_SIZE else PaymentMethod.KNET
 
 
 def apply_check_in(

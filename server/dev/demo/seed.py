@@ -81,4 +81,4 @@ async def insert_sessions(
             if reminder.sent and booking_plan.login is NOURA:
                 db_session.add(rows.build_inbox_row(reminder, booking))
             if booking.amount_fils > 0:
-                add_captured_payment(db_session, booking)
+                add_captured_payment(db_session, booking, rows.choose_payment_method(booking_plan))

@@ -137,3 +137,20 @@ async def test_three_tournaments_are_upcoming_after_each_start(
     cards = read_json(await guest_client.get("/activities?category=tournament"))["items"]
 
     assert sorted(card["tournament"]["team"]["spotsLeft"] for card in cards) == [1, 3, 8]
+
+
+async def test_noura_is_second_on_two_waitlists(create_client, get_row):
+    client = await create_client(await get_row(User, phone=NOURA.phone))
+
+    entries = read_json(await client.get("/waitlist-entries"))
+
+    assert [entry["position"] for entry in entries] == [2, 2]
+
+
+async def test_each_of_last_30_days_has_sales(staff_client):
+    period = {"firstDay": "2026-12-13", "lastDay": "2027-01-11"}
+
+    report = read_json(await staff_client.get("/staff/reports/sales", params=period))
+
+    assert all(day["grossFils"] for day in report["byDay"])
+    assert [row["method"] for row in report["byMethod"]] == ["knet", "card"]

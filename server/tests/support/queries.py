@@ -5,8 +5,8 @@ from tests.support.requests import read_json
 
 
 @pytest.fixture
-def count_queries(context):
-    """Return the number of SQL statements that a GET request for path runs."""
+def statements(context):
+    """The SQL statements that have run since this fixture was set up."""
     engine = context.create_db_session().get_bind()
     statements = []
 
@@ -15,11 +15,18 @@ def count_queries(context):
         if "pg_notify" not in statement:
             statements.append(statement)
 
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def count_queries(statements):
+    """Return the number of SQL statements that a GET request for path runs."""
+
     async def count(client, path):
         statements.clear()
         read_json(await client.get(path))
         return len(statements)
 
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    yield count
-    event.remove(engine, "before_cursor_execute", record_statement)
+    return count

@@ -6,5 +6,5 @@
   <hr />
   <h1 lang="ar" dir="rtl">لم يعد هذا الرابط صالحًا</h1>
   <p lang="ar" dir="rtl">روابط التنزيل صالحة لبضع دقائق. ارجع إلى يمعة واطلب الملف مرة أخرى.</p>
-  <a class="button" href="yamaa://"><span>Back to Yamaa</span><span lang="ar" dir="rtl">العودة إلى يمعة</span></a>
+  <a class="button" href="yamaa://"><span>Open Yamaa</span><span lang="ar" dir="rtl">افتح يمعة</span></a>
 {% endblock %}

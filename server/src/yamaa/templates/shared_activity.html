@@ -33,6 +33,8 @@
       {% set amount = format_dinars(session.price_fils) %}
       {% if session.total_spots_left == 0 %}
         {{ render_fact("Full", "مكتمل", "rule") }}
+      {% elif session.tournament and session.price_fils == 0 %}
+        {{ render_fact("Free option", "خيار مجاني", "price") }}
       {% elif session.tournament %}
         {{ render_fact("From KWD " ~ amount, "من " ~ amount ~ " د.ك", "price") }}
       {% elif session.price_fils %}
