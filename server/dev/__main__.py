@@ -11,6 +11,7 @@ from sqlalchemy.exc import DBAPIError
 from dev import database
 from dev.app import create_dev_app
 from dev.settings import DevSettings, build_settings
+from yamaa.core.migration import migrate_database
 
 
 def main() -> None:
@@ -36,7 +37,7 @@ def main() -> None:
     # Uvicorn raises SIGTERM again after its shutdown, which would skip the `finally` block.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
-        database.migrate_database(database_url)
+        migrate_database(database_url)
         app = create_dev_app(build_settings(dev_settings), with_demo_data=not is_temporary)
         uvicorn.run(app, host=dev_settings.host, port=dev_settings.port, access_log=False)
     finally:

@@ -20,7 +20,7 @@ def create_dev_app(settings: Settings, *, with_demo_data: bool) -> FastAPI:
     async def seed_and_run_jobs(app: FastAPI) -> AsyncIterator[None]:
         if with_demo_data:
             await seed_demo_data(app.state.context)
-        with run_scheduler(app.state.context):
+        async with run_scheduler(app.state.context):
             yield
 
     dev_router = APIRouter(prefix="/dev", lifespan=seed_and_run_jobs)

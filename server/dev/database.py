@@ -1,15 +1,12 @@
-"""Creation, migration and removal of development and test databases."""
+"""Creation and removal of development and test databases."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, text
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.settings import SERVER_DIRECTORY
 from yamaa.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from yamaa.models import Base
 from yamaa.models.catalog import Area
@@ -48,11 +45,6 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     run_database_command(database_url, "DROP DATABASE {name} WITH (FORCE)")
-
-
-def migrate_database(database_url: str) -> None:
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
 
 
 async def clear_database(db_session: AsyncSession) -> None:

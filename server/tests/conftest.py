@@ -14,6 +14,7 @@ from dev.fakes import Fakes
 from dev.settings import DevSettings, build_settings
 from tests.support.times import START_TIME
 from yamaa.app import create_app
+from yamaa.core.migration import migrate_database
 
 pytest_plugins = [
     "tests.support.clients",
@@ -37,7 +38,7 @@ def database_url():
     except DBAPIError as error:
         pytest.exit(database.describe_connection_error(database_url, error), returncode=1)
     database.run_database_command(database_url, "ALTER DATABASE {name} SET synchronous_commit=off")
-    database.migrate_database(database_url)
+    migrate_database(database_url)
     yield database_url
     database.drop_database(database_url)
 

@@ -13,6 +13,7 @@ from yamaa.models.users import Role
 PUBLIC_WEBSOCKET_ROUTE = "WEBSOCKET /live"
 PUBLIC_ROUTES = [
     "GET /health",
+    "GET /health/ready",
     "GET /openapi.json",
     "GET /media/{path}",
     "POST /auth/code",

@@ -26,6 +26,7 @@ from yamaa.checkout.router import router as checkout_router
 from yamaa.checkout.waitlist_router import router as waitlist_joining_router
 from yamaa.core import error_responses
 from yamaa.core.errors import ApiError
+from yamaa.core.request_log import RequestLogMiddleware
 from yamaa.core.server_time import ServerTimeMiddleware
 from yamaa.core.settings import Settings
 from yamaa.customer_service.bookings_router import router as staff_bookings_router
@@ -139,4 +140,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.mount(COVERS_PATH, StaticFiles(directory=COVERS_DIRECTORY))
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(ServerTimeMiddleware, get_time=adapters.clock.get_time)
+    app.add_middleware(RequestLogMiddleware)
     return app

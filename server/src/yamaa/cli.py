@@ -8,7 +8,6 @@ from collections.abc import Awaitable, Callable
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +16,12 @@ from yamaa.app import create_api
 from yamaa.consistency import find_violations
 from yamaa.core.database import create_database_engine
 from yamaa.core.errors import ApiError
-from yamaa.core.settings import DatabaseSettings
+from yamaa.core.migration import migrate_database
+from yamaa.core.settings import DatabaseSettings, InvalidSettingsError, load_settings
+from yamaa.main import run_server
 from yamaa.models.users import Role
 from yamaa.roles.assignment import grant_role_by_contact
+from yamaa.worker import run_worker
 
 ResultT = TypeVar("ResultT")
 
@@ -43,13 +45,16 @@ async def commit_operation(
 def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     """Run operation on the database at DATABASE_URL, or exit with the reason why it cannot."""
     try:
-        return asyncio.run(commit_operation(DatabaseSettings().database_url, operation))
-    except ValidationError:
-        sys.exit("DATABASE_URL is not set")
-    except OperationalError as error:
-        sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
+        return asyncio.run(
+            commit_operation(load_settings(DatabaseSettings).database_url, operation)
+        )
     except ProgrammingError as error:
-        sys.exit(f"Cannot query the database; run `alembic upgrade head` first: {error.orig}")
+        sys.exit(f"Cannot query the database; run `yamaa migrate` first: {error.orig}")
+
+
+def apply_migrations(arguments: argparse.Namespace) -> None:
+    migrate_database(load_settings(DatabaseSettings).database_url)
+    print("The database is up to date")
 
 
 def grant_role(arguments: argparse.Namespace) -> None:
@@ -75,6 +80,15 @@ def main() -> None:
     parser = argparse.ArgumentParser(prog="yamaa")
     commands = parser.add_subparsers(required=True)
 
+    serve_parser = commands.add_parser("serve", help="run the API")
+    serve_parser.set_defaults(run_command=lambda _: run_server())
+
+    worker_parser = commands.add_parser("worker", help="run the periodic jobs")
+    worker_parser.set_defaults(run_command=lambda _: run_worker())
+
+    migrate_parser = commands.add_parser("migrate", help="apply the pending database migrations")
+    migrate_parser.set_defaults(run_command=apply_migrations)
+
     export_parser = commands.add_parser("export-openapi", help="write the API's OpenAPI document")
     export_parser.add_argument("output_path", type=Path)
     export_parser.set_defaults(run_command=export_openapi)
@@ -90,4 +104,9 @@ def main() -> None:
     check_parser.set_defaults(run_command=check_consistency)
 
     arguments = parser.parse_args()
-    arguments.run_command(arguments)
+    try:
+        arguments.run_command(arguments)
+    except InvalidSettingsError as error:
+        sys.exit(f"Invalid settings:\n{error}")
+    except OperationalError as error:
+        sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")

@@ -1,7 +1,8 @@
 """Periodic jobs. Each is safe to run in several processes at once."""
 
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -19,6 +20,9 @@ from yamaa.waitlist.jobs import advance_waitlists
 
 Job = Callable[[AppContext], Awaitable[None]]
 
+# Longer than a run's claim period plus one gateway or sender call.
+SHUTDOWN_TIMEOUT_SECONDS = 45
+
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     reconcile_payments: 5,
     expire_holds: 5,
@@ -33,13 +37,28 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 }
 
 
-@contextmanager
-def run_scheduler(context: AppContext) -> Iterator[None]:
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+    """Run the jobs until the block ends, and then wait for the runs that are in progress."""
+    running_tasks: set[asyncio.Future[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        task = asyncio.ensure_future(job(context))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
-        scheduler.add_job(job, "interval", seconds=interval_seconds, args=[context])
+    for job, seconds in INTERVAL_SECONDS_BY_JOB.items():
+        scheduler.add_job(run_job, "interval", seconds=seconds, args=[job], name=job.__name__)
     scheduler.start()
     try:
         yield
     finally:
+        scheduler.pause()
+        # A run that was submitted before the pause starts in the next iteration of the loop.
+        await asyncio.sleep(0)
+        if running_tasks:
+            await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        # This cancels the runs that remain.
         scheduler.shutdown()

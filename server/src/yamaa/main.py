@@ -1,7 +1,64 @@
-"""Production entry of the API: `uvicorn yamaa.main:app`."""
+"""Production entry of the API: `yamaa serve`."""
+
+from ipaddress import ip_network
+from typing import Annotated
+
+import uvicorn
+from fastapi import FastAPI
+from pydantic import AfterValidator, Field, IPvAnyNetwork
+from pydantic_settings import SettingsConfigDict
 
 from yamaa.app import create_app
-from yamaa.core.settings import Settings
-from yamaa.production import create_production_adapters
+from yamaa.core.logs import LOGGING_CONFIG
+from yamaa.core.settings import EnvironmentSettings, load_settings
+from yamaa.live.router import MAX_MESSAGE_BYTES
+from yamaa.production import ProductionSettings, create_production_adapters
 
-app = create_app(Settings(), create_production_adapters())
+# Longer than a gateway call, so that a payment attempt in progress gets its page.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+# Longer than the usual 60 s of a proxy, which must be the side that closes an idle connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
+
+def validate_proxy_network(network: IPvAnyNetwork) -> IPvAnyNetwork:
+    if network.prefixlen == 0:
+        raise ValueError("a network of all addresses lets any client set X-Forwarded-For")
+    return network
+
+
+class ServerSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="API_")
+
+    host: str = Field(default="127.0.0.1", min_length=1)
+    port: int = Field(default=8000, ge=1, le=65535)
+    process_count: int = Field(default=1, ge=1)
+    trusted_proxies: list[Annotated[IPvAnyNetwork, AfterValidator(validate_proxy_network)]] = Field(
+        default=[ip_network("127.0.0.1"), ip_network("::1")]
+    )
+
+
+def create_production_app() -> FastAPI:
+    return create_app(load_settings(ProductionSettings), create_production_adapters())
+
+
+def run_server() -> None:
+    # Refuse invalid settings here, before Uvicorn starts child processes that would each fail.
+    load_settings(ProductionSettings)
+    create_production_adapters()
+    settings = load_settings(ServerSettings)
+    uvicorn.run(
+        "yamaa.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.process_count,
+        forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
+        server_header=False,
+        ws_max_size=MAX_MESSAGE_BYTES,
+        # Messages are small, and a compression context costs memory for each socket.
+        ws_per_message_deflate=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+    )

@@ -16,11 +16,11 @@ def reserve_closed_port():
 
 
 @asynccontextmanager
-async def serve_app(build_app):
+async def serve_app(build_app, **options):
     """Serve build_app(port) with Uvicorn on a free port, and yield the port."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
-        server = uvicorn.Server(uvicorn.Config(build_app(port), log_config=None))
+        server = uvicorn.Server(uvicorn.Config(build_app(port), log_config=None, **options))
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield port

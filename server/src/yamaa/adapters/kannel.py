@@ -3,7 +3,7 @@
 import logging
 
 import httpx
-from pydantic import HttpUrl, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from yamaa.adapters.senders import SEND_TIMEOUT_SECONDS, DeliveryError
@@ -20,8 +20,8 @@ class KannelSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="KANNEL_")
 
     url: HttpUrl
-    username: str
-    password: SecretStr
+    username: str = Field(min_length=1)
+    password: SecretStr = Field(min_length=1)
     sender: str
 
 

@@ -4,7 +4,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
-from pydantic import NameEmail, SecretStr
+from pydantic import Field, NameEmail, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from yamaa.adapters.senders import SEND_TIMEOUT_SECONDS, DeliveryError
@@ -20,8 +20,8 @@ class SmtpSettings(EnvironmentSettings):
 
     host: str
     port: int = 587
-    username: str
-    password: SecretStr
+    username: str = Field(min_length=1)
+    password: SecretStr = Field(min_length=1)
     sender: NameEmail
 
 

@@ -12,6 +12,14 @@ ModelT = TypeVar("ModelT")
 
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 3
+CONNECTION_PARAMETERS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "options": "-c timezone=UTC",
+    # Without these, a query to a host that has left the network waits for many minutes.
+    "keepalives_idle": 2,
+    "keepalives_interval": 1,
+    "tcp_user_timeout": 5000,
+}
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -25,7 +33,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=0,
         # Statement parameters hold phone numbers and names, which must stay out of logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 

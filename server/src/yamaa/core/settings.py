@@ -1,10 +1,15 @@
 """Settings that every entry point needs, read from the environment."""
 
+import re
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 MIN_KEY_LENGTH = 32
 MIN_KEY_DISTINCT_CHARACTERS = 10
@@ -17,6 +22,14 @@ def validate_key_strength(key: SecretStr) -> SecretStr:
     return key
 
 
+def validate_database_url(database_url: str) -> str:
+    try:
+        make_url(database_url)
+    except (ArgumentError, ValueError):
+        raise ValueError("expected postgresql://user:password@host:port/database") from None
+    return database_url
+
+
 SigningKey = Annotated[SecretStr, AfterValidator(validate_key_strength)]
 
 
@@ -25,7 +38,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str = Field(repr=False)
+    database_url: Annotated[str, AfterValidator(validate_database_url)] = Field(repr=False)
 
 
 class Settings(DatabaseSettings):
@@ -42,3 +55,24 @@ class Settings(DatabaseSettings):
     def build_public_url(self, path: str) -> str:
         """Return the absolute URL of path, which starts with a slash."""
         return str(self.public_url).rstrip("/") + path
+
+
+class InvalidSettingsError(Exception):
+    """The message has one line for each refused variable, and omits the values."""
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read settings_class from the environment, or raise InvalidSettingsError."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        reasons_by_field = {
+            str(detail["loc"][0]): detail["msg"].removeprefix("Value error, ")
+            for detail in error.errors()
+        }
+    except SettingsError as error:
+        # This error names its field only in its message.
+        reasons_by_field = dict.fromkeys(re.findall(r'field "(\w+)"', str(error)), "invalid JSON")
+    prefix = settings_class.model_config["env_prefix"]
+    lines = [f"{prefix}{field.upper()}: {reason}" for field, reason in reasons_by_field.items()]
+    raise InvalidSettingsError("\n".join(lines))

@@ -1,0 +1,1 @@
+"""Alembic's script directory. It is a package so that the wheel includes it."""
