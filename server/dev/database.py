@@ -44,7 +44,16 @@ def create_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    run_database_command(database_url, "DROP DATABASE {name} WITH (FORCE)")
+    # WITH (FORCE) can be denied to a role that may not terminate an autovacuum worker.
+    with connect_to_server(database_url) as connection:
+        connection.execute(
+            text("""
+                SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                WHERE datname = :name AND usename = current_user
+            """),
+            {"name": parse_database_url(database_url).database},
+        )
+    run_database_command(database_url, "DROP DATABASE {name}")
 
 
 async def clear_database(db_session: AsyncSession) -> None:

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.requests import get_ids, get_refusal, read_json
 from tests.support.staff_requests import post_coach, put_coach
 
@@ -47,3 +49,11 @@ async def test_profile_lists_only_own_sessions_on_sale(
     profile = read_json(await guest_client.get(f"/coaches/{coach.id}"))
 
     assert get_ids(profile["sessions"]) == [session.id]
+
+
+@pytest.mark.parametrize(("field", "max_length"), [("nameEn", 120), ("bioEn", 4000)])
+@pytest.mark.parametrize(("excess", "expected"), [(0, None), (1, (422, "validation_failed"))])
+async def test_text_length_is_limited(staff_client, field, max_length, excess, expected):
+    response = await post_coach(staff_client, **{field: "a" * (max_length + excess)})
+
+    assert get_refusal(response) == expected

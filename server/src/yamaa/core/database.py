@@ -14,7 +14,8 @@ POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 3
 CONNECTION_PARAMETERS = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-    "options": "-c timezone=UTC",
+    # JIT compilation takes longer than the catalogue statements that trigger it.
+    "options": "-c timezone=UTC -c jit=off",
     # Without these, a query to a host that has left the network waits for many minutes.
     "keepalives_idle": 2,
     "keepalives_interval": 1,
