@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
@@ -30,12 +30,20 @@ async def get_app_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_app_context)]
 
 
-async def open_db_session(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.create_db_session() as db_session:
+# FastAPI resolves a nested dependency again for each use, so these two take the request instead.
+async def open_db_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """A GET request runs without a transaction, so its db_session cannot hold a lock.
+
+    That saves two round trips, and the ROLLBACK on which psycopg discards its prepared statements.
+    """
+    context = await get_app_context(request)
+    options = {"isolation_level": "AUTOCOMMIT"} if request.method == "GET" else {}
+    async with context.create_db_session(execution_options=options) as db_session:
         yield db_session
 
 
-async def get_current_time(context: Context) -> datetime:
+async def get_current_time(request: Request) -> datetime:
+    context = await get_app_context(request)
     return context.adapters.clock.get_time()
 
 

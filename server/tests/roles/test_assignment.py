@@ -20,7 +20,7 @@ async def test_search_finds_user(staff_client, create_user, search):
     assert await search_users(staff_client, search) == [user.id]
 
 
-@pytest.mark.parametrize("search", ["%", "_", "\\"])
+@pytest.mark.parametrize("search", ["%", "_", "\\", "％"])
 async def test_search_treats_wildcard_as_text(staff_client, search):
     assert await search_users(staff_client, search) == []
 

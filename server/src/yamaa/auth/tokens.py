@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -23,6 +24,10 @@ DELETION_LIFETIME = timedelta(minutes=15)
 SESSION_LIFETIME = timedelta(days=30)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 SIGN_UP_LIFETIME = timedelta(minutes=30)
+
+SELECT_AUTH_SESSION = (
+    select(AuthSession).filter_by(id=bindparam("id")).options(joinedload(AuthSession.user))
+)
 
 
 @cache
@@ -57,9 +62,7 @@ async def verify_session_token(
 async def get_valid_auth_session(
     db_session: AsyncSession, auth_session_id: UUID, current_time: datetime
 ) -> AuthSession:
-    auth_session = await db_session.get(
-        AuthSession, auth_session_id, options=[joinedload(AuthSession.user)]
-    )
+    auth_session = await db_session.scalar(SELECT_AUTH_SESSION, {"id": auth_session_id})
     if auth_session is None or auth_session.expires_at < current_time:
         raise UnauthenticatedError("bearer token is expired or revoked")
     # A sign-in that raced with the deletion can leave a session behind.

@@ -3,12 +3,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, literal, select, update
+from sqlalchemy import ColumnElement, bindparam, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings.errors import BookingAlreadyPaidError, HoldEndedError
 from yamaa.bookings.lifecycle import end_booking, lock_booking, release_places
 from yamaa.catalog import capacity
+from yamaa.core.statements import CURRENT_TIME, TimeExpression
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingStatus, CancellationReason
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.packages import CreditReason
@@ -22,7 +23,7 @@ from yamaa.waitlist.offers import advance_queue, end_entry
 HOLD_DURATION = timedelta(minutes=10)
 
 # The status is rendered inline, so that a prepared statement can use the partial indexes on holds.
-IS_HOLD = Booking.status == literal(BookingStatus.PENDING_PAYMENT.value, literal_execute=True)
+IS_HOLD = Booking.status == literal_column(f"'{BookingStatus.PENDING_PAYMENT}'")
 
 
 def is_hold_overdue(booking: Booking, current_time: datetime) -> bool:
@@ -30,8 +31,17 @@ def is_hold_overdue(booking: Booking, current_time: datetime) -> bool:
     return is_hold and booking.hold_expires_at <= current_time
 
 
-def build_overdue_condition(current_time: datetime) -> ColumnElement[bool]:
+def build_overdue_condition(current_time: TimeExpression) -> ColumnElement[bool]:
     return IS_HOLD & (Booking.hold_expires_at <= current_time)
+
+
+SELECT_OVERDUE_HOLDS = select(Booking).where(
+    Booking.session_id == bindparam("session_id"), build_overdue_condition(CURRENT_TIME)
+)
+SELECT_OVERDUE_OFFERS = select(WaitlistEntry).where(
+    WaitlistEntry.session_id == bindparam("session_id"), build_overdue_offer_condition(CURRENT_TIME)
+)
+SELECT_HAS_OVERDUE_PLACES = select(SELECT_OVERDUE_HOLDS.exists() | SELECT_OVERDUE_OFFERS.exists())
 
 
 async def place_hold(
@@ -105,16 +115,17 @@ async def release_user_hold(
 
 async def expire_overdue_holds(
     db_session: AsyncSession, session_id: UUID, current_time: datetime
-) -> None:
-    """Release the overdue holds and offers of a session, which is locked only if it has any."""
-    is_overdue = (Booking.session_id == session_id) & build_overdue_condition(current_time)
-    has_overdue_offer = exists().where(
-        WaitlistEntry.session_id == session_id, build_overdue_offer_condition(current_time)
-    )
-    if not await db_session.scalar(select(exists().where(is_overdue) | has_overdue_offer)):
-        return
+) -> bool:
+    """Release the overdue holds and offers of a session, and return whether it had any.
+
+    The session is locked only if it had.
+    """
+    parameters = {"session_id": session_id, "current_time": current_time}
+    if not await db_session.scalar(SELECT_HAS_OVERDUE_PLACES, parameters):
+        return False
     session = await capacity.lock_session(db_session, session_id)
     await expire_holds_of_locked_session(db_session, session, current_time)
+    return True
 
 
 async def expire_holds_of_locked_session(
@@ -128,8 +139,8 @@ async def expire_holds_of_locked_session(
     other_ownership_id is a package that the caller changes next. It is locked together with the
     packages of the holds, to keep the lock order.
     """
-    is_overdue = (Booking.session_id == session.id) & build_overdue_condition(current_time)
-    overdue_holds = (await db_session.scalars(select(Booking).where(is_overdue))).all()
+    parameters = {"session_id": session.id, "current_time": current_time}
+    overdue_holds = (await db_session.scalars(SELECT_OVERDUE_HOLDS, parameters)).all()
     ownership_ids = [hold.package_ownership_id for hold in overdue_holds]
     await lock_ownerships(db_session, [other_ownership_id, *ownership_ids])
     for hold in overdue_holds:

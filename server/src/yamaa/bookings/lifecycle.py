@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, union
+from sqlalchemy import ColumnElement, bindparam, delete, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -23,14 +23,15 @@ from yamaa.tournaments.entries import set_entries_active
 from yamaa.tournaments.notices import invite_members
 from yamaa.waitlist.offers import advance_queue
 
+SELECT_SESSION_ID = select(Booking.session_id).filter_by(id=bindparam("booking_id"))
+
 
 async def lock_booking(
     db_session: AsyncSession, booking_id: UUID, *conditions: ColumnElement[bool]
 ) -> Booking:
     """Lock the session of a booking that meets conditions, then the booking, and return it."""
-    session_id = await db_session.scalar(
-        select(Booking.session_id).where(Booking.id == booking_id, *conditions)
-    )
+    statement = SELECT_SESSION_ID.where(*conditions) if conditions else SELECT_SESSION_ID
+    session_id = await db_session.scalar(statement, {"booking_id": booking_id})
     if session_id is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")
     session = await capacity.lock_session(db_session, session_id)

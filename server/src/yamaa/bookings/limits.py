@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings.errors import (
@@ -28,6 +28,16 @@ MAX_HOLD_COUNT = 3
 MAX_EXPIRED_HOLD_COUNT = 10
 EXPIRED_HOLD_WINDOW = timedelta(days=1)
 
+SELECT_COUNTED_BOOKINGS = (
+    select(Booking)
+    .where(
+        Booking.user_id == bindparam("user_id"),
+        (Booking.session_id == bindparam("session_id"))
+        | (Booking.hold_expires_at > bindparam("window_start")),
+    )
+    .order_by(Booking.hold_expires_at)
+)
+
 
 @dataclass
 class BookingUsage:
@@ -43,14 +53,8 @@ async def get_booking_usage(
     db_session: AsyncSession, user_id: UUID, session_id: UUID, current_time: datetime
 ) -> BookingUsage:
     window_start = current_time - EXPIRED_HOLD_WINDOW
-    bookings = await db_session.scalars(
-        select(Booking)
-        .where(
-            Booking.user_id == user_id,
-            (Booking.session_id == session_id) | (Booking.hold_expires_at > window_start),
-        )
-        .order_by(Booking.hold_expires_at)
-    )
+    parameters = {"user_id": user_id, "session_id": session_id, "window_start": window_start}
+    bookings = await db_session.scalars(SELECT_COUNTED_BOOKINGS, parameters)
     usage = BookingUsage(expired_hold_times=[])
     for booking in bookings:
         is_hold = booking.status is BookingStatus.PENDING_PAYMENT

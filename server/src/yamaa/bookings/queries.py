@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -29,6 +29,10 @@ SELECT_BOOKING_DETAILS = (
         joinedload(Booking.payment).joinedload(Payment.refund),
     )
     .execution_options(populate_existing=True)
+)
+
+SELECT_ID_BY_IDEMPOTENCY_KEY = select(Booking.id).filter_by(
+    user_id=bindparam("user_id"), idempotency_key=bindparam("idempotency_key")
 )
 
 
@@ -81,8 +85,6 @@ async def get_booking(
 async def find_booking_by_idempotency_key(
     db_session: AsyncSession, user: User, idempotency_key: str
 ) -> Booking | None:
-    return await db_session.scalar(
-        SELECT_BOOKING_DETAILS.where(
-            Booking.user_id == user.id, Booking.idempotency_key == idempotency_key
-        )
-    )
+    parameters = {"user_id": user.id, "idempotency_key": idempotency_key}
+    booking_id = await db_session.scalar(SELECT_ID_BY_IDEMPOTENCY_KEY, parameters)
+    return await get_user_booking(db_session, user, booking_id) if booking_id else None

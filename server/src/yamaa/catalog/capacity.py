@@ -3,30 +3,58 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from yamaa.catalog.errors import SessionFullError, TeamsFullError
-from yamaa.core.database import lock_row
+from yamaa.core.database import lock_row, select_for_update
+from yamaa.core.statements import build_any_condition
 from yamaa.models.bookings import BookingKind
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.tournaments import Tournament
 from yamaa.realtime.publisher import mark_session_changed
 
+# A join in a locking statement would return these rows as they were before the lock wait.
+SELECT_ACTIVITY_AND_TOURNAMENT = (
+    select(Activity, Tournament)
+    .outerjoin_from(Activity, Tournament, Tournament.session_id == bindparam("session_id"))
+    .where(Activity.id == bindparam("activity_id"))
+    .options(joinedload(Activity.area))
+    .execution_options(populate_existing=True)
+)
+SELECT_TOURNAMENTS = (
+    select(Tournament)
+    .where(build_any_condition(Tournament.session_id, "session_ids"))
+    .execution_options(populate_existing=True)
+)
+LOCK_SESSIONS = (
+    select_for_update(ActivitySession)
+    .where(build_any_condition(ActivitySession.id, "session_ids"))
+    .order_by(ActivitySession.id)
+)
+UPDATE_PLACE_COUNTERS = (
+    update(ActivitySession)
+    .where(
+        ActivitySession.id == bindparam("session_id"),
+        ActivitySession.spots_left >= bindparam("added_place_count"),
+    )
+    .values(
+        held_count=ActivitySession.held_count + bindparam("held_change"),
+        booked=ActivitySession.booked + bindparam("booked_change"),
+        checked_in_count=ActivitySession.checked_in_count + bindparam("checked_in_change"),
+    )
+    .returning(ActivitySession.held_count, ActivitySession.booked, ActivitySession.checked_in_count)
+    .execution_options(synchronize_session=False)
+)
+
 
 async def lock_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
     """Lock a session and load its activity and terms. Every booking change holds this lock."""
     session = await lock_row(db_session, ActivitySession, session_id)
-    # A join in the locking statement would return these rows as they were before the lock wait.
-    rows = await db_session.execute(
-        select(Activity, Tournament)
-        .outerjoin_from(Activity, Tournament, Tournament.session_id == session.id)
-        .where(Activity.id == session.activity_id)
-        .options(joinedload(Activity.area))
-        .execution_options(populate_existing=True)
-    )
+    parameters = {"session_id": session.id, "activity_id": session.activity_id}
+    rows = await db_session.execute(SELECT_ACTIVITY_AND_TOURNAMENT, parameters)
     activity, tournament = rows.one()
     set_committed_value(session, "activity", activity)
     set_committed_value(session, "tournament", tournament)
@@ -36,15 +64,13 @@ async def lock_session(db_session: AsyncSession, session_id: UUID) -> ActivitySe
 async def lock_sessions_by_id(
     db_session: AsyncSession, session_ids: set[UUID]
 ) -> Sequence[ActivitySession]:
-    sessions = await db_session.scalars(
-        select(ActivitySession)
-        .where(ActivitySession.id.in_(session_ids))
-        .options(selectinload(ActivitySession.tournament))
-        .order_by(ActivitySession.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return sessions.all()
+    parameters = {"session_ids": list(session_ids)}
+    sessions = (await db_session.scalars(LOCK_SESSIONS, parameters)).all()
+    tournaments = await db_session.scalars(SELECT_TOURNAMENTS, parameters)
+    tournaments_by_session_id = {tournament.session_id: tournament for tournament in tournaments}
+    for session in sessions:
+        set_committed_value(session, "tournament", tournaments_by_session_id.get(session.id))
+    return sessions
 
 
 async def adjust_counters(
@@ -94,18 +120,19 @@ async def adjust_place_counters(
     db_session: AsyncSession, session: ActivitySession, held: int, booked: int, checked_in: int
 ) -> None:
     added_place_count = held + booked
-    updated_id = await db_session.scalar(
-        update(ActivitySession)
-        .where(ActivitySession.id == session.id, ActivitySession.spots_left >= added_place_count)
-        .values(
-            held_count=ActivitySession.held_count + held,
-            booked=ActivitySession.booked + booked,
-            checked_in_count=ActivitySession.checked_in_count + checked_in,
-        )
-        .returning(ActivitySession.id)
-    )
-    if updated_id is None:
+    parameters = {
+        "session_id": session.id,
+        "added_place_count": added_place_count,
+        "held_change": held,
+        "booked_change": booked,
+        "checked_in_change": checked_in,
+    }
+    rows = await db_session.execute(UPDATE_PLACE_COUNTERS, parameters)
+    counters = rows.mappings().one_or_none()
+    if counters is None:
         raise SessionFullError(added_place_count, session.spots_left)
+    for name, value in counters.items():
+        set_committed_value(session, name, value)
 
 
 async def adjust_waitlist_count(

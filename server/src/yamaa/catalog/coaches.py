@@ -6,8 +6,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.catalog.listing import select_sessions_on_sale
-from yamaa.catalog.schemas import ActivityFilters, ActivityListing, CoachProfile
+from yamaa.catalog.listing import SELECT_CARD_COLUMNS, build_upcoming_condition
+from yamaa.catalog.schemas import ActivityListing, CoachProfile
 from yamaa.catalog.staff_schemas import CoachInput, CoachUpdate
 from yamaa.core.database import lock_row
 from yamaa.core.errors import NotFoundError
@@ -34,8 +34,11 @@ async def get_profile(
 ) -> CoachProfile:
     profile = CoachProfile.model_validate(await get_coach(db_session, coach_id))
     sessions = await db_session.scalars(
-        select_sessions_on_sale(ActivityFilters(), current_time)
-        .where(Activity.coach_id == coach_id)
+        SELECT_CARD_COLUMNS.where(
+            Activity.coach_id == coach_id,
+            Activity.published,
+            build_upcoming_condition(ActivitySession, current_time),
+        )
         .order_by(ActivitySession.starts_at, ActivitySession.id)
         .limit(MAX_PROFILE_SESSION_COUNT)
     )

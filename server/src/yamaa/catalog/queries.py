@@ -2,13 +2,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from yamaa.catalog.coaches import list_coaches
 from yamaa.catalog.eligibility import find_restriction
-from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
+from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY, build_upcoming_condition
 from yamaa.catalog.schemas import (
     ActivityDetail,
     ActivitySearchEntry,
@@ -19,13 +19,28 @@ from yamaa.catalog.schemas import (
 )
 from yamaa.core.error_responses import Refusal
 from yamaa.core.errors import NotFoundError
+from yamaa.core.statements import CURRENT_TIME
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingKind
-from yamaa.models.catalog import Activity, ActivitySession, Area, Category, SessionStatus
+from yamaa.models.catalog import Activity, ActivitySession, Area, Category
 from yamaa.models.users import Role, User
 from yamaa.models.waitlist import QUEUE_POSITION, WaitlistEntry, build_active_entry_condition
 
 MAX_DETAIL_SESSION_COUNT = 200
 SHARE_PATH = "/share/activities/{activity_id}"
+
+SELECT_ACTIVITY = (
+    select(Activity)
+    .filter_by(id=bindparam("activity_id"))
+    .options(joinedload(Activity.area), joinedload(Activity.coach))
+)
+SELECT_UPCOMING_SESSIONS = (
+    select(ActivitySession)
+    .filter_by(activity_id=bindparam("activity_id"))
+    .where(build_upcoming_condition(ActivitySession, CURRENT_TIME))
+    .options(joinedload(ActivitySession.tournament))
+    .order_by(ActivitySession.starts_at, ActivitySession.id)
+    .limit(MAX_DETAIL_SESSION_COUNT)
+)
 
 
 async def has_booked_activity(db_session: AsyncSession, user: User, activity_id: UUID) -> bool:
@@ -90,9 +105,7 @@ async def get_activity_detail(
     Staff preview an unpublished one with its sessions; its bookers see it without them.
     """
     is_staff = user is not None and user.role is Role.STAFF
-    activity = await db_session.get(
-        Activity, activity_id, options=[joinedload(Activity.area), joinedload(Activity.coach)]
-    )
+    activity = await db_session.scalar(SELECT_ACTIVITY, {"activity_id": activity_id})
     if activity and (activity.published or is_staff):
         sessions = await list_upcoming_sessions(db_session, activity_id, current_time)
         detail = ActivityDetail.model_validate(activity)
@@ -110,18 +123,8 @@ async def get_activity_detail(
 async def list_upcoming_sessions(
     db_session: AsyncSession, activity_id: UUID, current_time: datetime
 ) -> Sequence[ActivitySession]:
-    sessions = await db_session.scalars(
-        select(ActivitySession)
-        .options(joinedload(ActivitySession.tournament))
-        .where(
-            ActivitySession.activity_id == activity_id,
-            ActivitySession.status == SessionStatus.SCHEDULED,
-            ActivitySession.starts_at > current_time,
-        )
-        .order_by(ActivitySession.starts_at, ActivitySession.id)
-        .limit(MAX_DETAIL_SESSION_COUNT)
-    )
-    return sessions.all()
+    parameters = {"activity_id": activity_id, "current_time": current_time}
+    return (await db_session.scalars(SELECT_UPCOMING_SESSIONS, parameters)).all()
 
 
 async def get_published_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
@@ -143,5 +146,7 @@ async def build_search_index(db_session: AsyncSession) -> SearchIndex:
     activities = await db_session.execute(
         select(*columns).where(Activity.published).order_by(Activity.id)
     )
+    # Pydantic reads a dict several times faster than a Row.
+    entries = [activity._asdict() for activity in activities]
     coaches = await list_coaches(db_session)
-    return SearchIndex.model_validate({"activities": activities.all(), "coaches": coaches})
+    return SearchIndex.model_validate({"activities": entries, "coaches": coaches})

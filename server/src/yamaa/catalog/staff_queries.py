@@ -5,8 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from yamaa.catalog.listing import build_session_conditions
-from yamaa.catalog.schemas import ActivityFilters
+from yamaa.catalog.listing import build_upcoming_condition
 from yamaa.catalog.staff_schemas import (
     StaffActivity,
     StaffActivityListing,
@@ -67,7 +66,7 @@ async def list_activities(
         select(ActivitySession.activity_id, func.count(), func.min(ActivitySession.starts_at))
         .where(
             ActivitySession.activity_id.in_(list(listings)),
-            *build_session_conditions(ActivitySession, ActivityFilters(), current_time),
+            build_upcoming_condition(ActivitySession, current_time),
         )
         .group_by(ActivitySession.activity_id)
     )

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from yamaa.bookings.tickets import TicketKeys, is_payload_authentic, parse_booking_id
+from yamaa.core.statements import build_any_condition
 from yamaa.core.text import normalize_code
 from yamaa.models.bookings import Booking
 from yamaa.models.catalog import ActivitySession
@@ -13,11 +14,21 @@ from yamaa.models.scans import Scan
 # The relationships that ScannedBooking reads.
 BOOKING_LOADERS = (
     joinedload(Booking.user),
-    selectinload(Booking.entries),
+    joinedload(Booking.entries),
     joinedload(Booking.session).joinedload(ActivitySession.activity),
 )
 SELECT_SCANS = select(Scan).options(
-    joinedload(Scan.actor), joinedload(Scan.booking).options(*BOOKING_LOADERS)
+    selectinload(Scan.actor), selectinload(Scan.booking).options(*BOOKING_LOADERS)
+)
+SELECT_SCANS_BY_ID = SELECT_SCANS.where(
+    build_any_condition(Scan.session_id, "session_ids"), build_any_condition(Scan.id, "scan_ids")
+)
+SELECT_TICKET_BOOKINGS = (
+    select(Booking)
+    .where(
+        build_any_condition(Booking.id, "ids") | build_any_condition(Booking.ticket_code, "codes")
+    )
+    .options(*BOOKING_LOADERS)
 )
 
 
@@ -27,8 +38,8 @@ async def find_bookings_by_ticket(
     """Return the booking of each of tickets that is an authentic QR payload or a ticket code."""
     booking_ids = {ticket: parse_booking_id(ticket) for ticket in tickets}
     codes = {ticket: normalize_code(ticket) for ticket in tickets}
-    is_match = Booking.id.in_(booking_ids.values()) | Booking.ticket_code.in_(codes.values())
-    bookings = await db_session.scalars(select(Booking).where(is_match).options(*BOOKING_LOADERS))
+    parameters = {"ids": list(booking_ids.values()), "codes": list(codes.values())}
+    bookings = (await db_session.scalars(SELECT_TICKET_BOOKINGS, parameters)).unique()
     return {
         ticket: booking
         for booking in bookings

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, selectinload
+from sqlalchemy.orm import contains_eager, joinedload
 
 from yamaa.bookings.tickets import TicketKeys, sign_ticket
 from yamaa.catalog.eligibility import find_restriction
@@ -81,11 +81,11 @@ async def list_ticketed_bookings(
         .where(Booking.session_id.in_(session_ids), Booking.ticket_code.is_not(None))
         .options(
             contains_eager(Booking.user).load_only(User.name),
-            selectinload(Booking.entries).joinedload(TournamentEntry.user),
+            joinedload(Booking.entries).joinedload(TournamentEntry.user),
         )
         .order_by(User.name, Booking.id)
     )
-    return bookings.all()
+    return bookings.unique().all()
 
 
 def build_attendee(booking: Booking) -> Attendee:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from yamaa.bookings.tickets import TicketKeys
 from yamaa.catalog.capacity import lock_sessions_by_id
 from yamaa.check_ins.admission import apply_scan
-from yamaa.check_ins.queries import SELECT_SCANS, find_bookings_by_ticket
+from yamaa.check_ins.queries import SELECT_SCANS_BY_ID, find_bookings_by_ticket
 from yamaa.check_ins.schemas import ScanInput, ScanResult, ScanUpload, ScanUploadResult
 from yamaa.models.scans import Scan, ScanOutcome
 from yamaa.models.users import User
@@ -29,12 +29,11 @@ async def record_scans(
     current_time: datetime,
 ) -> dict[UUID, Scan]:
     """Apply the inputs that are new, and return all their scans by id. The sessions are locked."""
-    stored_scans = await db_session.scalars(
-        SELECT_SCANS.where(
-            Scan.session_id.in_({scan_input.session_id for scan_input in inputs}),
-            Scan.id.in_({scan_input.id for scan_input in inputs}),
-        )
-    )
+    parameters = {
+        "session_ids": list({scan_input.session_id for scan_input in inputs}),
+        "scan_ids": [scan_input.id for scan_input in inputs],
+    }
+    stored_scans = await db_session.scalars(SELECT_SCANS_BY_ID, parameters)
     scans = {scan.id: scan for scan in stored_scans}
     tickets = {scan_input.ticket for scan_input in inputs}
     bookings_by_ticket = await find_bookings_by_ticket(db_session, tickets, ticket_keys)

@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,7 @@ from yamaa.checkout.schemas import BookingRequest
 from yamaa.core.idempotency import check_same_request, hash_request
 from yamaa.dependencies import AppContext
 from yamaa.models.bookings import Booking, BookingKind
+from yamaa.models.catalog import ActivitySession
 from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
 from yamaa.packages.purchases import lock_ownerships
@@ -40,6 +41,22 @@ async def validate_booking(
     return entries
 
 
+async def lock_session_with_usage(
+    db_session: AsyncSession, user: User, session_id: UUID, current_time: datetime
+) -> tuple[ActivitySession, limits.BookingUsage]:
+    """Lock a session, and return it with the usage of the locked user.
+
+    The usage is read first, to shorten the session lock. While user is locked it can only shrink.
+    """
+    usage = await limits.get_booking_usage(db_session, user.id, session_id, current_time)
+    session = await lock_session(db_session, session_id)
+    if usage.session_hold:
+        # The caller replaces this hold, which may have ended during the lock wait.
+        db_session.expire(usage.session_hold)
+        usage = await limits.get_booking_usage(db_session, user.id, session_id, current_time)
+    return session, usage
+
+
 async def create_booking(
     db_session: AsyncSession,
     context: AppContext,
@@ -55,8 +72,9 @@ async def create_booking(
         check_same_request(existing_booking.request_hash, request)
         return existing_booking
 
-    session = await lock_session(db_session, request.session_id)
-    usage = await limits.get_booking_usage(db_session, user.id, session.id, current_time)
+    session, usage = await lock_session_with_usage(
+        db_session, user, request.session_id, current_time
+    )
     held_ownership_id = usage.session_hold.package_ownership_id if usage.session_hold else None
     await lock_ownerships(db_session, [request.package_ownership_id, held_ownership_id])
     quote = await quotes.create_quote(db_session, user, session, usage, request, current_time)

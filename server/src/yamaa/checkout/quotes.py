@@ -91,15 +91,18 @@ async def create_quote(
 ) -> Quote:
     kind, qty = selection.kind, selection.qty
     roles.check_selection(session, kind, qty)
-    savings = await pricing.list_savings(
-        db_session,
-        user.id,
-        session.activity.category,
-        roles.get_unit_price(session, kind),
-        qty,
-        usage.session_hold,
-        current_time,
-    )
+    savings: list[pricing.PackageSaving] = []
+    # A preview lists every eligible package, but a booking needs only the one that it names.
+    if isinstance(selection, QuoteRequest) or selection.package_ownership_id:
+        savings = await pricing.list_savings(
+            db_session,
+            user.id,
+            session.activity.category,
+            roles.get_unit_price(session, kind),
+            qty,
+            usage.session_hold,
+            current_time,
+        )
     if kind is BookingKind.TEAM:
         savings = [saving for saving in savings if saving.credits_used == 0]
     entry_refusal = await registration.find_booker_refusal(

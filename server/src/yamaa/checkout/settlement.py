@@ -64,10 +64,11 @@ async def settle_capture(
             db_session, item.session, current_time, item.package_ownership_id
         )
     payment = await lock_row(db_session, Payment, payment.id)
+    primary_payment = await attempts.lock_primary_payment(db_session, item)
     if not attempts.record_capture(payment, result, current_time):
         return
 
-    if await attempts.lock_primary_payment(db_session, item):
+    if primary_payment:
         refund_capture(db_session, item, payment, RefundReason.DUPLICATE_CAPTURE, current_time)
         return
     payment.is_primary = True

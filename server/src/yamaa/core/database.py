@@ -1,10 +1,18 @@
 """PostgreSQL connections and row locks."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import (
+    URL,
+    Select,
+    bindparam,
+    make_url,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import Mapper, class_mapper
 
 from yamaa.core.errors import NotFoundError
 
@@ -38,6 +46,16 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     )
 
 
+@cache
+def build_lock_statement(mapper: Mapper[Any]) -> Select[Any]:
+    return select_for_update(mapper.class_).filter_by(id=bindparam("row_id"))
+
+
+def select_for_update(model: type[ModelT]) -> Select[ModelT]:
+    """Return a statement that locks rows as lock_row does, and refreshes their loaded objects."""
+    return select(model).with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
 async def lock_row(db_session: AsyncSession, model: type[ModelT], row_id: UUID) -> ModelT:
     """Lock the row_id row of model until the transaction ends, and return its current values.
 
@@ -45,9 +63,11 @@ async def lock_row(db_session: AsyncSession, model: type[ModelT], row_id: UUID) 
     taken in one order: user, coach or activity, activity session, waitlist entry, booking,
     package ownership, payment, refund.
     """
-    row = await db_session.get(
-        model, row_id, with_for_update={"key_share": True}, populate_existing=True
+    assert "isolation_level" not in db_session.sync_session.execution_options, (
+        "db_session has no transaction"
     )
+    statement = build_lock_statement(class_mapper(model))
+    row: ModelT | None = await db_session.scalar(statement, {"row_id": row_id})
     if row is None:
         raise NotFoundError(f"{model.__name__} {row_id} does not exist")
     return row

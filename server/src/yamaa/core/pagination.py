@@ -9,16 +9,21 @@ from uuid import UUID
 
 from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import DateTime, Integer, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.errors import ValidationFailedError
 from yamaa.core.schemas import ApiModel
+from yamaa.core.statements import Parameters
 
 ItemT = TypeVar("ItemT")
 SortKey = tuple[datetime, UUID]
+SortColumns = tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]]
 
 MAX_PAGE_SIZE = 100
+CURSOR_SORT_KEY = tuple_(
+    bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid())
+)
 
 sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[AwareDatetime, UUID])
 
@@ -47,12 +52,45 @@ def decode_cursor(cursor: str) -> SortKey:
         raise ValidationFailedError("cursor is not the nextCursor of an earlier page") from error
 
 
+def build_page_statement(
+    statement: Select[ItemT], sort_columns: SortColumns, *, has_cursor: bool, descending: bool
+) -> Select[ItemT]:
+    if has_cursor:
+        sort_key = tuple_(*sort_columns)
+        statement = statement.where(
+            sort_key < CURSOR_SORT_KEY if descending else sort_key > CURSOR_SORT_KEY
+        )
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    # With an inline limit, PostgreSQL can reuse the plan of a prepared statement.
+    row_limit = bindparam("row_limit", type_=Integer(), literal_execute=True)
+    return statement.order_by(*ordering).limit(row_limit)
+
+
+async def execute_page_statement(
+    db_session: AsyncSession,
+    page_statement: Select[ItemT],
+    parameters: Parameters,
+    query: PageQuery,
+    get_sort_key: Callable[[ItemT], SortKey],
+) -> tuple[Sequence[ItemT], str | None]:
+    """Like fetch_page, for a result of build_page_statement that the caller reuses."""
+    page_parameters: Parameters = {"row_limit": query.limit + 1}
+    if query.cursor:
+        page_parameters["cursor_time"], page_parameters["cursor_id"] = decode_cursor(query.cursor)
+    result = await db_session.scalars(page_statement, parameters | page_parameters)
+    rows = result.unique().all()
+
+    items = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return items, encode_cursor(get_sort_key(items[-1])) if has_next_page else None
+
+
 async def fetch_page(
     db_session: AsyncSession,
     statement: Select[ItemT],
     query: PageQuery,
     *,
-    sort_columns: tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]],
+    sort_columns: SortColumns,
     get_sort_key: Callable[[ItemT], SortKey],
     descending: bool = False,
 ) -> tuple[Sequence[ItemT], str | None]:
@@ -60,16 +98,10 @@ async def fetch_page(
 
     get_sort_key reads the values of sort_columns from a returned row.
     """
-    if query.cursor:
-        columns, last_key = tuple_(*sort_columns), decode_cursor(query.cursor)
-        statement = statement.where(columns < last_key if descending else columns > last_key)
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    result = await db_session.scalars(statement.order_by(*ordering).limit(query.limit + 1))
-    rows = result.unique().all()
-
-    items = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    return items, encode_cursor(get_sort_key(items[-1])) if has_next_page else None
+    page_statement = build_page_statement(
+        statement, sort_columns, has_cursor=bool(query.cursor), descending=descending
+    )
+    return await execute_page_statement(db_session, page_statement, {}, query, get_sort_key)
 
 
 async def fetch_newest_first(

@@ -4,8 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from yamaa.catalog.listing import select_card_sessions
-from yamaa.catalog.schemas import ActivityFilters
+from yamaa.catalog.listing import find_card_sessions
 from yamaa.favourites.schemas import FavouriteIds, Favourites
 from yamaa.models.catalog import Activity, Coach
 from yamaa.models.favourites import Favourite
@@ -35,19 +34,16 @@ async def list_favourites(
     coaches = await db_session.scalars(
         select(Coach).join(Favourite).where(is_owned).order_by(*NEWEST_FIRST)
     )
-    activities = await db_session.scalars(
+    activity_rows = await db_session.scalars(
         select(Activity)
         .join(Favourite)
         .options(joinedload(Activity.area))
         .where(is_owned, Activity.published)
         .order_by(*NEWEST_FIRST)
     )
-    card_sessions = await db_session.scalars(
-        select_card_sessions(ActivityFilters(), current_time)
-        .join(Favourite, Favourite.activity_id == Activity.id)
-        .where(is_owned)
-    )
-    sessions_by_activity_id = {session.activity_id: session for session in card_sessions}
+    activities = activity_rows.all()
+    activity_ids = [activity.id for activity in activities]
+    sessions_by_activity_id = await find_card_sessions(db_session, activity_ids, current_time)
     cards = [
         {"activity": activity, "session": sessions_by_activity_id.get(activity.id)}
         for activity in activities

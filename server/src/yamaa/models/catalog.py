@@ -112,6 +112,7 @@ class Activity(Base):
     __table_args__ = (
         CheckConstraint("NOT published OR (title_en <> '' AND title_ar <> '')", "published_titles"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", "complete_coordinates"),
+        Index(None, "created_at", "id"),
     )
 
     id: Mapped[PrimaryKey]

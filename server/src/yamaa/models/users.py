@@ -1,8 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
+from sqlalchemy import Computed, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
+from yamaa.core.text_search import fold_text
 from yamaa.models.base import Base, PrimaryKey
 
 
@@ -24,11 +26,26 @@ class Role(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(
+            None,
+            "search_text",
+            "phone",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str]
     phone: Mapped[str | None] = mapped_column(unique=True)
     email: Mapped[str | None] = mapped_column(unique=True)
+    search_text: Mapped[str] = mapped_column(
+        Computed(fold_text(literal_column("name || ' ' || coalesce(email, '')")), persisted=True),
+        deferred=True,
+        deferred_raiseload=True,
+    )
     gender: Mapped[Gender]
     dob: Mapped[date]
     language: Mapped[Language]

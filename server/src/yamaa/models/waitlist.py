@@ -9,14 +9,16 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    Text,
     case,
     func,
-    literal,
+    literal_column,
     select,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
+from yamaa.core.statements import TimeExpression
 from yamaa.models.base import Base, PrimaryKey
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.users import User
@@ -78,8 +80,8 @@ class WaitlistEntry(Base):
 
 
 # Statuses are rendered inline, so that a prepared statement can use the partial indexes.
-WAITING_LITERAL = literal(WaitlistStatus.WAITING.value, literal_execute=True)
-OFFERED_LITERAL = literal(WaitlistStatus.OFFERED.value, literal_execute=True)
+WAITING_LITERAL = literal_column(f"'{WaitlistStatus.WAITING}'", Text())
+OFFERED_LITERAL = literal_column(f"'{WaitlistStatus.OFFERED}'", Text())
 IS_WAITING = WaitlistEntry.status == WAITING_LITERAL
 IS_OFFER = WaitlistEntry.status == OFFERED_LITERAL
 IS_OPEN_ENTRY = IS_WAITING | IS_OFFER
@@ -101,7 +103,7 @@ QUEUE_POSITION = case(
 )
 
 
-def build_overdue_offer_condition(current_time: datetime) -> ColumnElement[bool]:
+def build_overdue_offer_condition(current_time: TimeExpression) -> ColumnElement[bool]:
     return IS_OFFER & (WaitlistEntry.offer_expires_at <= current_time)
 
 

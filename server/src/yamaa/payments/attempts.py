@@ -2,13 +2,14 @@
 
 from dataclasses import asdict
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.adapters.payment_gateway import GatewayIds, PaymentOutcome, PaymentPage, PaymentResult
-from yamaa.core.database import lock_row
+from yamaa.core.database import lock_row, select_for_update
 from yamaa.core.random_codes import generate_readable_code
 from yamaa.models.bookings import Booking
 from yamaa.models.payments import (
@@ -146,14 +147,17 @@ def mark_voided(payment: Payment, current_time: datetime) -> None:
     payment.updated_at = current_time
 
 
+@cache
+def select_primary_payment(item_column: str) -> Select[Payment]:
+    return select_for_update(Payment).filter_by(
+        is_primary=True, **{item_column: bindparam(item_column)}
+    )
+
+
 async def lock_primary_payment(db_session: AsyncSession, item: PayableItem) -> Payment | None:
     """Lock and return the first capture for the locked item, if it has one."""
-    return await db_session.scalar(
-        select(Payment)
-        .filter_by(is_primary=True, **build_item_columns(item))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    item_columns = build_item_columns(item)
+    return await db_session.scalar(select_primary_payment(*item_columns), item_columns)
 
 
 def matches_attempt(result: PaymentResult, payment: Payment) -> bool:

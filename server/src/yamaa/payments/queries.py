@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -28,6 +28,8 @@ SELECT_RECEIPTS = (
     .execution_options(populate_existing=True)
 )
 
+SELECT_BY_REFERENCE = select(Payment).filter_by(reference=bindparam("reference"))
+
 
 async def list_receipts(db_session: AsyncSession, user: User, query: PageQuery) -> ReceiptPage:
     statement = SELECT_RECEIPTS.where(Payment.user_id == user.id)
@@ -52,7 +54,7 @@ async def get_webhook_payment(
     db_session: AsyncSession, method: PaymentMethod, result: PaymentResult
 ) -> Payment:
     """Return the attempt with the reference and amount of result, which method's gateway sent."""
-    payment = await db_session.scalar(select(Payment).filter_by(reference=result.reference))
+    payment = await db_session.scalar(SELECT_BY_REFERENCE, {"reference": result.reference})
     if payment is None or payment.method is not method or not matches_attempt(result, payment):
         raise InvalidWebhookError
     return payment

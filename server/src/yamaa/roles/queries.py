@@ -5,14 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.pagination import fetch_newest_first
 from yamaa.core.text import extract_digits
-from yamaa.core.text_search import build_search_condition
+from yamaa.core.text_search import build_words_condition
 from yamaa.models.catalog import Coach
 from yamaa.models.users import User
 from yamaa.roles.schemas import ManagedUser, ManagedUserPage, UserListQuery
 
 
 def build_user_search_condition(search: str) -> ColumnElement[bool]:
-    condition = build_search_condition(search, User.name, User.email)
+    condition = build_words_condition(search, User.search_text)
     digits = extract_digits(search)
     if digits and not any(character.isalpha() for character in search):
         condition |= User.phone.contains(digits)
