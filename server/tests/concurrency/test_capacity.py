@@ -1,9 +1,12 @@
 import asyncio
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
+from sqlalchemy import text
 
 from tests.support.requests import count_statuses, post_booking
+from yamaa.bookings.holds import release_user_hold
 from yamaa.bookings.jobs import expire_holds
 from yamaa.models.bookings import Booking
 from yamaa.models.catalog import ActivitySession
@@ -71,3 +74,28 @@ async def test_concurrent_checkouts_respect_place_limit(client, create_session, 
     await asyncio.gather(*(post_booking(client, session, qty=5) for _ in range(6)))
 
     assert len(await list_rows(Booking)) == 2
+
+
+async def wait_until_blocking(db_session):
+    is_blocking = text(
+        "SELECT count(*) FROM pg_locks WHERE NOT granted "
+        "AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(10):
+        while not await db_session.scalar(is_blocking):
+            pass
+
+
+async def test_hold_that_ends_during_lock_wait_is_not_replaced(
+    client, user, create_session, create_hold, context, clock, get_row
+):
+    session = await create_session()
+    hold = await create_hold(session, qty=2)
+
+    async with context.create_db_session.begin() as db_session:
+        await release_user_hold(db_session, user, UUID(hold["id"]), clock.get_time())
+        checkout = asyncio.create_task(post_booking(client, session, qty=3))
+        await wait_until_blocking(db_session)
+
+    assert (await checkout).status_code == 201
+    assert (await get_row(ActivitySession)).held_count == 3
