@@ -3,8 +3,13 @@ const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
+const {render, screen} = require('@testing-library/react-native');
 const {cssToReactNativeRuntime} = require('react-native-css-interop/dist/css-to-rn');
+const {injectData} = require('react-native-css-interop/dist/runtime/native/styles');
 const ts = require('typescript');
+
+const {Button} = require('../src/components/controls/Button');
+const {ThemeProvider} = require('../src/theme/ThemeProvider');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'src');
@@ -47,19 +52,20 @@ function listUsedClasses() {
   return [...new Set(classStrings.flatMap(classString => classString.split(' ')))];
 }
 
-function compileNativeRules() {
+function compileNativeStyles() {
   const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css', '--no-autoprefixer'], {
     cwd: ROOT_DIRECTORY,
     env: {...process.env, NATIVEWIND_OS: 'ios'},
     encoding: 'utf8',
     stdio: 'pipe',
   });
-  return cssToReactNativeRuntime(css, {inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-']})
-    .rules;
+  return cssToReactNativeRuntime(css, {inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-']});
 }
 
+const nativeStyles = compileNativeStyles();
+
 it('compiles every class in src/ to a native style without a warning', () => {
-  const rules = compileNativeRules();
+  const {rules} = nativeStyles;
   const usedClasses = listUsedClasses();
 
   const droppedClasses = usedClasses.filter(name => !rules[name] || rules[name].warnings?.length);
@@ -67,3 +73,21 @@ it('compiles every class in src/ to a native style without a warning', () => {
   expect(usedClasses).toContain('bg-surface');
   expect(droppedClasses).toEqual([]);
 });
+
+it.each([
+  ['light', '#1B1D21'],
+  ['dark', '#F4F4F5'],
+])(
+  'resolves the classes of a button to native styles in the %s theme',
+  async (scheme, backgroundColor) => {
+    injectData(nativeStyles);
+
+    await render(
+      <ThemeProvider scheme={scheme}>
+        <Button label="Book" onPress={jest.fn()} />
+      </ThemeProvider>,
+    );
+
+    expect(screen.getByRole('button')).toHaveStyle({backgroundColor, minHeight: 52});
+  },
+);
