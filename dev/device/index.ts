@@ -13,4 +13,6 @@ export const browserDeviceServices: DeviceServices = {
   notifications,
   PaymentPage: PaymentFrame,
   pickImages,
+  // eslint-disable-next-line no-alert -- The dialog stands in for the system's share sheet.
+  shareText: async message => window.prompt('Share sheet', message),
 };

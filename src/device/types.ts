@@ -91,4 +91,6 @@ export interface DeviceServices {
   PaymentPage: ComponentType<PaymentPageProps>;
   /** Opens the photo library. Resolves to an empty array if the user cancels. */
   pickImages: (maxCount: number) => Promise<PickedImage[]>;
+  /** Opens the system's share sheet. It also resolves if the user cancels. */
+  shareText: (message: string) => Promise<unknown>;
 }

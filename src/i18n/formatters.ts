@@ -1,12 +1,15 @@
 /** Text for values, in the app's language, with Latin digits and in Kuwait time. */
 import {getKuwaitDay, getKuwaitParts, type Instant, shiftDay} from '../utils/kuwaitTime';
 import {formatDinars} from '../utils/money';
+import {isolateDirection} from '../utils/text';
 import {getLanguage, i18next} from '.';
 
 const {t} = i18next;
 
 export function formatMoney(fils: number): string {
-  return t('format.money', {amount: formatDinars(fils)});
+  const amount = formatDinars(fils);
+  // In right-to-left text, a minus sign that is not isolated is displayed after the digits.
+  return t('format.money', {amount: fils < 0 ? isolateDirection(amount) : amount});
 }
 
 /** Like formatMoney, but zero reads "Free". */

@@ -32,12 +32,16 @@ import progressAr from '../../translations/progress/ar.json';
 import progressEn from '../../translations/progress/en.json';
 import refusalsAr from '../../translations/refusals/ar.json';
 import refusalsEn from '../../translations/refusals/en.json';
+import reportsAr from '../../translations/reports/ar.json';
+import reportsEn from '../../translations/reports/en.json';
 import staffAr from '../../translations/staff/ar.json';
 import staffEn from '../../translations/staff/en.json';
 import staffSalesAr from '../../translations/staffSales/ar.json';
 import staffSalesEn from '../../translations/staffSales/en.json';
 import tournamentsAr from '../../translations/tournaments/ar.json';
 import tournamentsEn from '../../translations/tournaments/en.json';
+import waitlistAr from '../../translations/waitlist/ar.json';
+import waitlistEn from '../../translations/waitlist/en.json';
 
 /** The words that every screen shares, and one section for each area of the app. */
 export const resources = {
@@ -60,9 +64,11 @@ export const resources = {
       profile: profileEn,
       progress: progressEn,
       refusals: refusalsEn,
+      reports: reportsEn,
       staff: staffEn,
       staffSales: staffSalesEn,
       tournaments: tournamentsEn,
+      waitlist: waitlistEn,
     },
   },
   ar: {
@@ -84,9 +90,11 @@ export const resources = {
       profile: profileAr,
       progress: progressAr,
       refusals: refusalsAr,
+      reports: reportsAr,
       staff: staffAr,
       staffSales: staffSalesAr,
       tournaments: tournamentsAr,
+      waitlist: waitlistAr,
     },
   },
 };

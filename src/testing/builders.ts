@@ -63,6 +63,8 @@ export function buildSession(overrides: Partial<SessionOption> = {}): SessionOpt
     restriction: null,
     tournament: null,
     teams: [],
+    waitlistCount: 0,
+    waitlistEntry: null,
     ...overrides,
   };
 }
@@ -89,6 +91,7 @@ export function buildActivity(overrides: Partial<ActivityDetail> = {}): Activity
     coach: null,
     published: true,
     sessions: [buildSession()],
+    shareUrl: 'https://yamaa.example/share/activities/activity-1',
     ...overrides,
   };
 }

@@ -92,5 +92,6 @@ export function createFakeDeviceServices(language: Language, initialToken: strin
     /** Its last call holds the `onReturn` and `onError` props. */
     PaymentPage: jest.fn(() => null),
     pickImages: jest.fn(async (_maxCount: number): Promise<PickedImage[]> => []),
+    shareText: createAsyncMock(),
   } satisfies DeviceServices;
 }

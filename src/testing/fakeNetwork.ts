@@ -41,6 +41,7 @@ export function receiveLiveMessage(message: unknown) {
 
 beforeEach(() => {
   fakeApi.reset();
+  fakeApi.onGet('/waitlist-entries').reply(200, []);
   FakeWebSocket.instances = [];
   Object.assign(globalThis, {WebSocket: FakeWebSocket});
 });

@@ -33,6 +33,7 @@ export function buildQuote(overrides: Partial<QuoteResponse> = {}): QuoteRespons
     paymentMethods: ['knet', 'card'],
     cancellableUntil: '2027-01-14T16:30:00Z',
     refusal: null,
+    waitlistOffer: null,
     ...overrides,
   };
 }

@@ -33,6 +33,7 @@ export function buildStaffSession(overrides: Partial<StaffSession> = {}): StaffS
     heldCount: 0,
     takenCount: 0,
     version: 1,
+    waitlistCount: 0,
     ...overrides,
   };
 }
@@ -151,6 +152,7 @@ export function buildStaffRoster(overrides: Partial<StaffRoster> = {}): StaffRos
     entries: [buildRosterEntry()],
     conflicts: [],
     syncedAt: CURRENT_TIME,
+    waitlist: [],
     ...overrides,
   };
 }

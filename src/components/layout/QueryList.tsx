@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
@@ -18,7 +18,9 @@ type ListQuery<Item> = Pick<PagedQuery<Item>, 'data' | 'error' | 'refetch'> &
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: ListQuery<Item>;
   skeleton: ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
+  /** Shown after the items or their placeholder. */
+  footer?: ReactNode;
 }
 
 function ItemGap() {
@@ -45,7 +47,13 @@ function ListFooter<Item>({query}: {query: ListQuery<Item>}) {
 }
 
 /** A screen's main list, with its loading, empty and error states, paging and pull to refresh. */
-export function QueryList<Item>({query, skeleton, emptyState, ...listProps}: QueryListProps<Item>) {
+export function QueryList<Item>({
+  query,
+  skeleton,
+  emptyState,
+  footer,
+  ...listProps
+}: QueryListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useScrollBottomInset();
@@ -66,7 +74,12 @@ export function QueryList<Item>({query, skeleton, emptyState, ...listProps}: Que
       onEndReached={query.loadNextPage}
       ItemSeparatorComponent={ItemGap}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponent={
+        <>
+          <ListFooter query={query} />
+          {footer}
+        </>
+      }
       contentContainerStyle={[styles.content, {paddingBottom}]}
       // A new first item must appear, instead of being inserted above the viewport.
       maintainVisibleContentPosition={{disabled: true}}

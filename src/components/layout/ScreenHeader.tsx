@@ -14,7 +14,7 @@ export function BackButton() {
   return <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />;
 }
 
-/** The header of a pushed screen: Back, a centred title and an optional IconButton. */
+/** The header of a pushed screen: Back, a centred title and optional IconButtons. */
 export function ScreenHeader({title, action}: {title?: string; action?: ReactNode}) {
   const paddingTop = useTopInset();
 
@@ -28,7 +28,7 @@ export function ScreenHeader({title, action}: {title?: string; action?: ReactNod
           </AppText>
         )}
       </View>
-      <View className="min-w-11">{action}</View>
+      <View className="min-w-11 flex-row justify-end gap-2">{action}</View>
     </View>
   );
 }

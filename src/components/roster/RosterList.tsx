@@ -50,6 +50,8 @@ interface RosterListProps<Entry> {
   renderEntry: (entry: Entry) => ReactElement;
   /** Shown between the summary and the search field. */
   children?: ReactNode;
+  /** Shown after the attendees, unless they are filtered. */
+  footer?: ReactNode;
 }
 
 /** A session's summary and attendees, with search and filters. */
@@ -57,6 +59,7 @@ export function RosterList<Entry extends SearchableEntry>({
   query: {data, error, refetch},
   renderEntry,
   children,
+  footer,
 }: RosterListProps<Entry>) {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -117,6 +120,7 @@ export function RosterList<Entry extends SearchableEntry>({
           </View>
         )
       }
+      footer={roster && filter === 'all' && searchText === '' && footer}
       skeleton={<RowsSkeleton />}
       emptyState={
         hasEntries ? (

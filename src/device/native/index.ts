@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Linking, Share} from 'react-native';
 import {useCameraPermission} from 'react-native-vision-camera';
 
 import type {DeviceServices} from '../types';
@@ -20,4 +20,5 @@ export const nativeDeviceServices: DeviceServices = {
   notifications,
   PaymentPage: PaymentWebView,
   pickImages,
+  shareText: message => Share.share({message}),
 };

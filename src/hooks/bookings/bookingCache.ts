@@ -59,7 +59,7 @@ export function recordBookingChange(queryClient: QueryClient, booking: BookingRe
   cacheBookings(queryClient, [booking]);
   if (booking.status !== previousStatus) {
     void queryClient.invalidateQueries({queryKey: getListBookingsQueryKey()});
-    void invalidatePaths(queryClient, ['/activities', '/progress']);
+    void invalidatePaths(queryClient, ['/activities', '/progress', '/waitlist-entries']);
     invalidateOwnerships(queryClient);
   }
 }

@@ -11,6 +11,7 @@ import {useBookingList} from '../bookings/useBookingList';
 import {useIsOffline} from '../connectivity/useIsOffline';
 import {useLiveMessages} from '../live/useLiveMessages';
 import {invalidateOwnerships} from '../packages/ownershipCache';
+import {invalidateWaitlist} from '../waitlist/waitlistCache';
 import {getNotificationPath} from './notificationPath';
 import {buildReminder} from './reminders';
 import {ReminderScheduler} from './ReminderScheduler';
@@ -61,6 +62,7 @@ function usePushDisplay(scheduler: ReminderScheduler) {
     } else {
       void notifications.displayNotification({...push, path: getNotificationPath(push)});
       void invalidatePaths(queryClient, ['/payments']);
+      void invalidateWaitlist(queryClient);
       invalidateOwnerships(queryClient);
     }
   });

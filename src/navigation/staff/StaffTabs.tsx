@@ -6,6 +6,7 @@ import type {IconName} from '../../components/primitives/icons';
 import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
 import {StaffProfileScreen} from '../../screens/profile/StaffProfileScreen';
 import {CatalogScreen} from '../../screens/staff/catalog/CatalogScreen';
+import {ReportsScreen} from '../../screens/staff/reports/ReportsScreen';
 import {TodayScreen} from '../../screens/staff/today/TodayScreen';
 import {FloatingTabBar} from '../FloatingTabBar';
 import type {StaffTabParamList} from './routes';
@@ -16,6 +17,7 @@ const ICON_BY_ROUTE: Record<keyof StaffTabParamList, IconName> = {
   Today: 'calendar',
   Catalog: 'grid',
   Scan: 'scan',
+  Reports: 'chart',
   StaffProfile: 'user',
 };
 
@@ -53,6 +55,7 @@ export function StaffTabs() {
           },
         }}
       />
+      <Tab.Screen name="Reports" component={ReportsScreen} options={{title: t('reports.title')}} />
       <Tab.Screen
         name="StaffProfile"
         component={StaffProfileScreen}

@@ -4,6 +4,7 @@ export type StaffTabParamList = {
   Today: undefined;
   Catalog: undefined;
   Scan: undefined;
+  Reports: undefined;
   StaffProfile: undefined;
 };
 
@@ -23,6 +24,7 @@ export type StaffStackParamList = {
   StaffBooking: {bookingId: string};
   StaffPayment: {paymentId: string};
   Users: undefined;
+  AuditLog: undefined;
   Scanner: {sessionId?: string} | undefined;
   StaffRoster: {sessionId: string};
   CoachRoster: {sessionId: string};
@@ -31,7 +33,7 @@ export type StaffStackParamList = {
 export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
   StaffTabs: {
     path: 'staff',
-    screens: {Today: 'today', Catalog: 'catalog', StaffProfile: 'profile'},
+    screens: {Today: 'today', Catalog: 'catalog', Reports: 'reports', StaffProfile: 'profile'},
   },
   StaffActivity: 'staff/activities/:activityId',
   ActivityEditor: 'staff/activity-editor',
@@ -46,6 +48,7 @@ export const STAFF_PATHS: PathConfigMap<StaffStackParamList> = {
   StaffBooking: 'staff/bookings/:bookingId',
   StaffPayment: 'staff/payments/:paymentId',
   Users: 'staff/users',
+  AuditLog: 'staff/audit-log',
   Scanner: 'staff/scan',
   StaffRoster: 'staff/sessions/:sessionId/roster',
   CoachRoster: 'coach/sessions/:sessionId/roster',

@@ -5,6 +5,7 @@ import {ScannerScreen} from '../../screens/door/ScannerScreen';
 import {StaffRosterScreen} from '../../screens/door/StaffRosterScreen';
 import {StaffActivityScreen} from '../../screens/staff/catalog/StaffActivityScreen';
 import {PackageEditorScreen} from '../../screens/staff/packages/PackageEditorScreen';
+import {AuditLogScreen} from '../../screens/staff/reports/AuditLogScreen';
 import {AttentionScreen} from '../../screens/staff/sales/AttentionScreen';
 import {SalesScreen} from '../../screens/staff/sales/SalesScreen';
 import {SessionBookingsScreen} from '../../screens/staff/sales/SessionBookingsScreen';
@@ -38,6 +39,7 @@ export const staffScreens = (
       <Stack.Screen name="StaffBooking" component={StaffBookingScreen} />
       <Stack.Screen name="StaffPayment" component={StaffPaymentScreen} />
       <Stack.Screen name="Users" component={UsersScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="StaffRoster" component={StaffRosterScreen} />
     </Stack.Group>

@@ -117,3 +117,43 @@ it('loads the activity on Retry after a server error', async () => {
 
   expect(await screen.findByRole('heading', {name: 'Padel social night'})).toBeOnTheScreen();
 });
+
+it('asks a guest to sign in before joining a waitlist', async () => {
+  await renderActivityDetail({sessions: [buildSession({spotsLeft: 0})]}, {user: null});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Join waitlist'}));
+
+  expect(await screen.findByRole('button', {name: 'Send code'})).toBeOnTheScreen();
+});
+
+it.each([
+  ['has room', {spotsLeft: 1}],
+  ['is restricted', {spotsLeft: 0, restriction: buildRefusal('age_restricted', {ageMin: 18})}],
+])('offers no waitlist for a session that %s', async (_, overrides) => {
+  await renderActivityDetail({sessions: [buildSession(overrides)]});
+
+  expect(screen.queryByRole('button', {name: 'Join waitlist'})).not.toBeOnTheScreen();
+});
+
+it('enables Book on a full session for the user who has its offer', async () => {
+  const waitlistEntry = {
+    id: 'entry-1',
+    qty: 2,
+    position: null,
+    offerExpiresAt: '2027-01-11T09:30:00Z',
+  };
+
+  await renderActivityDetail({sessions: [buildSession({spotsLeft: 0, waitlistEntry})]});
+
+  expect(getBookButton()).toBeEnabled();
+});
+
+it('shares the title and the public link', async () => {
+  const shareUrl = 'https://yamaa.example/share/activity-1';
+  fakeApi.onGet('/activities/activity-1').reply(200, buildActivity({shareUrl}));
+  const {shareText} = await renderApp('ActivityDetail', ROUTE_PARAMS);
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Share'}));
+
+  expect(shareText).toHaveBeenCalledWith(`Padel social night\n${shareUrl}`);
+});

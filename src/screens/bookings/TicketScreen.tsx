@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {IncompleteTeamBanner} from '../../components/activity/IncompleteTeamBanner';
 import {OpenInMapsButton} from '../../components/activity/OpenInMapsButton';
@@ -21,6 +22,7 @@ import {useCurrentTime} from '../../hooks/time/useCurrentTime';
 import type {RootStackScreenProps} from '../../navigation/types';
 import type {BookingResponse} from '../../services/generated/models';
 import {getBookingState, hasUsableTicket} from '../../utils/bookingState';
+import {AddToCalendarButton} from './components/AddToCalendarButton';
 import {CancellationSection} from './components/CancellationSection';
 import {HoldCard} from './components/HoldCard';
 import {ReturnBanners} from './components/ReturnBanners';
@@ -82,7 +84,12 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           />
         </MenuCard>
       )}
-      {isUsable && <OpenInMapsButton activity={activity} variant="outline" />}
+      {isUsable && (
+        <View className="flex-row flex-wrap gap-2">
+          <AddToCalendarButton bookingId={booking.id} />
+          <OpenInMapsButton activity={activity} variant="outline" className="grow" />
+        </View>
+      )}
       {!isUsable && !restriction && (
         <Button
           label={t('bookings.bookAgain')}

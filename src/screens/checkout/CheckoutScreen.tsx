@@ -8,14 +8,13 @@ import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetQuote} from '../../services/generated/checkout';
 import type {BookingResponse, Refusal} from '../../services/generated/models';
+import {MAX_QTY} from '../../utils/bookingLimits';
 import {isMembersRefusal} from '../../utils/tournament';
 import {CheckoutForm} from './components/CheckoutForm';
 import type {PackageChoice} from './components/PackageToggle';
 import {QuotePlaceholder} from './components/QuotePlaceholder';
 import {NothingDueView} from './components/SuccessView';
 import {type CheckoutInput, useCheckout} from './hooks/useCheckout';
-
-const MAX_QTY = 10;
 
 /** A link can carry any `qty`, and the server quotes only from 1 to MAX_QTY. */
 function getInitialQty(qty = 1) {

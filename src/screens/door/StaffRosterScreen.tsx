@@ -9,13 +9,17 @@ import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {RosterList} from '../../components/roster/RosterList';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useStaffRoster} from '../../hooks/checkIn/useStaffRoster';
+import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
+import {useDownload} from '../../hooks/downloads/useDownload';
 import {useCurrentTime} from '../../hooks/time/useCurrentTime';
 import {formatRelativeDateTime} from '../../i18n/formatters';
 import type {RootStackScreenProps} from '../../navigation/types';
+import {createRosterExportLink} from '../../services/generated/downloads';
 import {removeConflictSession} from '../../store/scanQueueStore';
 import {isCheckInOpen, isScannable} from '../../utils/checkInWindow';
 import {ConflictList} from './components/ConflictList';
 import {RosterEntryRow} from './components/RosterEntryRow';
+import {RosterWaitlist} from './components/RosterWaitlist';
 import {useCheckInReversal} from './hooks/useCheckInReversal';
 
 const CLOCK_INTERVAL_MS = 10_000;
@@ -26,7 +30,9 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   const query = useStaffRoster(sessionId);
   const reversal = useCheckInReversal();
-  const {session, conflicts = []} = query.data ?? {};
+  const isOffline = useIsOffline();
+  const download = useDownload(() => createRosterExportLink(sessionId));
+  const {session, conflicts = [], waitlist = []} = query.data ?? {};
   const isOpen = session !== undefined && isCheckInOpen(session, currentTime);
 
   useEffect(() => {
@@ -40,17 +46,26 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
       <ScreenHeader
         title={t('door.roster.title')}
         action={
-          isOpen && (
+          <>
             <IconButton
-              icon="scan"
-              label={t('door.scan')}
-              onPress={() => navigation.navigate('Scanner', {sessionId}, {pop: true})}
+              icon="download"
+              label={t('reports.exportRoster')}
+              isDisabled={isOffline || !session || download.isPending}
+              onPress={download.startDownload}
             />
-          )
+            {isOpen && (
+              <IconButton
+                icon="scan"
+                label={t('door.scan')}
+                onPress={() => navigation.navigate('Scanner', {sessionId}, {pop: true})}
+              />
+            )}
+          </>
         }
       />
       <RosterList
         query={query}
+        footer={waitlist.length > 0 && <RosterWaitlist entries={waitlist} />}
         renderEntry={entry => (
           <RosterEntryRow
             entry={entry}

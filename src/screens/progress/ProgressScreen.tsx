@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {DashboardSkeleton} from '../../components/charts/DashboardSkeleton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {ErrorState} from '../../components/feedback/ErrorState';
@@ -18,7 +19,6 @@ import {PERSISTED_QUERY_OPTIONS} from '../../services/queryPersistence';
 import {useIsSignedIn} from '../../store/authStore';
 import {CategoriesCard} from './components/CategoriesCard';
 import {MonthsCard} from './components/MonthsCard';
-import {ProgressSkeleton} from './components/ProgressSkeleton';
 import {StreakCard} from './components/StreakCard';
 import {Totals} from './components/Totals';
 
@@ -57,7 +57,7 @@ function ProgressContent() {
 
   function renderContent() {
     if (!data) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <ProgressSkeleton />;
+      return error ? <ErrorState error={error} onRetry={refetch} /> : <DashboardSkeleton />;
     }
     return (
       <>

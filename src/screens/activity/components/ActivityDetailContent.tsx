@@ -17,6 +17,7 @@ import {Gallery} from './Gallery';
 import {GoodToKnowSection} from './GoodToKnowSection';
 import {RoleSection} from './RoleSection';
 import {SessionSection} from './SessionSection';
+import {ShareButton} from './ShareButton';
 import {VenueSection} from './VenueSection';
 
 interface ActivityDetailContentProps {
@@ -36,7 +37,9 @@ export function ActivityDetailContent({
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const isGalleryHidden = useIsGalleryHidden(scrollOffset);
   const [selectedId, setSelectedId] = useState(
-    initialSessionId ?? sessions.find(({spotsLeft}) => spotsLeft > 0)?.id,
+    initialSessionId ??
+      sessions.find(({waitlistEntry}) => waitlistEntry?.offerExpiresAt)?.id ??
+      sessions.find(({spotsLeft}) => spotsLeft > 0)?.id,
   );
   const selectedSession = sessions.find(({id}) => id === selectedId) ?? sessions[0];
 
@@ -45,7 +48,12 @@ export function ActivityDetailContent({
       <FadingHeader
         title={getLocalizedText(activity, 'title')}
         action={
-          activity.published && <FavouriteButton targetType="activity" targetId={activity.id} />
+          activity.published && (
+            <>
+              {!isGalleryHidden && <ShareButton activity={activity} />}
+              <FavouriteButton targetType="activity" targetId={activity.id} />
+            </>
+          )
         }
         isOpaque={isGalleryHidden}
       />
@@ -59,6 +67,7 @@ export function ActivityDetailContent({
           <SessionSection
             sessions={sessions}
             selectedSession={selectedSession}
+            isPublished={activity.published}
             onSelect={setSelectedId}
           />
           {selectedSession?.tournament && (

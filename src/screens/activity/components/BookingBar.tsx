@@ -9,6 +9,7 @@ import {TextButton} from '../../../components/controls/TextButton';
 import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
 import {ActionBar} from '../../../components/layout/ActionBar';
 import {AppText} from '../../../components/primitives/AppText';
+import {OfferBanner} from '../../../components/waitlist/OfferBanner';
 import {useLiveAvailability} from '../../../hooks/live/useLiveAvailability';
 import {formatDate, joinDetails} from '../../../i18n/formatters';
 import type {ActivityDetail, SessionOption} from '../../../services/generated/models';
@@ -26,8 +27,9 @@ export function BookingBar({
   const navigation = useNavigation();
   const {isBlocked, startBooking} = useBookingStart(activity, session);
   const availability = describeAvailability(useLiveAvailability(session));
-  const isFull = availability.spotsLeft === 0;
-  const {restriction} = session;
+  const {restriction, waitlistEntry} = session;
+  // The places of the user's own offer are not in spotsLeft.
+  const isFull = availability.spotsLeft === 0 && !waitlistEntry?.offerExpiresAt;
 
   function getCaption() {
     const date = formatDate(session.startsAt);
@@ -48,6 +50,9 @@ export function BookingBar({
         <RefusalBanner refusal={restriction} audience={activity.audience} />
       ) : (
         <OfflineBanner message={t('offline.bookingPaused')} />
+      )}
+      {waitlistEntry && waitlistEntry.offerExpiresAt !== null && (
+        <OfferBanner qty={waitlistEntry.qty} offerExpiresAt={waitlistEntry.offerExpiresAt} />
       )}
       <View className="flex-row items-center gap-3">
         <View className="flex-1 items-start">

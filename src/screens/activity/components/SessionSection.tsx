@@ -10,8 +10,10 @@ import {RadioCard} from '../../../components/controls/RadioCard';
 import {Banner} from '../../../components/feedback/Banner';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {AppText} from '../../../components/primitives/AppText';
+import {useLiveAvailability} from '../../../hooks/live/useLiveAvailability';
 import {formatMonth, formatTimeRange} from '../../../i18n/formatters';
 import type {SessionOption} from '../../../services/generated/models';
+import {WaitlistButton} from './WaitlistButton';
 
 const INITIAL_SESSION_COUNT = 3;
 const ADDITIONAL_SESSION_COUNT = 10;
@@ -20,17 +22,35 @@ interface SessionRowProps {
   session: SessionOption;
   isSelected: boolean;
   hasPrice: boolean;
+  isPublished: boolean;
   onPress: () => void;
 }
 
-function SessionRow({session, isSelected, hasPrice, onPress}: SessionRowProps) {
+function SessionRow({session, isSelected, hasPrice, isPublished, onPress}: SessionRowProps) {
+  const {t} = useTranslation();
+  const {spotsLeft} = useLiveAvailability(session);
+  const {tournament, restriction, waitlistEntry} = session;
+  const hasOffer = Boolean(waitlistEntry?.offerExpiresAt);
+  const canJoinWaitlist = isPublished && spotsLeft === 0 && !tournament && !restriction;
+  const hasWaitlistButton = waitlistEntry ? !hasOffer : canJoinWaitlist;
+
   return (
-    <RadioCard isSelected={isSelected} onPress={onPress} className="py-2.5 pe-4 ps-2.5">
+    <RadioCard
+      isSelected={isSelected}
+      onPress={onPress}
+      action={hasWaitlistButton && <WaitlistButton session={session} />}
+      className="py-2.5 pe-4 ps-2.5">
       <DateTile instant={session.startsAt} isOnTint={isSelected} />
       <View className="flex-1 gap-0.5">
         <AppText variant="label">{formatTimeRange(session.startsAt, session.endsAt)}</AppText>
         <View className="flex-row flex-wrap gap-x-3">
-          <SpotsLeft session={session} />
+          {hasOffer ? (
+            <AppText variant="caption" weight="SemiBold" color="info">
+              {t('waitlist.offer.label')}
+            </AppText>
+          ) : (
+            <SpotsLeft session={session} />
+          )}
           {hasPrice && (
             <AppText variant="caption" weight="SemiBold" color="accent">
               {formatOfferPrice(session)}
@@ -45,10 +65,16 @@ function SessionRow({session, isSelected, hasPrice, onPress}: SessionRowProps) {
 interface SessionSectionProps {
   sessions: SessionOption[];
   selectedSession: SessionOption | undefined;
+  isPublished: boolean;
   onSelect: (sessionId: string) => void;
 }
 
-export function SessionSection({sessions, selectedSession, onSelect}: SessionSectionProps) {
+export function SessionSection({
+  sessions,
+  selectedSession,
+  isPublished,
+  onSelect,
+}: SessionSectionProps) {
   const {t} = useTranslation();
   const selectedIndex = sessions.findIndex(session => session === selectedSession);
   const [visibleCount, setVisibleCount] = useState(
@@ -80,6 +106,7 @@ export function SessionSection({sessions, selectedSession, onSelect}: SessionSec
             <SessionRow
               session={session}
               isSelected={session === selectedSession}
+              isPublished={isPublished}
               hasPrice={hasDifferentPrices}
               onPress={() => onSelect(session.id)}
             />

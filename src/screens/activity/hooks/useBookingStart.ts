@@ -23,7 +23,8 @@ export function useBookingStart(activity: ActivityDetail, session: SessionOption
     } else if (session.tournament) {
       navigation.navigate('Registration', {activityId: activity.id, sessionId: session.id, role});
     } else {
-      navigation.navigate('Checkout', {sessionId: session.id});
+      const qty = session.waitlistEntry?.offerExpiresAt ? session.waitlistEntry.qty : undefined;
+      navigation.navigate('Checkout', {sessionId: session.id, qty});
     }
   }
 

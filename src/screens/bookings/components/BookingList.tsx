@@ -13,11 +13,14 @@ import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {useRefetchOnFocus} from '../../../hooks/lists/useRefetchOnFocus';
 import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import type {BookingTab} from '../../../services/generated/models';
+import {useListWaitlistEntries} from '../../../services/generated/waitlist';
+import {PERSISTED_QUERY_OPTIONS} from '../../../services/queryPersistence';
 import {getBookingState} from '../../../utils/bookingState';
 import {type BookingListItem, buildListItems} from '../listItems';
 import {BookingCard} from './BookingCard';
 import {HoldCard} from './HoldCard';
 import {NextBookingCard} from './NextBookingCard';
+import {OfferSection, WaitingSection} from './WaitlistSections';
 
 const CLOCK_INTERVAL_MS = 10_000;
 
@@ -51,7 +54,11 @@ export function BookingList({tab}: {tab: BookingTab}) {
   const isOffline = useIsOffline();
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   const query = useBookingList(tab);
+  const waitlistQuery = useListWaitlistEntries({query: PERSISTED_QUERY_OPTIONS});
+  const waitlistEntries = tab === 'upcoming' ? (waitlistQuery.data ?? []) : [];
+  const waitlistError = tab === 'upcoming' && query.data ? waitlistQuery.error : null;
   useRefetchOnFocus(query.refetch);
+  useRefetchOnFocus(waitlistQuery.refetch);
 
   return (
     <>
@@ -61,7 +68,14 @@ export function BookingList({tab}: {tab: BookingTab}) {
         </View>
       )}
       <QueryList
-        query={{...query, data: query.data && buildListItems(query.data, tab, currentTime)}}
+        query={{
+          ...query,
+          data: query.data && buildListItems(query.data, tab, currentTime),
+          error: query.error ?? waitlistError,
+          refetch: () => Promise.all([query.refetch(), waitlistQuery.refetch()]),
+        }}
+        ListHeaderComponent={<OfferSection entries={waitlistEntries} currentTime={currentTime} />}
+        footer={<WaitingSection entries={waitlistEntries} currentTime={currentTime} />}
         keyExtractor={item => item.booking.id}
         getItemType={item => item.kind}
         renderItem={({item}) => (
@@ -76,15 +90,17 @@ export function BookingList({tab}: {tab: BookingTab}) {
         )}
         skeleton={<RowsSkeleton />}
         emptyState={
-          <EmptyState
-            illustration={ILLUSTRATION_BY_TAB[tab]}
-            title={t(`bookings.empty.${tab}.title`)}
-            message={t(`bookings.empty.${tab}.message`)}
-            action={{
-              label: t('common.browse'),
-              onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
-            }}
-          />
+          waitlistEntries.length > 0 ? null : (
+            <EmptyState
+              illustration={ILLUSTRATION_BY_TAB[tab]}
+              title={t(`bookings.empty.${tab}.title`)}
+              message={t(`bookings.empty.${tab}.message`)}
+              action={{
+                label: t('common.browse'),
+                onPress: () => navigation.navigate('Tabs', {screen: 'Discover'}),
+              }}
+            />
+          )
         }
       />
     </>

@@ -5,6 +5,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {Card, Divider} from '../../../components/layout/Card';
 import {DetailRow} from '../../../components/layout/DetailRow';
 import {CancellationNote} from '../../../components/payments/CancellationNote';
+import {OfferBanner} from '../../../components/waitlist/OfferBanner';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import {formatMoney} from '../../../i18n/formatters';
 import type {QuoteResponse} from '../../../services/generated/models';
@@ -89,6 +90,7 @@ export function CheckoutForm({
           method,
         })
       }>
+      {quote.waitlistOffer && <OfferBanner {...quote.waitlistOffer} />}
       <Card className="gap-3 px-4 pb-3 pt-4">
         <SessionRow activity={activity} session={session} />
         <Divider />

@@ -28,6 +28,9 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, {icon: IconName; tone: Tone}>
   team_ticket_replaced: {icon: 'qrCode', tone: 'info'},
   team_rescheduled: {icon: 'clock', tone: 'warning'},
   team_withdrawn: {icon: 'closeCircle', tone: 'danger'},
+  waitlist_offer: {icon: 'ticket', tone: 'info'},
+  waitlist_offer_expired: {icon: 'timer', tone: 'warning'},
+  waitlist_cancelled: {icon: 'closeCircle', tone: 'danger'},
 };
 
 interface NotificationCardProps {

@@ -22,7 +22,7 @@ function TotalCard({icon, tone, label, value}: TotalCardProps) {
     <Card
       accessible
       role="group"
-      aria-label={t('progress.labelledValue', {label, value})}
+      aria-label={t('format.labelledValue', {label, value})}
       className="min-w-[45%] grow flex-row items-center gap-2.5 p-3">
       <IconTile icon={icon} tone={tone} size={40} />
       <View>

@@ -43,6 +43,12 @@ it('marks the session of a draft', async () => {
   expect(await screen.findByText('Draft')).toBeOnTheScreen();
 });
 
+it('counts the waitlist of a full session', async () => {
+  await renderToday([buildStaffSession({booked: 8, spotsLeft: 0, waitlistCount: 3})]);
+
+  expect(await screen.findByText('Full · 3 waiting')).toBeOnTheScreen();
+});
+
 it('refetches the counts after a live update', async () => {
   await renderToday();
   await screen.findByText('0 of 8 booked');

@@ -21,11 +21,12 @@ function getAvailability({capacity, spotsLeft, takenCount, tournament}: StaffSes
   };
 }
 
-/** "6 of 8 booked", "Full · 8 of 8 booked", "3 of 4 teams · 6 of 8 places" or "Cancelled" */
+/** "6 of 8 booked", "Full · 3 waiting", "3 of 4 teams · 6 of 8 places" or "Cancelled" */
 export function formatOccupancy(session: StaffSession): string {
-  const {status, booked, capacity, tournament} = session;
+  const {status, booked, capacity, tournament, waitlistCount} = session;
   const {spotsLeft} = getAvailability(session);
   const heldCount = countHolds(session);
+  const isFullWithWaitlist = spotsLeft === 0 && waitlistCount > 0;
   if (status === 'cancelled') {
     return t('staff.session.status.cancelled');
   }
@@ -37,8 +38,10 @@ export function formatOccupancy(session: StaffSession): string {
         confirmedTeams: tournament.confirmedTeams,
         maxTeams: tournament.maxTeams,
       }),
-    t(`staff.${tournament ? 'tournament' : 'session'}.bookedOfCapacity`, {booked, capacity}),
+    !isFullWithWaitlist &&
+      t(`staff.${tournament ? 'tournament' : 'session'}.bookedOfCapacity`, {booked, capacity}),
     heldCount > 0 && t('staff.session.heldCount', {heldCount}),
+    waitlistCount > 0 && t('waitlist.waitingCount', {waitlistCount}),
   ]);
 }
 

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
-import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
+import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 
-export function ProgressSkeleton() {
+export function DashboardSkeleton() {
   return (
     <Skeleton className="gap-3">
       <SkeletonBlock className="h-24 rounded-card" />

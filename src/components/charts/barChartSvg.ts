@@ -9,8 +9,13 @@ registerExtensions([SVGRenderer]);
 export const CHART_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 4;
 
+export interface Bar {
+  value: number;
+  color: string;
+}
+
 interface BarChartOptions {
-  bars: {value: number; color: string}[];
+  bars: Bar[];
   /** The value of a bar of CHART_HEIGHT. */
   maxValue: number;
   width: number;

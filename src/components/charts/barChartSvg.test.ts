@@ -1,6 +1,6 @@
 import {parse} from 'react-native-svg';
 
-import {renderBarChart} from './barChart';
+import {renderBarChart} from './barChartSvg';
 
 const bars = [
   {value: 1, color: '#111111'},

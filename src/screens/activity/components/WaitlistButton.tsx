@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {TextButton} from '../../../components/controls/TextButton';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
+import type {SessionOption} from '../../../services/generated/models';
+import {useIsSignedIn} from '../../../store/authStore';
+import {JoinWaitlistSheet} from './JoinWaitlistSheet';
+
+/** Joins the waitlist of `session`, or shows the user's position in it. */
+export function WaitlistButton({session}: {session: SessionOption}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
+  const sheet = useSheet();
+  const {waitlistEntry} = session;
+
+  return (
+    <>
+      {waitlistEntry ? (
+        <TextButton
+          color="info"
+          label={t('waitlist.position', {position: waitlistEntry.position})}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Bookings'}, {pop: true})}
+        />
+      ) : (
+        <TextButton
+          color="info"
+          label={t('waitlist.join.action')}
+          isDisabled={isOffline}
+          onPress={
+            isSignedIn ? sheet.open : () => navigation.navigate('SignIn', {channel: 'phone'})
+          }
+        />
+      )}
+      <JoinWaitlistSheet session={session} {...sheet.props} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type {SalesTotals} from '../../../services/generated/models';
+
+export function hasTransactions({paymentCount, refundCount}: SalesTotals): boolean {
+  return paymentCount + refundCount > 0;
+}
