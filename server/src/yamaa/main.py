@@ -1,5 +1,6 @@
 """Production entry of the API: `yamaa serve`."""
 
+import gc
 from ipaddress import ip_network
 from typing import Annotated
 
@@ -18,6 +19,7 @@ from yamaa.production import ProductionSettings, create_production_adapters
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than the usual 60 s of a proxy, which must be the side that closes an idle connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def validate_proxy_network(network: IPvAnyNetwork) -> IPvAnyNetwork:
@@ -37,17 +39,21 @@ class ServerSettings(EnvironmentSettings):
     )
 
 
+def configure_garbage_collector() -> None:
+    """Exempt the imported modules from collection, and let most requests end between two runs."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 def create_production_app() -> FastAPI:
+    configure_garbage_collector()
     return create_app(load_settings(ProductionSettings), create_production_adapters())
 
 
-def run_server() -> None:
-    # Refuse invalid settings here, before Uvicorn starts child processes that would each fail.
-    load_settings(ProductionSettings)
-    create_production_adapters()
+def serve_app(factory_path: str) -> None:
     settings = load_settings(ServerSettings)
     uvicorn.run(
-        "yamaa.main:create_production_app",
+        factory_path,
         factory=True,
         host=settings.host,
         port=settings.port,
@@ -62,3 +68,10 @@ def run_server() -> None:
         log_config=LOGGING_CONFIG,
         access_log=False,
     )
+
+
+def run_server() -> None:
+    # Refuse invalid settings here, before Uvicorn starts child processes that would each fail.
+    load_settings(ProductionSettings)
+    create_production_adapters()
+    serve_app("yamaa.main:create_production_app")

@@ -23,18 +23,24 @@ from yamaa.tournaments.entries import set_entries_active
 from yamaa.tournaments.notices import invite_members
 from yamaa.waitlist.offers import advance_queue
 
-SELECT_SESSION_ID = select(Booking.session_id).filter_by(id=bindparam("booking_id"))
+LOCK_BOOKING_SESSION = (
+    select(ActivitySession)
+    .join_from(Booking, Booking.session)
+    .where(Booking.id == bindparam("booking_id"))
+    .with_for_update(key_share=True, of=ActivitySession)
+    .execution_options(populate_existing=True)
+)
 
 
 async def lock_booking(
     db_session: AsyncSession, booking_id: UUID, *conditions: ColumnElement[bool]
 ) -> Booking:
     """Lock the session of a booking that meets conditions, then the booking, and return it."""
-    statement = SELECT_SESSION_ID.where(*conditions) if conditions else SELECT_SESSION_ID
-    session_id = await db_session.scalar(statement, {"booking_id": booking_id})
-    if session_id is None:
+    statement = LOCK_BOOKING_SESSION.where(*conditions) if conditions else LOCK_BOOKING_SESSION
+    session = await db_session.scalar(statement, {"booking_id": booking_id})
+    if session is None:
         raise NotFoundError(f"Booking {booking_id} does not exist")
-    session = await capacity.lock_session(db_session, session_id)
+    await capacity.load_activity_and_tournament(db_session, session)
     booking = await lock_row(db_session, Booking, booking_id)
     set_committed_value(booking, "session", session)
     return booking

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from yamaa.catalog.errors import SessionFullError, TeamsFullError
-from yamaa.core.database import lock_row, select_for_update
+from yamaa.core.database import lock_row
 from yamaa.core.statements import build_any_condition
 from yamaa.models.bookings import BookingKind
 from yamaa.models.catalog import Activity, ActivitySession
@@ -24,16 +24,14 @@ SELECT_ACTIVITY_AND_TOURNAMENT = (
     .options(joinedload(Activity.area))
     .execution_options(populate_existing=True)
 )
-SELECT_TOURNAMENTS = (
-    select(Tournament)
-    .where(build_any_condition(Tournament.session_id, "session_ids"))
+SELECT_SESSIONS = (
+    select(ActivitySession)
+    .where(build_any_condition(ActivitySession.id, "session_ids"))
+    .options(joinedload(ActivitySession.tournament))
+    .order_by(ActivitySession.id)
     .execution_options(populate_existing=True)
 )
-LOCK_SESSIONS = (
-    select_for_update(ActivitySession)
-    .where(build_any_condition(ActivitySession.id, "session_ids"))
-    .order_by(ActivitySession.id)
-)
+LOCK_SESSIONS = SELECT_SESSIONS.with_for_update(key_share=True, of=ActivitySession)
 UPDATE_PLACE_COUNTERS = (
     update(ActivitySession)
     .where(
@@ -53,12 +51,16 @@ UPDATE_PLACE_COUNTERS = (
 async def lock_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
     """Lock a session and load its activity and terms. Every booking change holds this lock."""
     session = await lock_row(db_session, ActivitySession, session_id)
+    await load_activity_and_tournament(db_session, session)
+    return session
+
+
+async def load_activity_and_tournament(db_session: AsyncSession, session: ActivitySession) -> None:
     parameters = {"session_id": session.id, "activity_id": session.activity_id}
     rows = await db_session.execute(SELECT_ACTIVITY_AND_TOURNAMENT, parameters)
     activity, tournament = rows.one()
     set_committed_value(session, "activity", activity)
     set_committed_value(session, "tournament", tournament)
-    return session
 
 
 async def lock_sessions_by_id(
@@ -66,10 +68,9 @@ async def lock_sessions_by_id(
 ) -> Sequence[ActivitySession]:
     parameters = {"session_ids": list(session_ids)}
     sessions = (await db_session.scalars(LOCK_SESSIONS, parameters)).all()
-    tournaments = await db_session.scalars(SELECT_TOURNAMENTS, parameters)
-    tournaments_by_session_id = {tournament.session_id: tournament for tournament in tournaments}
-    for session in sessions:
-        set_committed_value(session, "tournament", tournaments_by_session_id.get(session.id))
+    if any(session.tournament for session in sessions):
+        # The joined rows are as they were before the lock wait.
+        return (await db_session.scalars(SELECT_SESSIONS, parameters)).all()
     return sessions
 
 

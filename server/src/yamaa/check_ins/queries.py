@@ -8,14 +8,17 @@ from yamaa.bookings.tickets import TicketKeys, is_payload_authentic, parse_booki
 from yamaa.core.statements import build_any_condition
 from yamaa.core.text import normalize_code
 from yamaa.models.bookings import Booking
-from yamaa.models.catalog import ActivitySession
+from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.scans import Scan
+from yamaa.models.users import User
 
 # The relationships that ScannedBooking reads.
 BOOKING_LOADERS = (
-    joinedload(Booking.user),
+    joinedload(Booking.user).load_only(User.name),
     joinedload(Booking.entries),
-    joinedload(Booking.session).joinedload(ActivitySession.activity),
+    joinedload(Booking.session)
+    .joinedload(ActivitySession.activity)
+    .load_only(Activity.title_en, Activity.title_ar, Activity.audience),
 )
 SELECT_SCANS = select(Scan).options(
     selectinload(Scan.actor), selectinload(Scan.booking).options(*BOOKING_LOADERS)

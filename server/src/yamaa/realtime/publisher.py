@@ -4,7 +4,7 @@ import asyncio
 import logging
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.orm import Session
@@ -17,6 +17,7 @@ COALESCE_SECONDS = 0.05
 RETRY_SECONDS = 1
 # A NOTIFY payload is limited to 8,000 bytes.
 MAX_IDS_PER_NOTIFICATION = 200
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 def mark_session_changed(db_session: AsyncSession, session_id: UUID) -> None:
@@ -28,7 +29,7 @@ class ChangePublisher:
     """Sends NOTIFY outside business transactions, where it would serialise their commits."""
 
     def __init__(self, engine: AsyncEngine) -> None:
-        self._engine = engine
+        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self._pending_ids: set[UUID] = set()
         self._has_pending_ids = asyncio.Event()
 
@@ -55,4 +56,4 @@ class ChangePublisher:
     async def _send_notification(self, session_ids: list[UUID]) -> None:
         payload = ",".join(session_id.hex for session_id in session_ids)
         async with self._engine.begin() as connection:
-            await connection.execute(select(func.pg_notify(CHANNEL, payload)))
+            await connection.execute(NOTIFY, {"payload": payload})
