@@ -8,6 +8,19 @@ const typescriptEslint = require('typescript-eslint');
 const SOURCE_EXTENSIONS = ['.ts', '.tsx', '.js'];
 const TEST_FILES = ['**/*.test.{js,ts,tsx}', 'src/testing/**', 'jest.setup.js'];
 
+// The directories of src/ that each one must not import.
+const FORBIDDEN_IMPORTS_BY_LAYER = {
+  screens: ['device/native'],
+  components: ['device/native', 'screens'],
+  hooks: ['device/native', 'screens'],
+  device: ['components', 'hooks', 'navigation', 'screens', 'store'],
+  i18n: ['components', 'device/native', 'hooks', 'navigation', 'screens'],
+  store: ['components', 'device', 'hooks', 'navigation', 'screens'],
+  theme: ['components', 'device', 'hooks', 'navigation', 'screens', 'store'],
+  utils: ['device', 'hooks', 'navigation', 'screens'],
+  services: ['components', 'device', 'hooks', 'navigation', 'screens', 'store'],
+};
+
 // Browser globals that React Native implements too. Every other one is banned in src/.
 const PORTABLE_GLOBALS = [
   'AbortController',
@@ -125,6 +138,10 @@ module.exports = defineConfig(
               from: ['dev', 'e2e', 'src/testing'],
               message: 'The release must build without development and test code.',
             },
+            ...Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, directories]) => ({
+              target: `src/${layer}`,
+              from: directories.map(directory => `src/${directory}`),
+            })),
           ],
         },
       ],

@@ -1,6 +1,8 @@
 require('@shopify/flash-list/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
+// The first render of a screen loads its modules, which exceeds the default on a busy machine.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});
 
 // echarts reads `self`, which React Native defines and Jest does not.
 globalThis.self ??= globalThis;

@@ -3,10 +3,13 @@ const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const {render, screen} = require('@testing-library/react-native');
+const {render} = require('@testing-library/react-native');
 const {cssToReactNativeRuntime} = require('react-native-css-interop/dist/css-to-rn');
 const {injectData} = require('react-native-css-interop/dist/runtime/native/styles');
 const ts = require('typescript');
+
+// Under Jest, NativeWind does not register React Native's components by itself.
+require('react-native-css-interop/dist/runtime/components');
 
 const {Button} = require('../src/components/controls/Button');
 const {ThemeProvider} = require('../src/theme/ThemeProvider');
@@ -82,12 +85,12 @@ it.each([
   async (scheme, backgroundColor) => {
     injectData(nativeStyles);
 
-    await render(
+    const {getByRole} = await render(
       <ThemeProvider scheme={scheme}>
         <Button label="Book" onPress={jest.fn()} />
       </ThemeProvider>,
     );
 
-    expect(screen.getByRole('button')).toHaveStyle({backgroundColor, minHeight: 52});
+    expect(getByRole('button')).toHaveStyle({backgroundColor, minHeight: 52});
   },
 );
