@@ -1,6 +1,7 @@
 """Tests run the production app, with fakes, on a database that the migrations built.
 
-Every request really commits; the tables are emptied before each test.
+Every request really commits; the tables are emptied before each test. Each pytest process has its
+own database and opens up to 42 connections, so two fit the default max_connections of 100.
 """
 
 from uuid import uuid4
