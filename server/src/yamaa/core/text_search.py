@@ -1,6 +1,15 @@
 """Substring search in SQL that ignores case, diacritics and Arabic spelling variants."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, literal_column, true
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    and_,
+    func,
+    literal_column,
+    select,
+    true,
+)
 
 # NFKD splits hamza and madda from their letters; this removes them, other diacritics and tatweel.
 IGNORED_CHARACTERS = "[\u0300-\u036f\u064b-\u065f\u0670\u0640]"
@@ -17,7 +26,8 @@ def fold_text(text: ColumnElement[str] | str) -> ColumnElement[str]:
 def build_like_pattern(word: str) -> ColumnElement[str]:
     # Escaping follows folding, which can produce a wildcard from its full-width form.
     escaped_word = func.regexp_replace(fold_text(word), r"[\\%_]", r"\\\&", "g", type_=Text())
-    return "%" + escaped_word + "%"
+    # As a subquery, the pattern is computed once and not for each row.
+    return select("%" + escaped_word + "%").scalar_subquery()
 
 
 def build_words_condition(

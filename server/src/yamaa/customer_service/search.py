@@ -2,17 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, or_, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, or_, select, union
 
 from yamaa.core.text import normalize_code
 from yamaa.models.bookings import Booking
 from yamaa.models.payments import Payment
-from yamaa.models.users import User
-from yamaa.roles.queries import build_user_search_condition
-
-
-def select_user_ids(search: str) -> Select[UUID]:
-    return select(User.id).where(build_user_search_condition(search))
+from yamaa.roles.queries import select_user_ids
 
 
 def build_receipt_condition(search: str) -> ColumnElement[bool]:

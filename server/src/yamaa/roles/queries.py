@@ -1,6 +1,7 @@
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.pagination import fetch_newest_first
@@ -11,14 +12,14 @@ from yamaa.models.users import User
 from yamaa.roles.schemas import ManagedUser, ManagedUserPage, UserListQuery
 
 
-def build_user_search_condition(search: str) -> ColumnElement[bool]:
+def select_user_ids(search: str) -> Select[UUID]:
     condition = build_words_condition(search, User.search_text)
     digits = extract_digits(search)
     if digits and not any(character.isalpha() for character in search):
         condition |= User.phone.contains(digits)
         if digits.startswith("00"):
             condition |= User.phone.startswith("+" + digits.removeprefix("00"))
-    return condition
+    return select(User.id).where(condition)
 
 
 async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -> list[ManagedUser]:
@@ -32,9 +33,11 @@ async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -
 
 
 async def list_users(db_session: AsyncSession, query: UserListQuery) -> ManagedUserPage:
-    statement = select(User).where(
-        User.deleted_at.is_(None), build_user_search_condition(query.search)
-    )
+    statement = select(User).where(User.deleted_at.is_(None))
+    if query.search:
+        # Without MATERIALIZED, PostgreSQL may read all users in date order to find one match.
+        matches = select_user_ids(query.search).cte().prefix_with("MATERIALIZED")
+        statement = statement.join(matches, matches.c.id == User.id)
     if query.role:
         statement = statement.where(User.role == query.role)
     users, next_cursor = await fetch_newest_first(db_session, statement, query)
