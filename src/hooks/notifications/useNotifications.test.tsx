@@ -40,7 +40,7 @@ test('does not ask for permission at launch', async () => {
 test('writes the reminder in the language of the app', async () => {
   await renderWithTrigger({language: 'ar'});
 
-  expect(fakeNotifications.scheduled[0].title).toBe('اقترب موعد جلستك');
+  expect(fakeNotifications.scheduled[0].title).toBe('اقترب موعدك');
 });
 
 test('a new lead time moves the trigger', async () => {
