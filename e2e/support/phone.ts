@@ -16,6 +16,14 @@ export async function openApp(page: Page, path = '/', token?: string) {
   await page.goto(path);
 }
 
+/** Opens the screen at `path` in the running app, as a link does. */
+export async function openLink(page: Page, path: string) {
+  await page.evaluate(url => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
 /** Makes every request to the server fail, as it does without a network. */
 export async function disconnectNetwork(page: Page, apiUrl: string) {
   await page.route(`${apiUrl}/**`, route => route.abort('internetdisconnected'));

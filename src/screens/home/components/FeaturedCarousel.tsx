@@ -77,6 +77,9 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
           accessible
           role="slider"
           aria-label={t('home.featured')}
+          aria-valuemin={1}
+          aria-valuemax={listings.length}
+          aria-valuenow={activeIndex + 1}
           aria-valuetext={t('home.slidePosition', {
             position: activeIndex + 1,
             total: listings.length,
