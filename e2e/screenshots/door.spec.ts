@@ -7,7 +7,7 @@ import {
 } from '../support/door';
 import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, openApp} from '../support/phone';
-import {createSession, createStaffUser} from '../support/server';
+import {advanceClockToNoon, createSession, createStaffUser} from '../support/server';
 import {openSheet} from '../support/sheets';
 
 const LONG_NAME = 'Shaikha Abdulrahman Abdulaziz Al-Mutairi Al-Abdulrazzaq';
@@ -15,6 +15,7 @@ const LONG_NAME = 'Shaikha Abdulrahman Abdulaziz Al-Mutairi Al-Abdulrazzaq';
 let staffToken;
 
 test.beforeEach(async ({api}) => {
+  await advanceClockToNoon(api);
   staffToken = (await createStaffUser(api)).token;
 });
 

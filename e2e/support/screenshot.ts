@@ -8,7 +8,10 @@ import {ROOT_DIRECTORY} from './paths';
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FRAME_INTERVAL_MS = 150;
 const MAX_FRAME_COUNT = 8;
-const SCREENSHOT_OPTIONS = {style: '#panel, .notification-shade { display: none }'};
+// Escape stands in for Android's back button, and makes the browser draw focus rings.
+const SCREENSHOT_OPTIONS = {
+  style: '#panel, .notification-shade { display: none } :focus-visible { outline: none }',
+};
 
 /** Gives `page` the insets of a phone with a notch and a home indicator. */
 export async function emulateSafeArea(page: Page) {

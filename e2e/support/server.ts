@@ -5,6 +5,8 @@ import {type APIRequestContext, type APIResponse, expect} from '@playwright/test
 
 export const DEMO_PHONES = {noura: '+96555123456', yousef: '+96566012288', mishari: '+96598003344'};
 
+const KUWAIT_NOON_UTC_HOUR = 9;
+
 type Overrides = Record<string, unknown>;
 
 export async function readJson(responsePromise: Promise<APIResponse>) {
@@ -88,6 +90,13 @@ export async function createBooking(
 /** Advances the server's clock and waits for the jobs that become due. */
 export async function advanceClock(api: APIRequestContext, advanceMinutes: number) {
   await expect(await api.post('/dev/clock', {data: {advanceMinutes}})).toBeOK();
+}
+
+/** Advances the server's clock to the next 12:00 in Kuwait, far from a change of day. */
+export async function advanceClockToNoon(api: APIRequestContext) {
+  const currentTime = new Date((await readJson(api.get('/dev/state'))).currentTime);
+  const hourCount = (KUWAIT_NOON_UTC_HOUR - currentTime.getUTCHours() + 24) % 24 || 24;
+  await advanceClock(api, hourCount * 60 - currentTime.getUTCMinutes());
 }
 
 export async function getLatestCode(api: APIRequestContext): Promise<string> {
