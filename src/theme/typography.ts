@@ -15,6 +15,7 @@ const TYPE_SCALE = {
   body: {weight: 'Regular', en: [14, 21], ar: [15, 24]},
   label: {weight: 'SemiBold', en: [14, 21], ar: [15, 24]},
   caption: {weight: 'Medium', en: [12, 18], ar: [13, 20]},
+  axis: {weight: 'Medium', en: [12, 18], ar: [11, 18]},
   footnote: {weight: 'Regular', en: [9, 13], ar: [10, 15]},
 } as const;
 

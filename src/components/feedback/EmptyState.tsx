@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {Image, StyleSheet, View} from 'react-native';
 
 import {applyOpacity} from '../../theme/colors';
@@ -16,17 +17,27 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Removes the vertical space, so that `action` stays in view below a tall header. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps) {
   const {colors} = useTheme();
   const glows = [buildGlow(colors.accentFill, '40% 45%'), buildGlow(colors.brandFill, '62% 55%')];
 
   return (
-    <View className="grow items-center justify-center gap-2 px-gutter py-8">
+    <View
+      className={clsx('grow items-center justify-center gap-2', !isCompact && 'px-gutter py-8')}>
       <View
         aria-hidden
-        className="h-44 w-60 items-center justify-center"
+        pointerEvents="none"
+        className={clsx('h-44 w-60 items-center justify-center', isCompact && '-my-10')}
         style={{backgroundImage: glows.join(', ')}}>
         <Image source={ILLUSTRATIONS[illustration]} style={styles.illustration} />
       </View>
@@ -36,7 +47,7 @@ export function EmptyState({illustration, title, message, action}: EmptyStatePro
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
-      {action && <Button {...action} className="mt-4 min-w-40" />}
+      {action && <Button {...action} className={clsx('min-w-40', isCompact ? 'mt-1' : 'mt-4')} />}
     </View>
   );
 }

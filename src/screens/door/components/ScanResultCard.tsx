@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
 import {Button} from '../../../components/controls/Button';
@@ -44,9 +44,12 @@ export function ScanResultCard({
       : t('door.result.lastSynced', {time: formatRelativeDateTime(syncedAt, getServerTime())});
 
   return (
-    <View className="rounded-sheet p-5" style={{backgroundColor: colors[color]}}>
+    <View className="shrink rounded-sheet p-5" style={{backgroundColor: colors[color]}}>
       <ThemeProvider scheme="light">
-        <View className="items-center gap-1.5 pb-3">
+        <ScrollView
+          className="mb-3 grow-0"
+          contentContainerClassName="items-center gap-1.5"
+          alwaysBounceVertical={false}>
           <Icon name={icon} size={48} color="onFill" isFilled />
           <ResultLine role="heading" variant="title">
             {heading}
@@ -67,7 +70,7 @@ export function ScanResultCard({
             {booking && <AudienceBadge audience={booking.audience} />}
             {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
           </View>
-        </View>
+        </ScrollView>
         <Button label={t('door.scanner.next')} onPress={onDismiss} />
       </ThemeProvider>
     </View>

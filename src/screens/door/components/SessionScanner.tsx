@@ -65,22 +65,25 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
         onToggleTorch={problem ? undefined : () => setIsTorchOn(!isTorchOn)}
         onSwitchSession={sessionSheet.open}
       />
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        {problem && !result && !isChecking && (
+      {problem && !result && !isChecking ? (
+        <ScrollView contentContainerClassName="grow px-gutter" alwaysBounceVertical={false}>
           <EmptyState
             illustration="camera"
             title={t(`door.camera.${problem.kind}.title`)}
             message={t(`door.camera.${problem.kind}.message`)}
             action={{label: t(`door.camera.${problem.kind}.action`), onPress: problem.resolve}}
           />
-        )}
-        {(!problem || isChecking) && (
-          <Viewfinder outcome={result?.outcome} isChecking={isChecking} />
-        )}
-        {result && (
-          <ScanResultCard result={result} roster={roster} onDismiss={scanner.clearResult} />
-        )}
-      </ScrollView>
+        </ScrollView>
+      ) : (
+        <View className="flex-1 justify-end px-gutter">
+          {(!problem || isChecking) && (
+            <Viewfinder outcome={result?.outcome} isChecking={isChecking} />
+          )}
+          {result && (
+            <ScanResultCard result={result} roster={roster} onDismiss={scanner.clearResult} />
+          )}
+        </View>
+      )}
       <ActionBar isPlain>
         <Button
           variant="outline"
@@ -101,6 +104,5 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: 20},
   scrim: {backgroundImage: `linear-gradient(${SCRIM_STOPS.join(', ')})`},
 });

@@ -4,12 +4,17 @@ import {View} from 'react-native';
 
 import {BarChart} from '../../../components/charts/BarChart';
 import {getBarHeight} from '../../../components/charts/barChartSvg';
+import {ChartAxis} from '../../../components/charts/ChartAxis';
 import {ChartCard} from '../../../components/charts/ChartCard';
 import {AppText} from '../../../components/primitives/AppText';
 import {formatMonth, getCalendarNames} from '../../../i18n/formatters';
 import type {MonthProgress} from '../../../services/generated/models';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {getKuwaitParts} from '../../../utils/kuwaitTime';
+
+function formatShortMonth(month: string) {
+  return getCalendarNames('shortMonths')[getKuwaitParts(month).monthIndex] ?? '';
+}
 
 function MonthBars({months}: {months: MonthProgress[]}) {
   const {t} = useTranslation();
@@ -52,20 +57,7 @@ export function MonthsCard({months}: {months: MonthProgress[]}) {
   return (
     <ChartCard title={t('progress.byMonth')} caption={t('progress.period')}>
       <MonthBars months={months} />
-      <View aria-hidden className="-mt-1.5 flex-row">
-        {months.map(({month}) => (
-          <AppText
-            key={month}
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="flex-1">
-            {getCalendarNames('shortMonths')[getKuwaitParts(month).monthIndex]}
-          </AppText>
-        ))}
-      </View>
+      <ChartAxis labels={months.map(({month}) => formatShortMonth(month))} />
     </ChartCard>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {BarChart} from '../../../../components/charts/BarChart';
+import {ChartAxis} from '../../../../components/charts/ChartAxis';
 import {ChartCard} from '../../../../components/charts/ChartCard';
 import {IconButton} from '../../../../components/controls/IconButton';
 import {DetailRow} from '../../../../components/layout/DetailRow';
@@ -21,29 +22,16 @@ import {hasTransactions} from '../salesTotals';
 
 /** Labels each bar of a week with its weekday, and a longer period at its two ends. */
 function DayAxis({days}: {days: DaySales[]}) {
-  const isWeek = days.length <= DAYS_PER_WEEK;
-  const labelledDays = days.filter(
-    (_, index) => isWeek || index === 0 || index === days.length - 1,
-  );
-
-  return (
-    <View aria-hidden className="-mt-1.5 flex-row justify-between">
-      {labelledDays.map(({day}) => (
-        <AppText
-          key={day}
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className={isWeek ? 'flex-1' : 'shrink'}>
-          {isWeek
-            ? getCalendarNames('narrowWeekdays')[getKuwaitParts(day).weekdayIndex]
-            : formatDayAndMonth(day)}
-        </AppText>
-      ))}
-    </View>
-  );
+  if (days.length <= DAYS_PER_WEEK) {
+    const weekdayNames = getCalendarNames('narrowWeekdays');
+    return (
+      <ChartAxis
+        labels={days.map(({day}) => weekdayNames[getKuwaitParts(day).weekdayIndex] ?? '')}
+      />
+    );
+  }
+  const endDays = days.filter((_, index) => index === 0 || index === days.length - 1);
+  return <ChartAxis isRange labels={endDays.map(({day}) => formatDayAndMonth(day))} />;
 }
 
 /** Charts the gross of `days`, above the amounts of the selected day. */

@@ -19,10 +19,11 @@ export function EmptySchedule({isPastDay, onAddSession}: EmptyScheduleProps) {
     return <RowsSkeleton />;
   }
   if (firstPage?.items.length === 0) {
-    return <EmptyCatalog />;
+    return <EmptyCatalog isCompact />;
   }
   return (
     <EmptyState
+      isCompact
       illustration="calendar"
       title={t('staff.today.emptyTitle')}
       message={t(isPastDay ? 'staff.today.emptyPastMessage' : 'staff.today.emptyMessage')}
