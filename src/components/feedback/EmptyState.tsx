@@ -1,11 +1,15 @@
 import clsx from 'clsx';
 import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {applyOpacity} from '../../theme/colors';
 import {useTheme} from '../../theme/ThemeProvider';
 import {Button, type ButtonProps} from '../controls/Button';
 import {AppText} from '../primitives/AppText';
 import {type IllustrationName, ILLUSTRATIONS} from './illustrations';
+
+// Up to this height, the full spacing puts the action under the tab bar.
+const MAX_COMPACT_SCREEN_HEIGHT = 740;
 
 function buildGlow(color: string, position: string) {
   const stops = `${applyOpacity(color, 0.4)}, ${applyOpacity(color, 0)}`;
@@ -17,23 +21,16 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
-  /** Removes the vertical space, so that `action` stays in view below a tall header. */
-  isCompact?: boolean;
 }
 
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  action,
-  isCompact = false,
-}: EmptyStateProps) {
+export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
+  const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_SCREEN_HEIGHT;
   const {colors} = useTheme();
   const glows = [buildGlow(colors.accentFill, '40% 45%'), buildGlow(colors.brandFill, '62% 55%')];
 
   return (
     <View
-      className={clsx('grow items-center justify-center gap-2', !isCompact && 'px-gutter py-8')}>
+      className={clsx('grow items-center justify-center gap-2 px-gutter', !isCompact && 'py-8')}>
       <View
         aria-hidden
         pointerEvents="none"

@@ -12,19 +12,21 @@ interface OfflineBannerProps {
   savedAt?: number;
 }
 
-/** Renders nothing while the server is reachable. */
-export function OfflineBanner({message, savedAt = 0}: OfflineBannerProps) {
+/** Renders nothing while the server is reachable, or without data: ErrorState reports that. */
+export function OfflineBanner({message, savedAt}: OfflineBannerProps) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
 
-  if (!isOffline) {
+  if (!isOffline || savedAt === 0) {
     return null;
   }
-  const savedText =
-    getKuwaitDay(savedAt) === getKuwaitDay(Date.now())
-      ? t('offline.savedAt', {time: formatTime(savedAt)})
-      : t('offline.savedOn', {date: formatDayAndMonth(savedAt)});
-  const sentences = [savedAt > 0 && savedText, message].filter(Boolean);
+
+  function describeSaveTime(time: number) {
+    return getKuwaitDay(time) === getKuwaitDay(Date.now())
+      ? t('offline.savedAt', {time: formatTime(time)})
+      : t('offline.savedOn', {date: formatDayAndMonth(time)});
+  }
+  const sentences = [savedAt !== undefined && describeSaveTime(savedAt), message].filter(Boolean);
 
   return (
     <Banner

@@ -37,19 +37,39 @@ export function SkeletonBlock({className}: {className: string}) {
   return <View className={clsx('bg-border', className)} />;
 }
 
-/** The skeleton of cards that have a thumbnail and three lines. */
+/** A card with a thumbnail and three lines, for use inside a Skeleton. */
+export function SkeletonRowCard() {
+  return (
+    <Card className="flex-row items-center gap-3 p-3">
+      <SkeletonBlock className="h-16 w-16 rounded-input" />
+      <View className="flex-1 gap-2.5">
+        <SkeletonBlock className="h-4 w-3/4 rounded-full" />
+        <SkeletonBlock className="h-3 w-1/2 rounded-full" />
+        <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+      </View>
+    </Card>
+  );
+}
+
+/** A card with `rowCount` pairs of a label and a value, for use inside a Skeleton. */
+export function SkeletonDetailsCard({rowCount}: {rowCount: number}) {
+  return (
+    <Card className="gap-5 px-4 py-5">
+      {Array.from({length: rowCount}, (_, index) => (
+        <View key={index} className="flex-row justify-between">
+          <SkeletonBlock className="h-3 w-1/4 rounded-full" />
+          <SkeletonBlock className="h-3 w-1/3 rounded-full" />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
 export function RowsSkeleton({rowCount = 4}: {rowCount?: number}) {
   return (
     <Skeleton className="gap-3">
       {Array.from({length: rowCount}, (_, index) => (
-        <Card key={index} className="flex-row items-center gap-3 p-3">
-          <SkeletonBlock className="h-16 w-16 rounded-input" />
-          <View className="flex-1 gap-2.5">
-            <SkeletonBlock className="h-4 w-3/4 rounded-full" />
-            <SkeletonBlock className="h-3 w-1/2 rounded-full" />
-            <SkeletonBlock className="h-3 w-1/3 rounded-full" />
-          </View>
-        </Card>
+        <SkeletonRowCard key={index} />
       ))}
     </Skeleton>
   );

@@ -17,7 +17,10 @@ export function ActionBar({children, isPlain = false}: ActionBarProps) {
 
   return (
     <View
-      className={clsx('gap-3 px-gutter pt-3.5', !isPlain && 'rounded-t-sheet bg-surface')}
+      className={clsx(
+        'gap-3 px-gutter pt-3.5',
+        !isPlain && 'rounded-t-sheet border border-b-0 border-border bg-surface',
+      )}
       style={[!isPlain && shadows.bar, {paddingBottom}]}>
       {children}
     </View>

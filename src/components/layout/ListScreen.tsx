@@ -21,7 +21,7 @@ export function ListScreen({title, savedAt, children}: ListScreenProps) {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      {isOffline && (
+      {isOffline && savedAt > 0 && (
         <View className="px-gutter pb-3">
           <OfflineBanner savedAt={savedAt} />
         </View>

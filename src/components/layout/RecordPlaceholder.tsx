@@ -1,6 +1,6 @@
 import type {ApiError} from '../../services/apiError';
 import {ErrorState} from '../feedback/ErrorState';
-import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {Skeleton, SkeletonDetailsCard, SkeletonRowCard} from '../feedback/Skeleton';
 import {Screen} from './Screen';
 import {ScreenHeader} from './ScreenHeader';
 
@@ -19,9 +19,9 @@ export function RecordPlaceholder({title, error, onRetry}: RecordPlaceholderProp
         <ErrorState error={error} onRetry={onRetry} />
       ) : (
         <Skeleton className="gap-4 px-gutter">
-          <SkeletonBlock className="h-52 rounded-card" />
-          <SkeletonBlock className="h-24 rounded-card" />
-          <SkeletonBlock className="h-24 rounded-card" />
+          <SkeletonRowCard />
+          <SkeletonDetailsCard rowCount={5} />
+          <SkeletonDetailsCard rowCount={2} />
         </Skeleton>
       )}
     </Screen>

@@ -10,7 +10,6 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Banner} from '../../components/feedback/Banner';
 import {ErrorState} from '../../components/feedback/ErrorState';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
-import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
@@ -28,6 +27,7 @@ import {HoldCard} from './components/HoldCard';
 import {ReturnBanners} from './components/ReturnBanners';
 import {TicketCard} from './components/TicketCard';
 import {TicketQrCode} from './components/TicketQrCode';
+import {TicketSkeleton} from './components/TicketSkeleton';
 
 const CLOCK_INTERVAL_MS = 5000;
 
@@ -102,15 +102,6 @@ function TicketContent({booking}: {booking: BookingResponse}) {
         <CancellationSection booking={booking} currentTime={currentTime} />
       )}
     </>
-  );
-}
-
-function TicketSkeleton() {
-  return (
-    <Skeleton className="gap-0.5">
-      <SkeletonBlock className="h-64 rounded-card" />
-      <SkeletonBlock className="h-72 rounded-card" />
-    </Skeleton>
   );
 }
 

@@ -44,16 +44,18 @@ export function CoachesScreen({navigation}: RootStackScreenProps<'Coaches'>) {
           onChangeText={setSearchText}
           placeholder={t('coaches.searchPlaceholder')}
         />
-        <HorizontalRow role="radiogroup" aria-label={t('coaches.specialties')}>
-          {[null, ...offeredSpecialties].map(specialty => (
-            <Chip
-              key={specialty}
-              label={t(specialty ? `disciplines.${specialty}` : 'coaches.all')}
-              isSelected={specialty === selectedSpecialty}
-              onPress={() => setSelectedSpecialty(specialty)}
-            />
-          ))}
-        </HorizontalRow>
+        {offeredSpecialties.length > 0 && (
+          <HorizontalRow role="radiogroup" aria-label={t('coaches.specialties')}>
+            {[null, ...offeredSpecialties].map(specialty => (
+              <Chip
+                key={specialty}
+                label={t(specialty ? `disciplines.${specialty}` : 'coaches.all')}
+                isSelected={specialty === selectedSpecialty}
+                onPress={() => setSelectedSpecialty(specialty)}
+              />
+            ))}
+          </HorizontalRow>
+        )}
         <OfflineBanner savedAt={dataUpdatedAt} />
       </View>
       <QueryList

@@ -29,7 +29,8 @@ function CatalogHeader({savedAt, hasTitle}: {savedAt: number; hasTitle: boolean}
   return (
     <View className="gap-4 pb-3">
       <OfflineBanner savedAt={savedAt} message={t('packages.offline')} />
-      {!isOffline && <ErrorBanner error={error} onRetry={refetch} />}
+      {/* Without a catalogue, the list's ErrorState retries both queries. */}
+      {!isOffline && savedAt > 0 && <ErrorBanner error={error} onRetry={refetch} />}
       {isLoading && <PackagesSkeleton cardCount={1} />}
       {ownerships && <OwnedPackages ownerships={ownerships} />}
       {hasTitle && <SectionHeader title={t('packages.catalogue')} />}

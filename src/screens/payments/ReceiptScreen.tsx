@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ErrorState} from '../../components/feedback/ErrorState';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
-import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {Skeleton, SkeletonDetailsCard} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
@@ -25,7 +25,7 @@ export function ReceiptScreen({route}: RootStackScreenProps<'Receipt'>) {
     }
     return (
       <Skeleton className="pt-9">
-        <SkeletonBlock className="h-96 rounded-card" />
+        <SkeletonDetailsCard rowCount={8} />
       </Skeleton>
     );
   }

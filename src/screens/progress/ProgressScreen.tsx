@@ -68,7 +68,11 @@ function ProgressContent() {
     );
   }
 
-  return <ScreenScrollView refreshControl={refreshControl}>{renderContent()}</ScreenScrollView>;
+  return (
+    <ScreenScrollView tabIndex={0} refreshControl={refreshControl}>
+      {renderContent()}
+    </ScreenScrollView>
+  );
 }
 
 export function ProgressScreen() {
@@ -81,7 +85,7 @@ export function ProgressScreen() {
       {isSignedIn ? (
         <ProgressContent />
       ) : (
-        <ScreenScrollView>
+        <ScreenScrollView tabIndex={0}>
           <SignInPrompt illustration="chart" message={t('progress.guest')} />
         </ScreenScrollView>
       )}

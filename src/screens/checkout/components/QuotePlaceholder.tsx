@@ -1,5 +1,10 @@
 import {ErrorState} from '../../../components/feedback/ErrorState';
-import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonDetailsCard,
+  SkeletonRowCard,
+} from '../../../components/feedback/Skeleton';
 import type {ApiError} from '../../../services/apiError';
 
 /** The body of a checkout whose first quote is loading or has failed. */
@@ -9,10 +14,10 @@ export function QuotePlaceholder({error, onRetry}: {error: ApiError | null; onRe
   }
   return (
     <Skeleton className="gap-4 px-gutter">
-      <SkeletonBlock className="h-40 rounded-card" />
+      <SkeletonRowCard />
       <SkeletonBlock className="h-5 w-24 rounded-full" />
       <SkeletonBlock className="h-14 rounded-card" />
-      <SkeletonBlock className="h-28 rounded-card" />
+      <SkeletonDetailsCard rowCount={2} />
     </Skeleton>
   );
 }

@@ -47,6 +47,7 @@ export function ScanResultCard({
     <View className="shrink rounded-sheet p-5" style={{backgroundColor: colors[color]}}>
       <ThemeProvider scheme="light">
         <ScrollView
+          tabIndex={0}
           className="mb-3 grow-0"
           contentContainerClassName="items-center gap-1.5"
           alwaysBounceVertical={false}>

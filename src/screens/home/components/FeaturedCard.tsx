@@ -20,7 +20,7 @@ const MAX_PRESSABLE_OFFSET = 0.02;
 function buildScrim(color: string) {
   const stops = [
     applyOpacity(color, 0),
-    `${applyOpacity(color, 0.6)} 42%`,
+    `${applyOpacity(color, 0.62)} 34%`,
     applyOpacity(color, 0.85),
   ];
   return `linear-gradient(to bottom, ${stops.join(', ')})`;

@@ -60,7 +60,7 @@ export function TodayScreen() {
               today={today}
               onChange={newDay => setSelectedDay(newDay === today ? undefined : newDay)}
             />
-            {schedule && <OfflineBanner savedAt={dataUpdatedAt} />}
+            <OfflineBanner savedAt={dataUpdatedAt} />
             <SyncBanners />
             {schedule && schedule.sessions.length > 0 && <DayTotals schedule={schedule} />}
             <SalesShortcuts attentionCount={schedule?.attentionCount ?? 0} />

@@ -59,7 +59,7 @@ export function UsersScreen() {
           value={role}
           onChange={setRole}
         />
-        {query.data && <OfflineBanner savedAt={query.dataUpdatedAt} />}
+        <OfflineBanner savedAt={query.dataUpdatedAt} />
       </View>
       <QueryList
         query={query}

@@ -53,7 +53,7 @@ export function ActivityList({onSelect}: {onSelect: (activityId: string) => void
           value={published}
           onChange={setPublished}
         />
-        {query.data && <OfflineBanner savedAt={query.dataUpdatedAt} />}
+        <OfflineBanner savedAt={query.dataUpdatedAt} />
       </View>
       <QueryList
         query={query}

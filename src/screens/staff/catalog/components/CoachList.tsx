@@ -46,7 +46,7 @@ export function CoachList() {
           onChangeText={setSearchText}
           placeholder={t('staff.catalog.coaches.search')}
         />
-        {coaches && <OfflineBanner savedAt={dataUpdatedAt} />}
+        <OfflineBanner savedAt={dataUpdatedAt} />
       </View>
       <QueryList
         query={{data: matchingCoaches, error, refetch}}

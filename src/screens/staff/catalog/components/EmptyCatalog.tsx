@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../../../components/feedback/EmptyState';
 
-export function EmptyCatalog({isCompact}: {isCompact?: boolean}) {
+export function EmptyCatalog() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
     <EmptyState
-      isCompact={isCompact}
       illustration="clipboard"
       title={t('staff.catalog.activities.emptyTitle')}
       message={t('staff.catalog.activities.emptyMessage')}

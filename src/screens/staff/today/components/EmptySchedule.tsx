@@ -19,11 +19,10 @@ export function EmptySchedule({isPastDay, onAddSession}: EmptyScheduleProps) {
     return <RowsSkeleton />;
   }
   if (firstPage?.items.length === 0) {
-    return <EmptyCatalog isCompact />;
+    return <EmptyCatalog />;
   }
   return (
     <EmptyState
-      isCompact
       illustration="calendar"
       title={t('staff.today.emptyTitle')}
       message={t(isPastDay ? 'staff.today.emptyPastMessage' : 'staff.today.emptyMessage')}
