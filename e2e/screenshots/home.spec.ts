@@ -35,7 +35,7 @@ test.describe('with demo data', () => {
 
     await page.getByRole('button', {name: t('home.filters.anyArea')}).click();
     await expect(page.getByRole('dialog').last()).toBeInViewport({ratio: 0.95});
-    await page.getByRole('checkbox').first().click();
+    await page.getByRole('dialog').getByRole('checkbox').first().click();
     await saveScreenshot('home/areas');
     await page.getByRole('checkbox', {name: /^(Bidaa|البدع)$/}).click();
     await page.getByRole('button', {name: t('common.done'), exact: true}).click();
