@@ -23,12 +23,7 @@ test.describe('with demo data', () => {
 
   test('attention list and search', async ({api, page, saveScreenshot, t}) => {
     const session = await createSession(api, {activity: LONG_TITLES});
-    await createUnfinishedRefund(
-      api,
-      await getToken(api, DEMO_PHONES.noura),
-      session.id,
-      'timeout',
-    );
+    await createUnfinishedRefund(api, (await createUser(api)).token, session.id, 'timeout');
     await openApp(page, '/staff/today', await getToken(api, DEMO_PHONES.mishari));
     const reviewButton = page.getByRole('button', {name: t('staffSales.attention.review')});
     await expect(reviewButton).toBeVisible();
