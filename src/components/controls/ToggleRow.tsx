@@ -51,10 +51,10 @@ export function ToggleRow({
       <View
         className={clsx(
           'w-[50px] flex-row rounded-full p-[3px]',
-          value ? 'bg-on-fill' : 'bg-outline',
+          value ? 'bg-switch-track' : 'bg-outline',
         )}>
         <Animated.View style={thumbStyle}>
-          <View className={clsx('h-6 w-6 rounded-full', value ? 'bg-brand-fill' : 'bg-white')} />
+          <View className={clsx('h-6 w-6 rounded-full', value ? 'bg-switch-thumb' : 'bg-white')} />
         </Animated.View>
       </View>
     </Pressable>

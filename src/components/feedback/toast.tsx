@@ -12,7 +12,7 @@ function ToastCard({tone, message}: {tone: ToastTone; message?: string}) {
   return (
     <View
       style={shadows.floating}
-      className="mx-gutter flex-row items-center gap-3 self-stretch rounded-card border border-border bg-surface py-2.5 pe-5 ps-2.5">
+      className="mx-gutter flex-row items-center gap-3 rounded-card border border-border bg-surface-raised py-2.5 pe-5 ps-2.5">
       <IconTile icon={tone === 'success' ? 'checkCircle' : 'warning'} tone={tone} />
       <AppText weight="Medium" className="shrink">
         {message}

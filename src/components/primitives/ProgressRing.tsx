@@ -30,7 +30,7 @@ export function ProgressRing({fraction, tone, size, strokeWidth = 3, children}: 
             {...circleProps}
             stroke={colors[`${tone}Fill`]}
             strokeDasharray={[circumference * fraction, circumference]}
-            strokeLinecap="round"
+            strokeLinecap={fraction > 0 ? 'round' : 'butt'}
             transform={`rotate(-90 ${center} ${center})`}
           />
         </Svg>
