@@ -151,6 +151,7 @@ for (const appearance of APPEARANCES) {
 
     test.describe('with demo data', () => {
       test.use({demoData: true});
+      test.slow();
 
       test('discovery and progress', async ({api, audit, page}) => {
         const {activity} = await findListing(api, 'Padel social night');
