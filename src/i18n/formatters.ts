@@ -85,6 +85,11 @@ export function formatDateTime(instant: Instant): string {
   return t('format.dateTime', {date: formatDate(instant), time: formatTime(instant)});
 }
 
+/** "15 Jan 2027, 7:30 PM" */
+export function formatDateTimeWithYear(instant: Instant): string {
+  return t('format.dateTime', {date: formatDateWithYear(instant), time: formatTime(instant)});
+}
+
 /** "Today", "Tomorrow" or "Fri 15 Jan" */
 export function formatRelativeDate(instant: Instant, currentTime: Instant): string {
   const today = getKuwaitDay(currentTime);

@@ -11,7 +11,7 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 
 type Topic = keyof typeof TOPICS;
 
-export interface LiveSocketHandlers {
+interface LiveSocketHandlers {
   /** Called when an open connection ends. */
   onDisconnect: () => void;
   /** Called when a connection opens after a drop, during which messages may have been missed. */

@@ -11,14 +11,7 @@ import type {
   StaffRoster,
 } from '../services/generated/models';
 import type {QueuedScan} from '../store/scanQueueStore';
-import {convertToLatinDigits} from './text';
-
-/** Returns a typed ticket code as the server stores it: " k7m4-qx٩٢" gives "K7M4QX92". */
-export function normalizeTicketCode(text: string): string {
-  return convertToLatinDigits(text)
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .toUpperCase();
-}
+import {normalizeTicketCode} from './ticketCode';
 
 export function isVoidEntry({status}: Pick<RosterEntry, 'status'>): boolean {
   return status === 'cancelled' || status === 'refunded';

@@ -13,7 +13,7 @@ const WORD_SEPARATOR = /[^\p{L}\p{N}]+/u;
 // The definite article, alone or after an attached "and", "with" or "for".
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)+/;
 
-export interface SearchableField {
+interface SearchableField {
   texts: (string | undefined)[];
   /** A match in a field with a higher weight ranks first. */
   weight: number;

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, Platform} from 'react-native';
+import {Platform} from 'react-native';
 
 import {formatList, getLocalizedText} from '../../i18n/formatters';
 import type {ActivityWithVenue} from '../../services/generated/models';
 import {buildMapUrl} from '../../utils/mapLinks';
 import {Button, type ButtonProps} from '../controls/Button';
-import {showToast} from '../feedback/toast';
+import {openExternalUrl} from '../feedback/externalUrl';
 
 interface OpenInMapsButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
   activity: ActivityWithVenue;
@@ -22,9 +22,7 @@ export function OpenInMapsButton({activity, ...buttonProps}: OpenInMapsButtonPro
       t('common.kuwait'),
     ];
     const description = formatList(addressParts.filter(Boolean));
-    Linking.openURL(buildMapUrl(Platform.OS, {...activity, description})).catch(() =>
-      showToast('danger', t('maps.unavailable')),
-    );
+    openExternalUrl(buildMapUrl(Platform.OS, {...activity, description}), t('maps.unavailable'));
   }
 
   return (

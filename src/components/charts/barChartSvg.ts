@@ -6,7 +6,7 @@ import {SVGRenderer} from 'echarts/renderers';
 
 registerExtensions([SVGRenderer]);
 
-export const CHART_HEIGHT = 108;
+const CHART_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 4;
 
 export interface Bar {

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Icon} from '../primitives/Icon';
 import {Touchable} from '../primitives/Touchable';
 
-export function SelectionMark({isSelected}: {isSelected: boolean}) {
+function SelectionMark({isSelected}: {isSelected: boolean}) {
   if (isSelected) {
     return <Icon name="checkCircle" size={24} color="brand" isFilled />;
   }

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {Image, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
-import {applyOpacity} from '../../theme/colors';
+import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
 import {Button, type ButtonProps} from '../controls/Button';
 import {AppText} from '../primitives/AppText';
@@ -10,11 +10,6 @@ import {type IllustrationName, ILLUSTRATIONS} from './illustrations';
 
 // Up to this height, the full spacing puts the action under the tab bar.
 const MAX_COMPACT_SCREEN_HEIGHT = 740;
-
-function buildGlow(color: string, position: string) {
-  const stops = `${applyOpacity(color, 0.4)}, ${applyOpacity(color, 0)}`;
-  return `radial-gradient(circle 76px at ${position}, ${stops})`;
-}
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -26,7 +21,10 @@ interface EmptyStateProps {
 export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
   const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_SCREEN_HEIGHT;
   const {colors} = useTheme();
-  const glows = [buildGlow(colors.accentFill, '40% 45%'), buildGlow(colors.brandFill, '62% 55%')];
+  const glows = [
+    buildRadialGradient('circle 76px at 40% 45%', colors.accentFill, 0.4),
+    buildRadialGradient('circle 76px at 62% 55%', colors.brandFill, 0.4),
+  ];
 
   return (
     <View

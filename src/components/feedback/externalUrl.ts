@@ -3,7 +3,10 @@ import {Linking} from 'react-native';
 
 import {showToast} from './toast';
 
-/** Opens `url` in another app, and shows a toast if no app handles it. */
-export function openExternalUrl(url: string): void {
-  Linking.openURL(url).catch(() => showToast('danger', i18next.t('profile.help.noApp')));
+/** Opens `url` in another app, and shows `failureMessage` in a toast if no app handles it. */
+export function openExternalUrl(
+  url: string,
+  failureMessage: string = i18next.t('profile.help.noApp'),
+): void {
+  Linking.openURL(url).catch(() => showToast('danger', failureMessage));
 }

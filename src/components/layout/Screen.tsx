@@ -2,13 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 
-import {applyOpacity, type Tone} from '../../theme/colors';
+import {type Tone} from '../../theme/colors';
+import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
-
-function buildCornerGlow(color: string, position: string) {
-  const stops = `${applyOpacity(color, 0.24)}, ${applyOpacity(color, 0)}`;
-  return `radial-gradient(ellipse 75% 100% at ${position}, ${stops})`;
-}
 
 interface ScreenProps {
   children: ReactNode;
@@ -32,8 +28,8 @@ export function Screen({children, glow = 'info', hasLightStatusBar = false}: Scr
           className="absolute h-72 w-full"
           style={{
             backgroundImage: [
-              buildCornerGlow(colors[`${glow}Fill`], '0% 0%'),
-              buildCornerGlow(colors.accentFill, '100% 0%'),
+              buildRadialGradient('ellipse 75% 100% at 0% 0%', colors[`${glow}Fill`], 0.24),
+              buildRadialGradient('ellipse 75% 100% at 100% 0%', colors.accentFill, 0.24),
             ].join(', '),
           }}
         />

@@ -21,7 +21,7 @@ export interface Viewport {
   height: number;
 }
 
-export interface Tile {
+interface Tile {
   key: string;
   origin: Point;
   paths: Partial<Record<MapLayer, string>>;
@@ -58,7 +58,7 @@ export function chooseScale(center: Point, areas: Coordinates[]): number {
   return nearbyCount >= 2 ? SUBURB_SCALE : DESERT_SCALE;
 }
 
-export function getViewBox({
+function getViewBox({
   center,
   scale,
   width,

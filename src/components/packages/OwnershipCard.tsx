@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatList, getLocalizedText} from '../../i18n/formatters';
 import type {OwnershipResponse} from '../../services/generated/models';
-import {applyOpacity, COLORS_BY_SCHEME} from '../../theme/colors';
+import {COLORS_BY_SCHEME} from '../../theme/colors';
+import {buildRadialGradient} from '../../theme/gradients';
 import {ThemeProvider} from '../../theme/ThemeProvider';
 import {Card} from '../layout/Card';
 import {AppText} from '../primitives/AppText';
@@ -78,15 +79,11 @@ export function OwnershipCard({ownership, action}: OwnershipCardProps) {
   );
 }
 
-function buildCornerGlow(position: string, color: string, opacity: number) {
-  return `radial-gradient(ellipse 65% 100% at ${position}, ${applyOpacity(color, opacity)}, ${applyOpacity(color, 0)})`;
-}
-
 const styles = StyleSheet.create({
   glow: {
     backgroundImage: [
-      buildCornerGlow('100% 0%', COLORS_BY_SCHEME.dark.accentFill, 0.75),
-      buildCornerGlow('0% 100%', COLORS_BY_SCHEME.dark.brandFill, 0.28),
+      buildRadialGradient('ellipse 65% 100% at 100% 0%', COLORS_BY_SCHEME.dark.accentFill, 0.75),
+      buildRadialGradient('ellipse 65% 100% at 0% 100%', COLORS_BY_SCHEME.dark.brandFill, 0.28),
     ].join(', '),
   },
 });

@@ -1,13 +1,12 @@
 import {View} from 'react-native';
 
-import {formatMoney} from '../../i18n/formatters';
+import {formatDateTimeWithYear, formatMoney} from '../../i18n/formatters';
 import type {Receipt} from '../../services/generated/models';
 import {PackageIcon} from '../packages/PackageIcon';
 import {AppText} from '../primitives/AppText';
 import {IconTile} from '../primitives/IconTile';
 import {PaymentStateBadge} from './PaymentStateBadge';
 import {getPaymentTitle} from './paymentTitle';
-import {formatReceiptTime} from './receiptTime';
 
 /** The summary of one attempt, for use inside a card. */
 export function PaymentRow({payment}: {payment: Receipt}) {
@@ -23,7 +22,7 @@ export function PaymentRow({payment}: {payment: Receipt}) {
           {getPaymentTitle(payment)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatReceiptTime(payment.updatedAt)}
+          {formatDateTimeWithYear(payment.updatedAt)}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1">
           <PaymentStateBadge payment={payment} />

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatMoney} from '../../i18n/formatters';
+import {formatDateTimeWithYear, formatMoney} from '../../i18n/formatters';
 import type {Receipt as ReceiptResponse} from '../../services/generated/models';
 import {DetailRow} from '../layout/DetailRow';
-import {formatReceiptTime} from './receiptTime';
 
 const GATEWAY_ID_FIELDS = [
   'gatewayRef',
@@ -31,7 +30,10 @@ export function Receipt({payment, hasGatewayIds = false}: ReceiptProps) {
         value={t(`paymentMethods.${payment.method}`)}
       />
       <DetailRow label={t('checkout.receipt.reference')} value={payment.reference} />
-      <DetailRow label={t('checkout.receipt.time')} value={formatReceiptTime(payment.updatedAt)} />
+      <DetailRow
+        label={t('checkout.receipt.time')}
+        value={formatDateTimeWithYear(payment.updatedAt)}
+      />
       {hasGatewayIds &&
         GATEWAY_ID_FIELDS.map(field => {
           const value = payment[field];

@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatDateTime, formatMoney, joinDetails} from '../../i18n/formatters';
+import {
+  formatDateTime,
+  formatDateTimeWithYear,
+  formatMoney,
+  joinDetails,
+} from '../../i18n/formatters';
 import type {Receipt as ReceiptResponse, RefundResponse} from '../../services/generated/models';
 import {getPaymentState} from '../../utils/paymentState';
 import {formatBookingLabel} from '../activity/bookingLabel';
@@ -11,7 +16,6 @@ import {AppText} from '../primitives/AppText';
 import {APPEARANCE_BY_PAYMENT_STATE} from './PaymentStateBadge';
 import {getPaymentTitle} from './paymentTitle';
 import {Receipt} from './Receipt';
-import {formatReceiptTime} from './receiptTime';
 import {ResultCard} from './ResultCard';
 
 function RefundRows({refund}: {refund: RefundResponse}) {
@@ -27,12 +31,12 @@ function RefundRows({refund}: {refund: RefundResponse}) {
         />
         <DetailRow
           label={t('payments.refund.startedAt')}
-          value={formatReceiptTime(refund.createdAt)}
+          value={formatDateTimeWithYear(refund.createdAt)}
         />
         {refund.status === 'succeeded' && (
           <DetailRow
             label={t('payments.refund.sentAt')}
-            value={formatReceiptTime(refund.updatedAt)}
+            value={formatDateTimeWithYear(refund.updatedAt)}
           />
         )}
       </View>

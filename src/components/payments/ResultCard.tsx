@@ -2,7 +2,8 @@ import {type ReactNode, useEffect} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 
-import {applyOpacity, type Tone} from '../../theme/colors';
+import {type Tone} from '../../theme/colors';
+import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
 import {Card, Divider} from '../layout/Card';
 import {AppText} from '../primitives/AppText';
@@ -41,16 +42,12 @@ function ResultIcon({tone, icon}: Pick<ResultCardProps, 'tone' | 'icon'>) {
 
 export function ResultCard({tone, icon, title, message, details}: ResultCardProps) {
   const {colors} = useTheme();
-  const glowColor = colors[`${tone}Fill`];
-  const glowStops = `${applyOpacity(glowColor, 0.24)}, ${applyOpacity(glowColor, 0)}`;
+  const glow = buildRadialGradient('ellipse 60% 100% at 50% 0%', colors[`${tone}Fill`], 0.24);
 
   return (
     <View className="pt-9">
       <Card className="gap-4 overflow-hidden px-5 pb-5 pt-12">
-        <View
-          className="absolute end-0 start-0 top-0 h-32"
-          style={{backgroundImage: `radial-gradient(ellipse 60% 100% at 50% 0%, ${glowStops})`}}
-        />
+        <View className="absolute end-0 start-0 top-0 h-32" style={{backgroundImage: glow}} />
         <View aria-live="polite" className="gap-2">
           <AppText role="heading" variant="title" align="center">
             {title}

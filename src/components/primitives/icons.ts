@@ -2,7 +2,6 @@ import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
-import ArrowUp2 from 'iconsax-react-nativejs/dist/esm/ArrowUp2';
 import Brush2 from 'iconsax-react-nativejs/dist/esm/Brush2';
 import Cake from 'iconsax-react-nativejs/dist/esm/Cake';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
@@ -53,7 +52,6 @@ import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import Scan from 'iconsax-react-nativejs/dist/esm/Scan';
 import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Ship from 'iconsax-react-nativejs/dist/esm/Ship';
@@ -84,7 +82,6 @@ export const ICONS = {
   clock: Clock,
   closeCircle: CloseCircle,
   coffee: Coffee,
-  collapse: ArrowUp2,
   credit: TicketStar,
   crown: Crown,
   document: DocumentText,
@@ -121,7 +118,6 @@ export const ICONS = {
   repeat: Repeat,
   scan: Scan,
   search: SearchNormal1,
-  settings: Setting2,
   share: ExportCurve,
   shield: ShieldTick,
   ship: Ship,

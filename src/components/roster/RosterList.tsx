@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Attendee, RosterSession} from '../../services/generated/models';
-import {isVoidEntry, normalizeTicketCode} from '../../utils/scanRules';
+import {isVoidEntry} from '../../utils/scanRules';
 import {createTextSearch} from '../../utils/textSearch';
+import {normalizeTicketCode} from '../../utils/ticketCode';
 import {AudienceBadge} from '../activity/AudienceBadge';
 import {Chip} from '../controls/Chip';
 import {SearchField} from '../controls/SearchField';

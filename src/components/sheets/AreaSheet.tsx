@@ -5,6 +5,7 @@ import {useAreas} from '../../hooks/catalog/useAreas';
 import {useSearchQuery} from '../../hooks/lists/useSearchQuery';
 import {getLocalizedText} from '../../i18n/formatters';
 import type {AreaResponse} from '../../services/generated/models';
+import {toggleItem} from '../../utils/arrays';
 import {createTextSearch} from '../../utils/textSearch';
 import {Button} from '../controls/Button';
 import {Chip} from '../controls/Chip';
@@ -119,10 +120,6 @@ export function AreaSheet({value, onChange, ...sheetProps}: AreaSheetProps<strin
 export function MultiAreaSheet({value = [], onChange, ...sheetProps}: AreaSheetProps<string[]>) {
   const {t} = useTranslation();
 
-  function toggleArea(areaId: string) {
-    onChange(value.includes(areaId) ? value.filter(id => id !== areaId) : [...value, areaId]);
-  }
-
   return (
     <Sheet
       {...sheetProps}
@@ -137,7 +134,11 @@ export function MultiAreaSheet({value = [], onChange, ...sheetProps}: AreaSheetP
         )
       }
       footer={<Button label={t('common.done')} onPress={sheetProps.onClose} />}>
-      <AreaOptions role="checkbox" selectedIds={value} onPressArea={toggleArea} />
+      <AreaOptions
+        role="checkbox"
+        selectedIds={value}
+        onPressArea={areaId => onChange(toggleItem(value, areaId))}
+      />
     </Sheet>
   );
 }

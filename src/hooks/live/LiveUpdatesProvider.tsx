@@ -1,9 +1,10 @@
-import {focusManager, type QueryClient, useQueryClient} from '@tanstack/react-query';
-import {createContext, type ReactNode, useEffect, useState, useSyncExternalStore} from 'react';
+import {type QueryClient, useQueryClient} from '@tanstack/react-query';
+import {createContext, type ReactNode, useEffect, useState} from 'react';
 
 import {getApiUrl} from '../../services/apiClient';
 import {LiveSocket} from '../../services/liveSocket';
 import {useAuthStore} from '../../store/authStore';
+import {useIsInForeground} from '../connectivity/useIsInForeground';
 import {useIsOffline} from '../connectivity/useIsOffline';
 
 export const AVAILABILITY_QUERY_KEY = 'availability';
@@ -32,15 +33,15 @@ export function LiveUpdatesProvider({children}: {children: ReactNode}) {
   const [liveSocket] = useState(() => createLiveSocket(queryClient));
   const token = useAuthStore(state => state.token);
   const isOffline = useIsOffline();
-  const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
 
   useEffect(() => liveSocket.setToken(token), [liveSocket, token]);
   useEffect(() => {
-    if (isFocused && !isOffline) {
+    if (isInForeground && !isOffline) {
       liveSocket.connect();
       return () => liveSocket.disconnect();
     }
-  }, [liveSocket, isFocused, isOffline]);
+  }, [liveSocket, isInForeground, isOffline]);
 
   return <LiveSocketContext value={liveSocket}>{children}</LiveSocketContext>;
 }

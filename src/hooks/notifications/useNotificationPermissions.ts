@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {useDeviceServices} from '../../device/DeviceServicesContext';
 
-export type ReminderStatus = 'on' | 'off' | 'inexact';
+type ReminderStatus = 'on' | 'off' | 'inexact';
 
 interface NotificationPermissionsState {
   /** Undefined until the phone has answered. */

@@ -1,5 +1,4 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useState} from 'react';
 
 import {getPackageQuote, getQuote} from '../../services/generated/checkout';
 import type {PaymentMethod} from '../../services/generated/models';
@@ -21,12 +20,4 @@ export function usePaymentMethods(order: Order): UseQueryResult<PaymentMethod[]>
       return quote.paymentMethods;
     },
   });
-}
-
-/** Returns the user's choice among `methods`, by default the first, and its setter. */
-export function useSelectedMethod(
-  methods: PaymentMethod[],
-): [PaymentMethod | undefined, (method: PaymentMethod) => void] {
-  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>();
-  return [methods.find(method => method === selectedMethod) ?? methods[0], setSelectedMethod];
 }

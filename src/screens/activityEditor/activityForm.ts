@@ -10,8 +10,7 @@ import {
   Sport,
   type StaffActivity,
 } from '../../services/generated/models';
-import {descriptionSchema} from '../../utils/validation/descriptionSchema';
-import {buildTextSchema, MAX_NAME_LENGTH} from '../../utils/validation/fields';
+import {buildTextSchema, descriptionSchema, MAX_NAME_LENGTH} from '../../utils/validation/fields';
 import {buildOptionalIntegerSchema} from '../../utils/validation/numbers';
 import {photosSchema} from '../../utils/validation/photosSchema';
 import {pinSchema} from '../../utils/validation/pinSchema';

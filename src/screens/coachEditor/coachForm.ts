@@ -2,8 +2,11 @@ import * as z from 'zod';
 
 import {convertToPhoto} from '../../hooks/photos/usePhotoUploads';
 import {type CoachInput, Specialty, type StaffCoach} from '../../services/generated/models';
-import {descriptionSchema} from '../../utils/validation/descriptionSchema';
-import {buildRequiredTextSchema, MAX_NAME_LENGTH} from '../../utils/validation/fields';
+import {
+  buildRequiredTextSchema,
+  descriptionSchema,
+  MAX_NAME_LENGTH,
+} from '../../utils/validation/fields';
 import {photosSchema} from '../../utils/validation/photosSchema';
 
 export const coachSchema = z

@@ -9,6 +9,7 @@ import type {ScannedBooking, ScanOutcome} from '../../services/generated/models'
 import {getServerTime} from '../../services/serverClock';
 import {getKuwaitParts} from '../../utils/kuwaitTime';
 import {isolateDirection} from '../../utils/text';
+import {buildTimeOfDay} from '../../utils/timeOfDay';
 
 const {t} = i18next;
 
@@ -45,9 +46,7 @@ export function formatReason(
 
 function formatHeading({outcome, checkedInAt}: TicketCheck) {
   if (outcome === 'already_checked_in' && checkedInAt) {
-    const {hour, minute} = getKuwaitParts(checkedInAt);
-    const time = [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
-    return t('door.result.repeated', {time});
+    return t('door.result.repeated', {time: buildTimeOfDay(getKuwaitParts(checkedInAt))});
   }
   return t(outcome === 'checked_in' ? 'door.result.admitted' : 'door.result.invalid');
 }

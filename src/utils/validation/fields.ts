@@ -7,6 +7,7 @@ import {cleanText} from '../text';
 const {t} = i18next;
 
 export const MAX_NAME_LENGTH = 120;
+const MAX_DESCRIPTION_LENGTH = 4000;
 
 export function buildTextSchema(maxLength: number): z.ZodString {
   return z
@@ -20,3 +21,6 @@ export function buildTextSchema(maxLength: number): z.ZodString {
 export function buildRequiredTextSchema(maxLength: number): z.ZodString {
   return buildTextSchema(maxLength).min(1, {error: () => t('validation.required')});
 }
+
+/** An optional description or bio. */
+export const descriptionSchema = buildTextSchema(MAX_DESCRIPTION_LENGTH);

@@ -7,8 +7,9 @@ import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {DetailRow} from '../../../components/layout/DetailRow';
 import {PaymentMethodPicker} from '../../../components/payments/PaymentMethodPicker';
 import {Sheet, type SheetControlProps} from '../../../components/sheets/Sheet';
-import {usePaymentMethods, useSelectedMethod} from '../../../hooks/payments/usePaymentMethods';
+import {usePaymentMethods} from '../../../hooks/payments/usePaymentMethods';
 import {usePaymentStart} from '../../../hooks/payments/usePaymentStart';
+import {useSelectedMethod} from '../../../hooks/payments/useSelectedMethod';
 import {formatMoney} from '../../../i18n/formatters';
 import type {BookingResponse} from '../../../services/generated/models';
 

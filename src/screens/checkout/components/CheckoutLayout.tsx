@@ -12,7 +12,7 @@ import {PaymentMethodPicker} from '../../../components/payments/PaymentMethodPic
 import {TotalsCard} from '../../../components/payments/TotalsCard';
 import {AppText} from '../../../components/primitives/AppText';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
-import {useSelectedMethod} from '../../../hooks/payments/usePaymentMethods';
+import {useSelectedMethod} from '../../../hooks/payments/useSelectedMethod';
 import {formatMoney} from '../../../i18n/formatters';
 import type {ApiError} from '../../../services/apiError';
 import type {

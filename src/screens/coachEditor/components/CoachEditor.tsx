@@ -9,6 +9,7 @@ import {type EditorProps, EditorScreen} from '../../../components/forms/EditorSc
 import {FormField} from '../../../components/forms/FormField';
 import {FormSection} from '../../../components/forms/FormSection';
 import {type CoachInput, Specialty, type StaffCoach} from '../../../services/generated/models';
+import {toggleItem} from '../../../utils/arrays';
 import {coachSchema, type CoachValues} from '../coachForm';
 import {PortraitPicker} from './PortraitPicker';
 
@@ -21,14 +22,6 @@ export function CoachEditor({
   const {
     field: {value: specialties, onChange: setSpecialties},
   } = useController({control: form.control, name: 'specialties'});
-
-  function toggleSpecialty(specialty: Specialty) {
-    setSpecialties(
-      specialties.includes(specialty)
-        ? specialties.filter(other => other !== specialty)
-        : [...specialties, specialty],
-    );
-  }
 
   return (
     <EditorScreen {...screenProps} form={form} formFieldByRequestField={{photo: 'photos'}}>
@@ -50,7 +43,7 @@ export function CoachEditor({
               role="checkbox"
               label={t(`disciplines.${specialty}`)}
               isSelected={specialties.includes(specialty)}
-              onPress={() => toggleSpecialty(specialty)}
+              onPress={() => setSpecialties(toggleItem(specialties, specialty))}
             />
           ))}
         </ChipGroup>

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import {Button} from '../../../components/controls/Button';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {Sheet, type SheetControlProps} from '../../../components/sheets/Sheet';
-import {normalizeTicketCode} from '../../../utils/scanRules';
+import {normalizeTicketCode} from '../../../utils/ticketCode';
 
 const TICKET_CODE_LENGTH = 8;
 

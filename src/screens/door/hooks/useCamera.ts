@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {focusManager} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useDeviceServices} from '../../../device/DeviceServicesContext';
+import {useIsInForeground} from '../../../hooks/connectivity/useIsInForeground';
 
-export interface CameraProblem {
+interface CameraProblem {
   kind: 'unrequested' | 'denied' | 'failed';
   resolve: () => void;
 }
@@ -23,7 +23,7 @@ export function useCamera(): CameraState {
   const permission = camera.usePermission();
   const [hasFailed, setHasFailed] = useState(false);
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
 
   const requestMissingPermission = useEffectEvent(() => {
     if (!permission.hasPermission && permission.canRequestPermission) {
@@ -43,7 +43,7 @@ export function useCamera(): CameraState {
 
   return {
     problem: getProblem(),
-    isActive: isScreenFocused && isAppFocused,
+    isActive: isScreenFocused && isInForeground,
     reportError: () => setHasFailed(true),
   };
 }

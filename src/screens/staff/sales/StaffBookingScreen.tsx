@@ -9,12 +9,12 @@ import {useGetStaffBooking} from '../../../services/generated/staff';
 import {BookingSummaryCard} from './components/BookingSummaryCard';
 import {CustomerCard} from './components/CustomerCard';
 import {PaymentCard} from './components/PaymentCard';
-import {getPaymentPollInterval} from './paymentPolling';
+import {getGatewayPollInterval} from './paymentPolling';
 
 export function StaffBookingScreen({route}: RootStackScreenProps<'StaffBooking'>) {
   const {t} = useTranslation();
   const query = useGetStaffBooking(route.params.bookingId, {
-    query: {refetchInterval: ({state}) => getPaymentPollInterval(state.data?.payments ?? [])},
+    query: {refetchInterval: ({state}) => getGatewayPollInterval(state.data?.payments ?? [])},
   });
   const booking = query.data;
   const title = t('staffSales.booking.title');

@@ -7,12 +7,12 @@ import type {RootStackScreenProps} from '../../../navigation/types';
 import {useGetStaffPayment} from '../../../services/generated/staff';
 import {CustomerCard} from './components/CustomerCard';
 import {PaymentCard} from './components/PaymentCard';
-import {getPaymentPollInterval} from './paymentPolling';
+import {getGatewayPollInterval} from './paymentPolling';
 
 export function StaffPaymentScreen({navigation, route}: RootStackScreenProps<'StaffPayment'>) {
   const {t} = useTranslation();
   const query = useGetStaffPayment(route.params.paymentId, {
-    query: {refetchInterval: ({state}) => getPaymentPollInterval(state.data ? [state.data] : [])},
+    query: {refetchInterval: ({state}) => getGatewayPollInterval(state.data ? [state.data] : [])},
   });
   const payment = query.data;
   const title = t('staffSales.payment.title');

@@ -11,6 +11,6 @@ function isAwaitingGateway({status, refund, verification, attentionReason}: Staf
 }
 
 /** Returns a `refetchInterval` that polls while one of `payments` awaits a gateway's result. */
-export function getPaymentPollInterval(payments: StaffPayment[]): number | false {
+export function getGatewayPollInterval(payments: StaffPayment[]): number | false {
   return payments.some(isAwaitingGateway) && POLL_INTERVAL_MS;
 }

@@ -19,7 +19,7 @@ import {CancelSessionRow} from './components/CancelSessionRow';
 import {OccupancyCard} from './components/OccupancyCard';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {SessionTimeRows} from './components/SessionTimeRows';
-import {getHoldPollInterval} from './hooks/useLiveCounts';
+import {getHoldPollInterval} from './holdPolling';
 import {hasBookings} from './sessionCounts';
 
 export function StaffSessionScreen({navigation, route}: RootStackScreenProps<'StaffSession'>) {

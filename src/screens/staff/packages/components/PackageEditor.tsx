@@ -17,6 +17,7 @@ import {
   type PackageResponse,
   PackageType,
 } from '../../../../services/generated/models';
+import {toggleItem} from '../../../../utils/arrays';
 import {packageSchema, type PackageValues} from '../packageForm';
 
 export function PackageEditor({
@@ -88,13 +89,7 @@ export function PackageEditor({
                   role="checkbox"
                   label={t(`categories.${category}`)}
                   isSelected={value.includes(category)}
-                  onPress={() =>
-                    onChange(
-                      value.includes(category)
-                        ? value.filter(other => other !== category)
-                        : [...value, category],
-                    )
-                  }
+                  onPress={() => onChange(toggleItem(value, category))}
                 />
               ))}
             </View>

@@ -8,8 +8,7 @@ import type {IconName} from '../../../../components/primitives/icons';
 import {IconTile} from '../../../../components/primitives/IconTile';
 import {
   formatDateTime,
-  formatDateWithYear,
-  formatTime,
+  formatDateTimeWithYear,
   getLocalizedText,
   joinDetails,
 } from '../../../../i18n/formatters';
@@ -45,7 +44,7 @@ function EntryContent({entry}: {entry: AuditEntryResponse}) {
   ]);
   const context = [itemName, itemDetails].filter(Boolean).join('\n');
   const footnote = joinDetails([
-    t('format.dateTime', {date: formatDateWithYear(createdAt), time: formatTime(createdAt)}),
+    formatDateTimeWithYear(createdAt),
     // The sentence of a refund does not name its actor.
     action === 'refund_changed' && actorName && t('reports.audit.byActor', {actor: actorName}),
   ]);

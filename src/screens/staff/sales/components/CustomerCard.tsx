@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 
 import {IconButton} from '../../../../components/controls/IconButton';
-import {showToast} from '../../../../components/feedback/toast';
+import {openExternalUrl} from '../../../../components/feedback/externalUrl';
 import {GradientCard} from '../../../../components/layout/GradientCard';
 import type {Customer} from '../../../../services/generated/models';
 import {UserRow} from '../../users/components/UserRow';
@@ -13,7 +13,7 @@ export function CustomerCard({customer}: {customer: Customer}) {
   const {phone, email} = customer;
 
   function openContactUrl(url: string) {
-    Linking.openURL(url).catch(() => showToast('danger', t('staffSales.customer.unavailable')));
+    openExternalUrl(url, t('staffSales.customer.unavailable'));
   }
 
   return (

@@ -9,6 +9,7 @@ import {Card} from '../../../../components/layout/Card';
 import {IconTile} from '../../../../components/primitives/IconTile';
 import {getCalendarNames} from '../../../../i18n/formatters';
 import type {Weekday} from '../../../../services/generated/models';
+import {toggleItem} from '../../../../utils/arrays';
 import {getKuwaitParts, shiftDay} from '../../../../utils/kuwaitTime';
 import {DAYS_PER_WEEK} from '../../../../utils/kuwaitWeek';
 import {buildWeeklyRepeat, type SessionForm} from '../sessionSchema';
@@ -29,12 +30,6 @@ const WEEKDAYS: {name: Weekday; index: number}[] = [
 ];
 
 function WeekdayChips({value, onChange}: {value: Weekday[]; onChange: (value: Weekday[]) => void}) {
-  function toggleWeekday(weekday: Weekday) {
-    onChange(
-      value.includes(weekday) ? value.filter(other => other !== weekday) : [...value, weekday],
-    );
-  }
-
   return (
     <View className="flex-row flex-wrap gap-2">
       {WEEKDAYS.map(({name, index}) => (
@@ -44,7 +39,7 @@ function WeekdayChips({value, onChange}: {value: Weekday[]; onChange: (value: We
           label={getCalendarNames('narrowWeekdays')[index] ?? ''}
           accessibilityLabel={getCalendarNames('weekdays')[index]}
           isSelected={value.includes(name)}
-          onPress={() => toggleWeekday(name)}
+          onPress={() => onChange(toggleItem(value, name))}
         />
       ))}
     </View>

@@ -4,14 +4,6 @@ import {useEffect} from 'react';
 import {useLiveAvailability} from '../../../../hooks/live/useLiveAvailability';
 import type {SessionAvailability, StaffSession} from '../../../../services/generated/models';
 import {invalidatePaths} from '../../../../services/queryClient';
-import {countHolds} from '../sessionCounts';
-
-const HOLD_POLL_INTERVAL_MS = 5000;
-
-/** Returns a `refetchInterval`. Paying for a hold changes `booked` but not the live `spotsLeft`. */
-export function getHoldPollInterval(sessions: StaffSession[]): number | false {
-  return sessions.some(session => countHolds(session) > 0) && HOLD_POLL_INTERVAL_MS;
-}
 
 /** Returns a comparable value. A tournament's live `spotsLeft` includes teams, so roles are used. */
 function serializeSpotsLeft({spotsLeft, tournament}: SessionAvailability) {

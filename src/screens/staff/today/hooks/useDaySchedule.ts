@@ -5,7 +5,7 @@ import type {ApiError} from '../../../../services/apiError';
 import type {DaySchedule} from '../../../../services/generated/models';
 import {useGetDaySchedule} from '../../../../services/generated/staff';
 import {PERSISTED_QUERY_OPTIONS} from '../../../../services/queryPersistence';
-import {getHoldPollInterval} from '../../sessions/hooks/useLiveCounts';
+import {getHoldPollInterval} from '../../sessions/holdPolling';
 
 /** Returns the schedule of `day`. Only that of `today` survives a restart. */
 export function useDaySchedule(day: string, today: string): UseQueryResult<DaySchedule> {
