@@ -7,7 +7,6 @@ import type {
   OwnershipResponse,
   PackageResponse,
   Refusal,
-  RosterSession,
   SessionOption,
   TeamResponse,
   TournamentOffer,
@@ -160,24 +159,6 @@ export function buildOwnership(overrides: Partial<OwnershipResponse> = {}): Owne
     status: 'active',
     creditsLeft: 4,
     expiresAt: '2027-02-28T20:59:59.999999Z',
-    ...overrides,
-  };
-}
-
-/** By default, today from 12:30 to 2:00 PM, so check-in is open. */
-export function buildRosterSession(overrides: Partial<RosterSession> = {}): RosterSession {
-  return {
-    id: 'session-1',
-    startsAt: '2027-01-11T09:30:00Z',
-    endsAt: '2027-01-11T11:00:00Z',
-    checkInOpensAt: '2027-01-11T08:30:00Z',
-    durationMin: 90,
-    activity: buildActivity(),
-    status: 'scheduled',
-    capacity: 8,
-    booked: 1,
-    checkedInCount: 0,
-    tournament: null,
     ...overrides,
   };
 }

@@ -2,6 +2,7 @@ import {act} from '@testing-library/react-native';
 import AxiosMockAdapter from 'axios-mock-adapter';
 
 import {apiClient} from '../services/apiClient';
+import type {BookingResponse} from '../services/generated/models';
 
 /** Answers the app's HTTP requests. A request without a handler gets 404. */
 export const fakeApi = new AxiosMockAdapter(apiClient);
@@ -10,6 +11,10 @@ export function getRequestBodies(method: 'post' | 'put' | 'patch', url: string) 
   return fakeApi.history[method]
     .filter(request => request.url === url)
     .map(request => JSON.parse(request.data));
+}
+
+export function stubBookingList(items: BookingResponse[]) {
+  fakeApi.onGet('/bookings').reply(200, {items, nextCursor: null});
 }
 
 export class FakeWebSocket {

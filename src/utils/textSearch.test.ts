@@ -42,10 +42,17 @@ it('ranks a match in a field with a higher weight first', () => {
   expect(searchItems('padel')).toEqual([titleMatch, venueMatch]);
 });
 
-it('builds the index once, on the first search', () => {
+it('builds no index before the first search', () => {
+  const getFields = jest.fn();
+
+  createTextSearch(TITLES, getFields);
+
+  expect(getFields).not.toHaveBeenCalled();
+});
+
+it('builds one index for several searches', () => {
   const getFields = jest.fn(title => [{texts: [title], weight: 1}]);
   const searchItems = createTextSearch(TITLES, getFields);
-  expect(getFields).not.toHaveBeenCalled();
 
   searchItems('padel');
   searchItems('pottery');

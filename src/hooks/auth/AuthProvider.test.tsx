@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {buildBooking, buildRefusal, buildUser} from '../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
+import {readStorage} from '../../testing/storage';
 
 const ARABIC_USER = buildUser({language: 'ar'});
 
@@ -23,8 +23,6 @@ it('saves the language of the app to the account', async () => {
 });
 
 it('removes the saved account and tickets on sign-out', async () => {
-  const readStorage = async () =>
-    JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
   fakeApi.onGet('/bookings').replyOnce(200, {items: [buildBooking()], nextCursor: null});
   await renderApp('Tabs', {screen: 'Profile'});
   await waitFor(async () => expect(await readStorage()).toContain('K7M4QX92'));

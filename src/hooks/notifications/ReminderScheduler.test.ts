@@ -98,11 +98,18 @@ test('schedules another reminder for a session that moves after the first', asyn
   expect(fakeNotifications.scheduled).toMatchObject([{sendAt: Date.parse(reminderAt)}]);
 });
 
+test('displays no reminder without permission', async () => {
+  fakePermissions.allowsNotifications = false;
+
+  await scheduler.displayPushedReminder(push);
+
+  expect(fakeNotifications.displayed).toEqual([]);
+});
+
 test('displays a blocked reminder once permission is granted', async () => {
   recordServerTime(booking.reminderAt);
   fakePermissions.allowsNotifications = false;
   await scheduler.displayPushedReminder(push);
-  expect(fakeNotifications.displayed).toHaveLength(0);
 
   fakePermissions.allowsNotifications = true;
   await scheduler.rebuildTriggers([booking]);

@@ -4,7 +4,7 @@ import {buildRefusal} from '../../testing/builders';
 import {fakeApi} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
 
-function replyWithPreview(overrides = {}) {
+function stubPreview(overrides = {}) {
   fakeApi.onGet('/me/deletion').reply(200, {
     refundFils: 5000,
     refundedBookings: [],
@@ -32,14 +32,14 @@ it('explains why the gender cannot change', async () => {
 });
 
 it('disables deletion for the last staff account', async () => {
-  replyWithPreview({refusal: buildRefusal('last_staff')});
+  stubPreview({refusal: buildRefusal('last_staff')});
   await renderApp('DeleteAccount');
 
   expect(await screen.findByRole('button', {name: 'Delete my account'})).toBeDisabled();
 });
 
 it('deletes the saved token with the account', async () => {
-  replyWithPreview();
+  stubPreview();
   fakeApi.onPost('/me/deletion', {expectedRefundFils: 5000}).reply(204);
   const {tokenStorage} = await renderApp('DeleteAccount');
 
@@ -49,11 +49,11 @@ it('deletes the saved token with the account', async () => {
 });
 
 it('shows the new refund after a refund_changed refusal', async () => {
-  replyWithPreview();
+  stubPreview();
   fakeApi.onPost('/me/deletion').reply(409, buildRefusal('refund_changed'));
   await renderApp('DeleteAccount');
   await screen.findByText('Before you go');
-  replyWithPreview({refundFils: 2000});
+  stubPreview({refundFils: 2000});
 
   await confirmDeletion();
 

@@ -2,16 +2,12 @@ import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 
 import {buildBooking, buildSession, CURRENT_TIME} from '../../testing/builders';
-import {fakeApi} from '../../testing/fakeNetwork';
+import {fakeApi, stubBookingList} from '../../testing/fakeNetwork';
 import {buildHold} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
 
-function setListedBookings(items) {
-  fakeApi.onGet('/bookings').reply(200, {items, nextCursor: null});
-}
-
 function renderBookings(items) {
-  setListedBookings(items);
+  stubBookingList(items);
   return renderApp('Tabs', {screen: 'Bookings'});
 }
 
@@ -28,7 +24,7 @@ it.each([
   const session = buildSession({startsAt: '2027-01-10T09:00:00Z', endsAt: '2027-01-10T10:30:00Z'});
   await renderBookings([]);
   await screen.findByText('No upcoming bookings');
-  setListedBookings([buildBooking({status, session, reminderAt: null})]);
+  stubBookingList([buildBooking({status, session, reminderAt: null})]);
 
   await userEvent.press(screen.getByRole('tab', {name: 'Past'}));
 
@@ -48,7 +44,7 @@ it('removes a released hold from the list', async () => {
   fakeApi.onPost('/bookings/booking-1/release').reply(200, buildHold({status: 'cancelled'}));
   await renderBookings([buildHold()]);
   await userEvent.press(await screen.findByRole('button', {name: 'Release'}));
-  setListedBookings([]);
+  stubBookingList([]);
 
   await userEvent.press(screen.getByRole('button', {name: 'Yes, release it'}));
 

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
+import {recordServerTime} from '../../services/serverClock';
+import {buildBooking} from '../../testing/builders';
 import {fakeApi} from '../../testing/fakeNetwork';
 import {buildHold} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
@@ -16,4 +18,15 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
+});
+
+it('shows a check-in that happens while the ticket is open', async () => {
+  recordServerTime(buildBooking().checkInOpensAt);
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+  await renderApp('Ticket', {bookingId: 'booking-1'});
+  await screen.findByText('Confirmed');
+
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking({status: 'checked_in'}));
+
+  expect(await screen.findByText('Checked in')).toBeOnTheScreen();
 });

@@ -5,8 +5,6 @@ import {fakeApi, getRequestBodies} from '../../testing/fakeNetwork';
 import {buildHold, buildPayment} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
 
-const POLL_WAIT_OPTIONS = {timeout: 8000};
-
 async function renderPayment(payment = buildPayment(), booking = buildHold()) {
   fakeApi.onGet('/payments/payment-1').reply(200, payment);
   fakeApi.onGet('/bookings/booking-1').reply(200, booking);
@@ -35,9 +33,7 @@ it('finds a capture by polling when the page never returns', async () => {
   fakeApi.onGet('/payments/payment-1').reply(200, buildPayment({status: 'captured'}));
   fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
 
-  expect(
-    await screen.findByRole('button', {name: 'Show ticket'}, POLL_WAIT_OPTIONS),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Show ticket'})).toBeOnTheScreen();
 });
 
 it('asks for the notification permission after a booking', async () => {

@@ -38,7 +38,7 @@ let camera;
 
 afterEach(() => focusManager.setFocused(undefined));
 
-function replyToScans(outcome) {
+function stubScanOutcome(outcome) {
   const checkedInAt = outcome.endsWith('checked_in') ? CURRENT_TIME : null;
   const booking = outcome === 'unknown' ? null : BOOKING;
   fakeApi
@@ -67,7 +67,7 @@ async function enterCode(code) {
 
 describe('online', () => {
   beforeEach(async () => {
-    replyToScans('checked_in');
+    stubScanOutcome('checked_in');
     await renderScanner();
   });
 
@@ -89,19 +89,25 @@ describe('online', () => {
     ['wrong_session', /^This ticket is for Padel social night/],
     ['unknown', 'Invalid / wrong session'],
   ])('shows the outcome %s with %s', async (outcome, expectedText) => {
-    replyToScans(outcome);
+    stubScanOutcome(outcome);
 
     await scanCode();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('signals a result without the screen', async () => {
+  it('vibrates for a result', async () => {
     const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
 
     await scanCode();
 
     await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
+  });
+
+  it('announces a result to a screen reader', async () => {
+    await scanCode();
+    await screen.findByText('Checked in');
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringMatching(/^Checked in.*Noura.*2 people.*Women only$/),
     );
@@ -177,7 +183,7 @@ describe('offline', () => {
     expect(getQueue()).toEqual([]);
   });
 
-  it('shows amber for a queued booking', async () => {
+  it('reports a queued booking as already checked in', async () => {
     await scanCode();
 
     await enterCode('K7M4QX92');
@@ -196,7 +202,7 @@ describe('offline', () => {
 
   it('reports a conflict that the upload reveals', async () => {
     await scanCode();
-    replyToScans('already_checked_in');
+    stubScanOutcome('already_checked_in');
 
     await setOnline(true);
 

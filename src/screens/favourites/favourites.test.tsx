@@ -6,7 +6,7 @@ import {renderApp} from '../../testing/renderApp';
 
 const FAVOURITE_PATH = '/favourites/activity/activity-1';
 
-async function pressHeart(options = {}) {
+async function pressFavouriteButton(options = {}) {
   fakeApi.onGet('/activities/activity-1').reply(200, buildActivity());
   await renderApp('ActivityDetail', {activityId: 'activity-1'}, options);
   await userEvent.press(await screen.findByRole('checkbox', {name: 'Favourite'}));
@@ -15,7 +15,7 @@ async function pressHeart(options = {}) {
 it('fills the heart before the server responds', async () => {
   fakeApi.onPut(FAVOURITE_PATH).reply(() => new Promise(() => undefined));
 
-  await pressHeart();
+  await pressFavouriteButton();
 
   expect(await screen.findByRole('checkbox', {checked: true})).toBeOnTheScreen();
 });
@@ -23,14 +23,14 @@ it('fills the heart before the server responds', async () => {
 it('empties the heart and says why when saving fails', async () => {
   fakeApi.onPut(FAVOURITE_PATH).reply(500);
 
-  await pressHeart();
+  await pressFavouriteButton();
 
   expect(await screen.findByText(/problem on our side/)).toBeOnTheScreen();
   expect(await screen.findByRole('checkbox', {checked: false})).toBeOnTheScreen();
 });
 
 it('asks a guest to sign in', async () => {
-  await pressHeart({user: null});
+  await pressFavouriteButton({user: null});
 
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   buildUser,
 } from '../../testing/builders';
 import {fakeApi, getRequestBodies, receiveLiveMessage} from '../../testing/fakeNetwork';
+import {pressButton} from '../../testing/interactions';
 import {buildQuote} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
 import {memberSchema} from './registrationSchema';
@@ -25,10 +26,6 @@ function renderRegistration({role = 'team', teamMin = 2, user = buildUser()} = {
     {activityId: 'activity-1', sessionId: 'session-1', role},
     {user},
   );
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function submitTeam() {

@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {buildActivity, buildBooking, buildRefusal, buildTeam} from '../../testing/builders';
-import {fakeApi} from '../../testing/fakeNetwork';
+import {fakeApi, stubBookingList} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
+import {readStorage} from '../../testing/storage';
 
 const PARAMS = {bookingId: 'booking-1'};
 const TICKET_CODE = buildBooking().ticket.code;
@@ -14,12 +14,8 @@ function buildMemberBooking(overrides = {}) {
   return buildBooking({kind: 'team', team, ...overrides});
 }
 
-function serveBookingList(items) {
-  fakeApi.onGet('/bookings').reply(200, {items, nextCursor: null});
-}
-
-function serveBooking(booking) {
-  serveBookingList([booking]);
+function stubBooking(booking) {
+  stubBookingList([booking]);
   fakeApi.onGet('/bookings/booking-1').reply(200, booking);
 }
 
@@ -29,12 +25,8 @@ function failBookingRequests() {
   fakeApi.onGet('/bookings/booking-1').reply(500);
 }
 
-async function readStorage() {
-  return JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
-}
-
 async function renderWithCachedBooking(screenName, booking) {
-  serveBooking(booking);
+  stubBooking(booking);
   await renderApp(screenName, PARAMS);
   await waitFor(async () => expect(await readStorage()).toContain(TICKET_CODE));
   failBookingRequests();
@@ -46,7 +38,7 @@ async function triggerRefetch() {
 }
 
 it('shows a member the ticket without its cancellation', async () => {
-  serveBooking(buildMemberBooking());
+  stubBooking(buildMemberBooking());
 
   await renderApp('Ticket', PARAMS);
 
@@ -56,7 +48,7 @@ it('shows a member the ticket without its cancellation', async () => {
 
 it('shows an excluded member the restriction', async () => {
   const restriction = buildRefusal('audience_mismatch', {context: 'women'});
-  serveBooking(
+  stubBooking(
     buildMemberBooking({activity: buildActivity({audience: 'women'}), ticket: null, restriction}),
   );
 
@@ -66,7 +58,7 @@ it('shows an excluded member the restriction', async () => {
 });
 
 it('flags a team under its minimum size', async () => {
-  serveBooking(buildBooking({kind: 'team', team: buildTeam({teamMin: 4, missingMemberCount: 1})}));
+  stubBooking(buildBooking({kind: 'team', team: buildTeam({teamMin: 4, missingMemberCount: 1})}));
 
   await renderApp('Team', PARAMS);
 
@@ -99,7 +91,7 @@ it('erases the cached ticket of a member who leaves', async () => {
 
 it('erases the cached ticket of a team that is no longer listed', async () => {
   await renderWithCachedBooking('Inbox', buildMemberBooking());
-  serveBookingList([]);
+  stubBookingList([]);
 
   await triggerRefetch();
 

@@ -1,15 +1,12 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildActivity} from '../../../testing/builders';
 import {fakeApi} from '../../../testing/fakeNetwork';
+import {pressButton} from '../../../testing/interactions';
 import {renderApp} from '../../../testing/renderApp';
 import {buildStaffActivity, STAFF_USER} from '../../../testing/staffBuilders';
 
 const ACTIVITY_URL = '/staff/activities/activity-1';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openActivity(overrides = {}) {
   const activity = buildStaffActivity(overrides);

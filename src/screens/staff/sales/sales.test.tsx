@@ -1,24 +1,18 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {buildRefusal, CURRENT_TIME} from '../../../testing/builders';
+import {buildRefusal} from '../../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../../testing/fakeNetwork';
+import {pressButton} from '../../../testing/interactions';
+import {buildRefund} from '../../../testing/paymentBuilders';
 import {renderApp} from '../../../testing/renderApp';
 import {buildStaffBooking, buildStaffPayment, STAFF_USER} from '../../../testing/staffBuilders';
 
 const PAYMENT_URL = '/staff/payments/payment-1';
 
-function buildRefund(status) {
-  return {status, reason: 'user_cancelled', createdAt: CURRENT_TIME, updatedAt: CURRENT_TIME};
-}
-
 async function renderPayment(overrides = {}) {
   fakeApi.onGet(PAYMENT_URL).reply(200, buildStaffPayment(overrides));
   await renderApp('StaffPayment', {paymentId: 'payment-1'}, {user: STAFF_USER});
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 it.each([
@@ -40,7 +34,7 @@ it.each([
   ['Mark as refunded', 'Yes, it was refunded', true],
   ['Mark as not refunded', 'It was not refunded', false],
 ])('resolves an unknown refund with "%s"', async (label, confirmLabel, wasRefunded) => {
-  await renderPayment({actions: ['resolve_refund'], refund: buildRefund('unknown')});
+  await renderPayment({actions: ['resolve_refund'], refund: buildRefund({status: 'unknown'})});
 
   await pressButton(label);
   await pressButton(confirmLabel);
