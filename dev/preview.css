@@ -108,6 +108,18 @@ body {
   background: #2e3138;
   text-align: start;
 }
+.panel-logins {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 6px;
+}
+.panel-messages {
+  display: grid;
+  align-content: start;
+  gap: 6px;
+  height: 110px;
+  overflow-y: auto;
+}
 .panel-buttons {
   display: flex;
   flex-wrap: wrap;

@@ -28,11 +28,11 @@ function PanelContent() {
     <div className="panel-content">
       <h1>Yamaa dev panel</h1>
       {error && <p>The server at {API_URL} does not respond.</p>}
+      {state && <MessagesSection messages={state.messages} />}
       {state && <LoginsSection logins={state.logins} />}
       {state && <ClockSection currentTime={state.currentTime} />}
       <SwitchesSection />
       {state && <CameraSection logins={state.logins} />}
-      {state && <MessagesSection messages={state.messages} />}
     </div>
   );
 }

@@ -23,12 +23,17 @@ export function LoginsSection({logins}: Pick<PanelState, 'logins'>) {
   return (
     <section>
       <h2>Test logins</h2>
-      {logins.map(({name, phone, gender, role}) => (
-        <button key={phone} className="panel-card" onClick={() => signInAs(phone)}>
-          <strong>{name}</strong>
-          <small>{[role, gender, formatPhone(phone)].join(' · ')}</small>
-        </button>
-      ))}
+      <div className="panel-logins">
+        {logins.map(({name, phone, gender, role}) => (
+          <button key={phone} className="panel-card" onClick={() => signInAs(phone)}>
+            <strong>{name}</strong>
+            <small>
+              {role} · {gender}
+            </small>
+            <small>{formatPhone(phone)}</small>
+          </button>
+        ))}
+      </div>
     </section>
   );
 }
@@ -78,16 +83,18 @@ export function MessagesSection({messages}: Pick<PanelState, 'messages'>) {
   return (
     <section>
       <h2>Latest codes and pushes</h2>
-      {messages.length === 0 && <small>Nothing has been sent yet.</small>}
-      {messages.map(({channel, destination, subject, text}, index) => (
-        <div key={index} className="panel-card">
-          <small>
-            {channel} to {destination}
-          </small>
-          {subject && <strong dir="auto">{subject}</strong>}
-          <p dir="auto">{text}</p>
-        </div>
-      ))}
+      <div className="panel-messages">
+        {messages.length === 0 && <small>Nothing has been sent yet.</small>}
+        {messages.map(({channel, destination, subject, text}, index) => (
+          <div key={index} className="panel-card">
+            <small>
+              {channel} to {destination}
+            </small>
+            {subject && <strong dir="auto">{subject}</strong>}
+            <p dir="auto">{text}</p>
+          </div>
+        ))}
+      </div>
     </section>
   );
 }
