@@ -21,6 +21,17 @@ async def test_inbox_is_paged_newest_first(client, cancelled_bookings):
     assert [item["bookingId"] for [item] in pages] == expected_ids
 
 
+async def test_notifications_of_one_instant_are_newest_first(client, create_booking):
+    bookings = [await create_booking() for _ in range(4)]
+    for booking in bookings:
+        await post_cancellation(client, booking)
+
+    items = await list_items(client, "/notifications")
+
+    expected_ids = [booking["id"] for booking in reversed(bookings)]
+    assert [item["bookingId"] for item in items[:4]] == expected_ids
+
+
 async def test_text_uses_current_language(client):
     await client.patch("/me", json={"language": "ar"})
 

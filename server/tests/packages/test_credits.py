@@ -166,3 +166,14 @@ async def test_history_lists_each_change(client, buy_package, spend_credit, cloc
 
     changes = [(entry["reason"], entry["change"]) for entry in entries]
     assert changes == [("booking_cancelled", 1), ("booked", -1), ("purchased", 5)]
+
+
+async def test_history_orders_changes_of_one_instant(client, session, buy_package):
+    ownership = await buy_package(credits=1)
+    for _ in range(4):
+        read_json(await post_package_booking(client, session, ownership, 2, 5000))
+
+    entries = await list_items(client, f"/package-ownerships/{ownership['id']}/credit-entries")
+
+    expected_reasons = [*["booked", "hold_ended"] * 3, "booked", "purchased"]
+    assert [entry["reason"] for entry in entries] == expected_reasons

@@ -59,6 +59,16 @@ async def test_pages_are_newest_first(staff_client, user, clock):
     assert [entry["details"]["newRole"] for [entry] in pages] == ["participant", "staff"]
 
 
+async def test_entries_of_one_instant_are_newest_first(staff_client, user):
+    roles = ["staff", "coach", "participant"] * 3
+    for role in roles:
+        await put_role(staff_client, user, role)
+
+    pages = await list_pages(staff_client, PATH, limit=1)
+
+    assert [entry["details"]["newRole"] for [entry] in pages] == roles[::-1]
+
+
 async def test_query_count_is_fixed(client, staff_client, create_booking, count_queries):
     initial_count = await count_queries(staff_client, PATH)
     for _ in range(3):

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from yamaa.models.base import Base, PrimaryKey
+from yamaa.models.base import AscendingPrimaryKey, Base
 
 
 class AuditAction(StrEnum):
@@ -28,7 +28,7 @@ class AuditEntry(Base):
     __tablename__ = "audit_entries"
     __table_args__ = (Index(None, "created_at", "id"),)
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[AscendingPrimaryKey]
     # NULL for a server command or a job.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     action: Mapped[AuditAction]

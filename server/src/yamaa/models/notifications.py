@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from yamaa.models.base import Base, PrimaryKey
+from yamaa.models.base import AscendingPrimaryKey, Base
 from yamaa.models.bookings import Booking
 from yamaa.models.packages import PackageOwnership
 from yamaa.models.users import User
@@ -52,7 +52,7 @@ class Notification(Base):
         Index(None, "send_at", postgresql_where=text("is_push_pending")),
     )
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[AscendingPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     kind: Mapped[NotificationKind]
     booking_id: Mapped[UUID | None] = mapped_column(

@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from yamaa.models.base import Base, PrimaryKey, Version, build_enum_type
+from yamaa.models.base import AscendingPrimaryKey, Base, PrimaryKey, Version, build_enum_type
 from yamaa.models.catalog import Category
 
 if TYPE_CHECKING:
@@ -92,7 +92,7 @@ class CreditEntry(Base):
     __tablename__ = "credit_entries"
     __table_args__ = (Index(None, "package_ownership_id", "created_at", "id"),)
 
-    id: Mapped[PrimaryKey]
+    id: Mapped[AscendingPrimaryKey]
     package_ownership_id: Mapped[UUID] = mapped_column(ForeignKey("package_ownerships.id"))
     # Only an abandoned hold is ever deleted, and its entries sum to zero.
     booking_id: Mapped[UUID | None] = mapped_column(
