@@ -13,11 +13,14 @@ from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.notifications import MessageStatus, Notification, NotificationKind
 from yamaa.models.payments import PaymentMethod
 from yamaa.models.users import User
+from yamaa.reminders.rescheduling import calculate_send_time
 
 LOGIN_BOOKING_AGE = timedelta(days=2)
 # The other bookings are spread over this period, which gives the sales report a value for each day.
 MAX_BOOKING_AGE = timedelta(days=30)
 ARRIVAL_LEAD_TIME = timedelta(minutes=10)
+# One in this many parties, other than a test login's, misses a completed session.
+NO_SHOW_INTERVAL = 9
 
 
 def build_session(plan: PlannedSession, bookings: list[PlannedBooking]) -> ActivitySession:
@@ -70,12 +73,16 @@ def choose_payment_method(plan: PlannedBooking) -> PaymentMethod:
     return PaymentMethod.CARD if plan.qty == MAX_PARTY_SIZE else PaymentMethod.KNET
 
 
-def apply_check_in(
+def apply_attendance(
     plan: PlannedBooking, booking: Booking, session: ActivitySession, current_time: datetime
 ) -> None:
-    """Check booking in if its party has arrived by current_time."""
+    """Check booking in if its party has arrived by current_time, or mark it as a no-show."""
+    is_completed = session.status is SessionStatus.COMPLETED
+    is_absent = plan.login not in DEMO_LOGINS and booking.id.int % NO_SHOW_INTERVAL == 0
     has_arrived_early = plan.arrives_early and session.check_in_opens_at <= current_time
-    if has_arrived_early or session.status is SessionStatus.COMPLETED:
+    if is_completed and is_absent:
+        booking.status = BookingStatus.NO_SHOW
+    elif is_completed or has_arrived_early:
         booking.status = BookingStatus.CHECKED_IN
         booking.checked_in_at = min(current_time, session.starts_at - ARRIVAL_LEAD_TIME)
         session.checked_in_count += booking.qty
@@ -84,7 +91,7 @@ def apply_check_in(
 def build_reminder(
     booking: Booking, session: ActivitySession, user: User, current_time: datetime
 ) -> Reminder:
-    send_at = session.starts_at - timedelta(minutes=user.reminder_lead_min)
+    send_at = calculate_send_time(session, user)
     return Reminder(booking_id=booking.id, send_at=send_at, sent=send_at <= current_time)
 
 

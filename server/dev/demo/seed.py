@@ -75,7 +75,7 @@ async def insert_sessions(
             db_session.add(booking)
             if booking_plan.is_expired_hold:
                 continue
-            rows.apply_check_in(booking_plan, booking, session, current_time)
+            rows.apply_attendance(booking_plan, booking, session, current_time)
             reminder = rows.build_reminder(booking, session, user, current_time)
             db_session.add(reminder)
             if reminder.sent and booking_plan.login is NOURA:

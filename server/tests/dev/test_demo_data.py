@@ -147,10 +147,19 @@ async def test_noura_is_second_on_two_waitlists(create_client, get_row):
     assert [entry["position"] for entry in entries] == [2, 2]
 
 
-async def test_each_of_last_30_days_has_sales(staff_client):
+@pytest.fixture
+async def sales_report(staff_client):
     period = {"firstDay": "2026-12-13", "lastDay": "2027-01-11"}
+    return read_json(await staff_client.get("/staff/reports/sales", params=period))
 
-    report = read_json(await staff_client.get("/staff/reports/sales", params=period))
 
-    assert all(day["grossFils"] for day in report["byDay"])
-    assert [row["method"] for row in report["byMethod"]] == ["knet", "card"]
+async def test_each_of_last_30_days_has_sales(sales_report):
+    assert all(day["grossFils"] for day in sales_report["byDay"])
+
+
+async def test_sales_use_both_payment_methods(sales_report):
+    assert [row["method"] for row in sales_report["byMethod"]] == ["knet", "card"]
+
+
+async def test_minority_of_past_places_are_no_shows(sales_report):
+    assert 0 < sales_report["attendance"]["noShowRate"] < 0.25
