@@ -5,12 +5,13 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.auth.errors import CodeAttemptsExceededError, CodeExpiredError, CodeIncorrectError
 from yamaa.auth.rate_limits import check_code_rate_limits
 from yamaa.auth.schemas import CODE_LENGTH
+from yamaa.core.database import acquire_advisory_lock
 from yamaa.models.auth import VerificationCode
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -29,7 +30,7 @@ def hash_code(secret_key: SecretStr, destination: str, code: str) -> str:
 
 async def lock_destination(db_session: AsyncSession, destination: str) -> None:
     """Serialise the transactions that send or check a code for destination, or assign it."""
-    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext(destination))))
+    await acquire_advisory_lock(db_session, destination)
 
 
 async def store_code(

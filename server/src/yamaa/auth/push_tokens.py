@@ -1,8 +1,9 @@
 """A user's push token names the app installation that they registered last."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from yamaa.core.database import acquire_advisory_lock, select_for_update
 from yamaa.models.auth import AuthSession
 from yamaa.models.users import User
 
@@ -11,14 +12,12 @@ async def assign_push_token(
     db_session: AsyncSession, auth_session: AuthSession, token: str
 ) -> None:
     """Give token to the user of auth_session, and take it from any other user."""
-    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"push:{token}"))))
+    await acquire_advisory_lock(db_session, f"push:{token}")
     for user in await db_session.scalars(
-        select(User)
+        select_for_update(User)
         .where((User.id == auth_session.user_id) | (User.push_token == token))
         .where(User.deleted_at.is_(None))
         .order_by(User.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
     ):
         user.push_token = token if user.id == auth_session.user_id else None
     await db_session.execute(

@@ -13,7 +13,6 @@ from sqlalchemy import (
     case,
     exists,
     func,
-    literal_column,
     select,
     tuple_,
 )
@@ -24,7 +23,14 @@ from yamaa.catalog.schemas import ActivityFilters, ActivityListQuery, Period
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date, get_weekend
 from yamaa.core.pagination import build_page_statement, execute_page_statement
 from yamaa.core.statements import CURRENT_TIME, Parameters, TimeExpression, build_any_condition
-from yamaa.models.catalog import Activity, ActivitySession, Area, Audience, Category, SessionStatus
+from yamaa.models.catalog import (
+    SCHEDULED_LITERAL,
+    Activity,
+    ActivitySession,
+    Area,
+    Audience,
+    Category,
+)
 from yamaa.models.tournaments import Tournament
 
 
@@ -48,9 +54,7 @@ def build_full_condition(session: type[ActivitySession]) -> ColumnElement[bool]:
 def build_upcoming_condition(
     session: type[ActivitySession], current_time: TimeExpression
 ) -> ColumnElement[bool]:
-    # The status is inline SQL, so that a prepared statement can use the partial indexes.
-    is_scheduled = session.status == literal_column(f"'{SessionStatus.SCHEDULED}'")
-    return is_scheduled & (session.starts_at > current_time)
+    return (session.status == SCHEDULED_LITERAL) & (session.starts_at > current_time)
 
 
 OtherSession = aliased(ActivitySession)

@@ -13,7 +13,7 @@ from yamaa.catalog.staff_schemas import (
     StaffActivityQuery,
 )
 from yamaa.core.errors import NotFoundError
-from yamaa.core.pagination import fetch_page
+from yamaa.core.pagination import fetch_newest_first
 from yamaa.core.text_search import build_search_condition
 from yamaa.models.catalog import Activity, ActivitySession, Area
 
@@ -51,14 +51,7 @@ async def list_activities(
     )
     if query.published is not None:
         statement = statement.where(Activity.published == query.published)
-    activities, next_cursor = await fetch_page(
-        db_session,
-        statement,
-        query,
-        sort_columns=(Activity.created_at, Activity.id),
-        get_sort_key=lambda activity: (activity.created_at, activity.id),
-        descending=True,
-    )
+    activities, next_cursor = await fetch_newest_first(db_session, statement, query)
     listings = {
         activity.id: StaffActivityListing.model_validate(activity) for activity in activities
     }

@@ -1,15 +1,10 @@
-from sqlalchemy import literal, select
+from sqlalchemy import select
 
 from yamaa.bookings.attendance import complete_session
 from yamaa.dependencies import AppContext
-from yamaa.models.catalog import ActivitySession, SessionStatus
+from yamaa.models.catalog import SCHEDULED_LITERAL, ActivitySession
 
 MAX_SESSIONS_PER_RUN = 200
-
-# The status is rendered inline, so that a prepared statement can use the partial index.
-IS_SCHEDULED = ActivitySession.status == literal(
-    SessionStatus.SCHEDULED.value, literal_execute=True
-)
 
 
 async def complete_sessions(context: AppContext) -> None:
@@ -19,7 +14,7 @@ async def complete_sessions(context: AppContext) -> None:
         for session in await db_session.scalars(
             select(ActivitySession)
             .where(
-                IS_SCHEDULED,
+                ActivitySession.status == SCHEDULED_LITERAL,
                 ActivitySession.starts_at < current_time,
                 ActivitySession.ends_at < current_time,
             )

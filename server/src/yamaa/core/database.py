@@ -8,6 +8,7 @@ from sqlalchemy import (
     URL,
     Select,
     bindparam,
+    func,
     make_url,
     select,
 )
@@ -71,3 +72,8 @@ async def lock_row(db_session: AsyncSession, model: type[ModelT], row_id: UUID) 
     if row is None:
         raise NotFoundError(f"{model.__name__} {row_id} does not exist")
     return row
+
+
+async def acquire_advisory_lock(db_session: AsyncSession, key: str) -> None:
+    """Serialise the transactions that pass the same key."""
+    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))

@@ -2,11 +2,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from yamaa.catalog.schemas import SessionAvailability
 from yamaa.check_ins.schemas import RosterCounts
+from yamaa.core.statements import build_any_condition
 from yamaa.dependencies import AppContext
 from yamaa.models.auth import AuthSession
 from yamaa.models.catalog import Activity, ActivitySession, Coach
@@ -19,13 +20,6 @@ class RosterState:
     coach_user_id: UUID | None
 
 
-def build_id_condition(
-    column: SQLColumnExpression[UUID], ids: Iterable[UUID]
-) -> ColumnElement[bool]:
-    # One array parameter, because a statement has at most 65,535 parameters.
-    return column == any_(literal(list(ids), ARRAY(Uuid())))
-
-
 async def fetch_availability(
     context: AppContext, session_ids: Iterable[UUID]
 ) -> list[SessionAvailability]:
@@ -33,7 +27,8 @@ async def fetch_availability(
         sessions = await db_session.scalars(
             select(ActivitySession)
             .options(joinedload(ActivitySession.tournament))
-            .where(build_id_condition(ActivitySession.id, session_ids))
+            .where(build_any_condition(ActivitySession.id, "ids")),
+            {"ids": list(session_ids)},
         )
         return [SessionAvailability.model_validate(session) for session in sessions]
 
@@ -47,7 +42,8 @@ async def fetch_roster_states(
             .join(ActivitySession.activity)
             .outerjoin(Activity.coach)
             .options(joinedload(ActivitySession.tournament))
-            .where(build_id_condition(ActivitySession.id, session_ids))
+            .where(build_any_condition(ActivitySession.id, "ids")),
+            {"ids": list(session_ids)},
         )
         return {
             session.id: RosterState(RosterCounts.model_validate(session), coach_user_id)
@@ -64,8 +60,9 @@ async def fetch_signed_in_users(
             select(AuthSession.id, User)
             .join(AuthSession.user)
             .where(
-                build_id_condition(AuthSession.id, auth_session_ids),
+                build_any_condition(AuthSession.id, "ids"),
                 AuthSession.expires_at >= context.adapters.clock.get_time(),
-            )
+            ),
+            {"ids": list(auth_session_ids)},
         )
         return {row.id: row.User for row in rows}

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -73,6 +73,10 @@ class SessionStatus(StrEnum):
     SCHEDULED = auto()
     CANCELLED = auto()
     COMPLETED = auto()
+
+
+# The status is rendered inline, so that a prepared statement can use the partial index.
+SCHEDULED_LITERAL = literal_column(f"'{SessionStatus.SCHEDULED}'", Text())
 
 
 class Area(Base):

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from yamaa.audit.log import RefundChange, record_action
+from yamaa.core.database import select_for_update
 from yamaa.models.payments import (
     CaptureVerification,
     Payment,
@@ -57,8 +58,8 @@ async def has_refund(db_session: AsyncSession, payment: Payment) -> bool:
 
 async def lock_refund(db_session: AsyncSession, payment: Payment) -> Refund:
     """Lock the refund of payment, which must have one."""
-    statement = select(Refund).filter_by(payment_id=payment.id).with_for_update(key_share=True)
-    return (await db_session.scalars(statement.execution_options(populate_existing=True))).one()
+    statement = select_for_update(Refund).filter_by(payment_id=payment.id)
+    return (await db_session.scalars(statement)).one()
 
 
 async def claim_due_refund(

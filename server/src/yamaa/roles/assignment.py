@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.audit.log import RoleChange, record_action
-from yamaa.core.database import lock_row
+from yamaa.core.database import acquire_advisory_lock, lock_row
 from yamaa.core.errors import NotFoundError, ValidationFailedError
 from yamaa.models.catalog import Coach
 from yamaa.models.users import Role, User
@@ -18,7 +18,7 @@ from yamaa.users.contacts import parse_phone_or_email
 
 async def lock_roles(db_session: AsyncSession) -> None:
     """Serialise role changes. This lock precedes every row lock."""
-    await db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext("roles"))))
+    await acquire_advisory_lock(db_session, "roles")
 
 
 async def find_last_staff_refusal(db_session: AsyncSession, user: User) -> LastStaffError | None:
