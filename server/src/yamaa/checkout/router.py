@@ -10,6 +10,7 @@ from yamaa.bookings.holds import expire_overdue_holds
 from yamaa.bookings.responses import build_booking_response
 from yamaa.bookings.schemas import BookingResponse
 from yamaa.checkout import booking_creation, payment_creation, quotes, settlement
+from yamaa.checkout.responses import build_package_quote, build_quote_response
 from yamaa.checkout.schemas import (
     BookingRequest,
     PackageQuote,
@@ -44,7 +45,7 @@ async def get_quote(
     async with context.create_db_session.begin() as expiry_db_session:
         await expire_overdue_holds(expiry_db_session, query.session_id, current_time)
     quote = await quotes.preview_booking(db_session, user, query, current_time)
-    return quotes.build_quote_response(quote, context.adapters, current_time)
+    return build_quote_response(quote, context.adapters, current_time)
 
 
 @router.post("/teams/validate", status_code=HTTPStatus.NO_CONTENT)
@@ -68,7 +69,7 @@ async def get_package_quote(
     package_id: UUID, db_session: DatabaseSession, context: Context, current_time: CurrentTime
 ) -> PackageQuote:
     package = await get_package(db_session, package_id)
-    return quotes.build_package_quote(package, context.adapters, current_time)
+    return build_package_quote(package, context.adapters, current_time)
 
 
 @router.post("/bookings", status_code=HTTPStatus.CREATED)

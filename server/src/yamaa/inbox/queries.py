@@ -1,11 +1,10 @@
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.pagination import PageQuery, fetch_newest_first
 from yamaa.inbox.schemas import (
     NotificationPage,
     NotificationResponse,
-    NotificationSelection,
     UnreadCount,
 )
 from yamaa.models.notifications import Notification
@@ -35,10 +34,3 @@ async def count_unread(db_session: AsyncSession, user: User) -> UnreadCount:
         select(func.count()).where(Notification.user_id == user.id, ~Notification.is_read)
     )
     return UnreadCount(count=counts.one())
-
-
-async def mark_read(db_session: AsyncSession, user: User, selection: NotificationSelection) -> None:
-    statement = update(Notification).where(Notification.user_id == user.id, ~Notification.is_read)
-    if selection.ids is not None:
-        statement = statement.where(Notification.id.in_(selection.ids))
-    await db_session.execute(statement.values(is_read=True))

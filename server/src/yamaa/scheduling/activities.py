@@ -4,10 +4,9 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.bookings import holds
 from yamaa.catalog.activities import check_activity_input, check_publishable
 from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.errors import AudienceMismatchError
@@ -19,9 +18,9 @@ from yamaa.models.catalog import Activity, ActivitySession, Category
 from yamaa.models.notifications import NotificationKind
 from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import User
-from yamaa.packages.purchases import lock_ownerships
 from yamaa.scheduling.booker_updates import announce_change
 from yamaa.scheduling.errors import BookerExcludedError, CategoryLockedError
+from yamaa.scheduling.locks import build_unfinished_condition, lock_sessions
 
 VENUE_COLUMNS = (
     "area_id",
@@ -32,27 +31,6 @@ VENUE_COLUMNS = (
     "lat",
     "lng",
 )
-
-
-async def lock_sessions(
-    db_session: AsyncSession, condition: ColumnElement[bool], current_time: datetime
-) -> None:
-    """Lock the sessions that match condition, and release their overdue holds."""
-    select_ids = select(ActivitySession.id).where(condition).order_by(ActivitySession.id)
-    await db_session.execute(select_ids.with_for_update(key_share=True))
-    select_overdue_holds = (
-        select(Booking)
-        .join(Booking.session)
-        .where(condition, holds.build_overdue_condition(current_time))
-    )
-    overdue_holds = (await db_session.scalars(select_overdue_holds)).all()
-    await lock_ownerships(db_session, (hold.package_ownership_id for hold in overdue_holds))
-    for session_id in {hold.session_id for hold in overdue_holds}:
-        await holds.expire_overdue_holds(db_session, session_id, current_time)
-
-
-def build_unfinished_condition(activity: Activity, current_time: datetime) -> ColumnElement[bool]:
-    return (ActivitySession.activity_id == activity.id) & (ActivitySession.ends_at > current_time)
 
 
 async def check_bookers_eligible(

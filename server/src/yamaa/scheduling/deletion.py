@@ -10,9 +10,8 @@ from yamaa.core.database import lock_row
 from yamaa.models.bookings import Booking, BookingStatus
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.payments import Payment
-from yamaa.scheduling.activities import lock_sessions
 from yamaa.scheduling.errors import ActivityHasBookingsError, SessionHasBookingsError
-from yamaa.scheduling.sessions import lock_session_for_edit
+from yamaa.scheduling.locks import lock_session_for_edit, lock_sessions
 
 # A hold that ended with no ticket and no payment attempt, so no money record depends on it.
 IS_ABANDONED_HOLD = (

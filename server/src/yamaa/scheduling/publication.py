@@ -8,7 +8,7 @@ from yamaa.catalog.activities import check_publishable
 from yamaa.catalog.capacity import lock_session
 from yamaa.core.database import lock_row
 from yamaa.models.catalog import Activity, ActivitySession
-from yamaa.scheduling.activities import build_unfinished_condition, lock_sessions
+from yamaa.scheduling.locks import build_unfinished_condition, lock_sessions
 from yamaa.waitlist.offers import advance_queue
 
 

@@ -9,19 +9,18 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.audit.log import PriceChange, record_action
-from yamaa.bookings import holds
-from yamaa.catalog.capacity import lock_session
 from yamaa.core.database import lock_row
 from yamaa.core.versioning import apply_edit, increment_version
 from yamaa.models.catalog import Activity, ActivitySession, SessionStatus
 from yamaa.models.notifications import NotificationKind
 from yamaa.models.users import User
 from yamaa.realtime.publisher import mark_session_changed
-from yamaa.scheduling import booker_updates, queries, recurrence
+from yamaa.scheduling import booker_updates, recurrence
 from yamaa.scheduling.errors import (
     CapacityBelowTakenError,
     SessionNotEditableError,
 )
+from yamaa.scheduling.locks import lock_session_for_edit
 from yamaa.scheduling.schemas import SessionsInput, SessionTerms, SessionUpdate
 from yamaa.tournaments.schemas import TournamentTerms
 from yamaa.tournaments.terms import (
@@ -58,17 +57,6 @@ async def create_sessions(
     ]
     db_session.add_all(sessions)
     return [session.id for session in sessions]
-
-
-async def lock_session_for_edit(
-    db_session: AsyncSession, session_id: UUID, current_time: datetime
-) -> ActivitySession:
-    """Lock a session after its activity, and release its overdue holds."""
-    session = await queries.get_session(db_session, session_id)
-    await lock_row(db_session, Activity, session.activity_id)
-    session = await lock_session(db_session, session_id)
-    await holds.expire_overdue_holds(db_session, session_id, current_time)
-    return session
 
 
 def check_edited_session(
