@@ -82,10 +82,10 @@ async def deployment(settings, gateway_variables, sender_variables, tmp_path):
 def create_buyer(deployment, create_client):
     """Create a client of a new user that calls the child processes."""
 
-    async def create():
+    async def create_buyer():
         return deployment.load_balancer.build_client((await create_client()).headers)
 
-    return create
+    return create_buyer
 
 
 @pytest.fixture

@@ -42,7 +42,7 @@ def run_traffic_with_faults(deployment, traffic, bank, context, create_session, 
     faults = FaultInjector(deployment, bank, context).list_faults() * round_count
     generator.shuffle(faults)
 
-    async def run():
+    async def run_traffic_with_faults():
         sessions = [await create_session(capacity=10_000) for _ in range(3 * round_count)]
         await deployment.start_worker()
         await deployment.start_api()
@@ -55,7 +55,7 @@ def run_traffic_with_faults(deployment, traffic, bank, context, create_session, 
         await drain_worker(context, deployment.worker)
         return traffic.purchases
 
-    return run
+    return run_traffic_with_faults
 
 
 async def test_faults_lose_no_booking_and_repeat_no_refund(

@@ -9,8 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 BOOKED = "('confirmed', 'checked_in', 'no_show')"
 ENDED = "('cancelled', 'refunded')"
-# The captures whose money the operator keeps.
-KEPT_PAYMENTS = """(
+UNREFUNDED = """(
     SELECT * FROM payments
     WHERE status = 'captured' AND NOT EXISTS (SELECT FROM refunds WHERE payment_id = payments.id)
 )"""
@@ -129,7 +128,7 @@ QUERY_BY_MESSAGE = {
     """,
     "payment {reference}: is captured, but bought nothing and has no refund": f"""
         SELECT p.reference
-        FROM {KEPT_PAYMENTS} p
+        FROM {UNREFUNDED} p
         LEFT JOIN bookings b ON b.id = p.booking_id
         LEFT JOIN package_ownerships o ON o.id = p.package_ownership_id
         WHERE NOT p.is_primary OR o.purchase_status <> 'paid'
@@ -137,14 +136,14 @@ QUERY_BY_MESSAGE = {
     """,
     "booking {id}: costs {amount_fils} fils, but {paid_fils} fils are paid": f"""
         SELECT b.id, b.amount_fils, coalesce(sum(p.amount_fils), 0) AS paid_fils
-        FROM bookings b LEFT JOIN {KEPT_PAYMENTS} p ON p.booking_id = b.id
+        FROM bookings b LEFT JOIN {UNREFUNDED} p ON p.booking_id = b.id
         WHERE b.status IN {BOOKED}
         GROUP BY b.id
         HAVING b.amount_fils <> coalesce(sum(p.amount_fils), 0)
     """,
     "package ownership {id}: costs {price_fils} fils, but {paid_fils} fils are paid": f"""
         SELECT o.id, o.price_fils, coalesce(sum(p.amount_fils), 0) AS paid_fils
-        FROM package_ownerships o LEFT JOIN {KEPT_PAYMENTS} p ON p.package_ownership_id = o.id
+        FROM package_ownerships o LEFT JOIN {UNREFUNDED} p ON p.package_ownership_id = o.id
         WHERE o.purchase_status = 'paid'
         GROUP BY o.id
         HAVING o.price_fils <> coalesce(sum(p.amount_fils), 0)

@@ -9,12 +9,12 @@ from yamaa.account_deletion.page_router import TEXTS
 
 @pytest.fixture
 def submit_step(guest_client, user):
-    async def submit(step, **fields):
+    async def submit_step(step, **fields):
         return await guest_client.post(
             "/delete-account", data={"step": step, "destination": user.phone} | fields
         )
 
-    return submit
+    return submit_step
 
 
 @pytest.fixture

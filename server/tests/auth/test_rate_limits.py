@@ -22,7 +22,7 @@ each_limit = pytest.mark.parametrize(
 
 @pytest.fixture
 def create_codes(context, clock, destination, client_address):
-    async def create(code_count, age):
+    async def create_codes(code_count, age):
         async with context.create_db_session.begin() as db_session:
             db_session.add_all(
                 VerificationCode(
@@ -34,7 +34,7 @@ def create_codes(context, clock, destination, client_address):
                 for _ in range(code_count)
             )
 
-    return create
+    return create_codes
 
 
 @each_limit

@@ -122,7 +122,7 @@ async def valid_values(
 def send_request(context, monkeypatch):
     """Send a request and roll back its writes, so that each request meets the same rows."""
 
-    async def send(client, method, url, body):
+    async def send_request(client, method, url, body):
         if method == "GET":
             return await client.get(url)
         session_options = context.create_db_session.kw
@@ -134,7 +134,7 @@ def send_request(context, monkeypatch):
                 headers = JSON_HEADERS | build_idempotency_header()
                 return await client.request(method, url, content=body, headers=headers)
 
-    return send
+    return send_request
 
 
 @pytest.fixture

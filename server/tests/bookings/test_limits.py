@@ -7,21 +7,21 @@ from tests.support.requests import get_refusal, post_booking
 
 @pytest.fixture
 def create_holds(create_hold):
-    async def create(hold_count):
+    async def create_holds(hold_count):
         for _ in range(hold_count):
             await create_hold()
 
-    return create
+    return create_holds
 
 
 @pytest.fixture
 def create_expired_holds(create_hold, clock):
-    async def create(hold_count):
+    async def create_expired_holds(hold_count):
         for _ in range(hold_count):
             await create_hold()
             clock.advance_time(timedelta(minutes=10))
 
-    return create
+    return create_expired_holds
 
 
 @pytest.mark.parametrize(("qty", "expected"), [(4, None), (5, (409, "place_limit_exceeded"))])

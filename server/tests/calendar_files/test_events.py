@@ -10,12 +10,12 @@ from yamaa.models.catalog import Activity
 
 @pytest.fixture
 def download_event(client, guest_client, full_booking):
-    async def download():
+    async def download_event():
         response = await guest_client.get(await create_calendar_url(client, full_booking))
         [event] = Calendar.from_ical(response.content).events
         return event
 
-    return download
+    return download_event
 
 
 async def test_event_has_time_and_venue(download_event):

@@ -13,13 +13,13 @@ from yamaa.payments import gateway_calls
 
 @pytest.fixture
 def queue_refunds(client, create_hold, complete_payment):
-    async def queue(methods):
+    async def queue_refunds(methods):
         for method in methods:
             hold = await create_hold()
             await complete_payment(read_json(await post_payment(client, hold["id"], method)))
             await post_cancellation(client, hold)
 
-    return queue
+    return queue_refunds
 
 
 async def test_exception_in_one_row_does_not_stop_others(

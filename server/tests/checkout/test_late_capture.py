@@ -14,25 +14,25 @@ from yamaa.models.payments import Refund, RefundReason
 
 @pytest.fixture(params=[True, False], ids=["worker-running", "worker-stopped"])
 def advance_past_expiry(request, context, clock):
-    async def advance():
+    async def advance_past_expiry():
         clock.advance_time(timedelta(minutes=12))
         if request.param:
             await expire_holds(context)
 
-    return advance
+    return advance_past_expiry
 
 
 @pytest.fixture
 def capture_payment(complete_payment, context, gateway, get_row):
     """Capture payment, and return its booking's status and the fils that the gateway refunded."""
 
-    async def capture(payment):
+    async def capture_payment(payment):
         await complete_payment(payment)
         await process_refunds(context)
         booking = await get_row(Booking, id=payment["bookingId"])
         return booking.status, gateway.transactions[payment["reference"]].refunded_fils
 
-    return capture
+    return capture_payment
 
 
 async def test_late_capture_with_room_confirms_booking_once(

@@ -15,13 +15,13 @@ WEAK_KEYS = ["", "changeme", STRONG_KEY[:31], "a" * 64]
 def load_settings(monkeypatch):
     """Load .env.example, with strong keys and then variables in the environment."""
 
-    def load(**variables):
+    def load_settings(**variables):
         keys = {"SECRET_KEY": STRONG_KEY, "TICKET_KEYS": json.dumps({1: STRONG_KEY})}
         for name, value in (keys | variables).items():
             monkeypatch.setenv(name, value)
         return Settings(_env_file=SERVER_DIRECTORY / ".env.example")
 
-    return load
+    return load_settings
 
 
 def test_key_of_32_characters_is_accepted(load_settings):

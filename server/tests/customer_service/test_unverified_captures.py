@@ -20,13 +20,13 @@ async def payment(guest_client, create_payment, gateway):
 
 @pytest.fixture
 def answer_inquiry(payment, gateway, clock, context):
-    async def answer(outcome, delay=timedelta(minutes=1)):
+    async def answer_inquiry(outcome, delay=timedelta(minutes=1)):
         gateway.complete_transaction(payment["reference"], outcome)
         clock.advance_time(delay)
         await reconcile_payments(context)
         await process_refunds(context)
 
-    return answer
+    return answer_inquiry
 
 
 @pytest.mark.parametrize(

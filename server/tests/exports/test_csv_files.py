@@ -10,10 +10,10 @@ from yamaa.checkout.jobs import process_refunds
 
 @pytest.fixture
 def download_roster(guest_client, staff_client, small_session, full_booking):
-    async def download():
+    async def download_roster():
         return await guest_client.get(await create_roster_url(staff_client, small_session))
 
-    return download
+    return download_roster
 
 
 @pytest.fixture

@@ -12,12 +12,12 @@ from yamaa.media.storage import store_image
 def publish_image(guest_client, settings, create_activity):
     """Store an image of size for a new activity, and return the image as the API describes it."""
 
-    async def publish(size):
+    async def publish_image(size):
         image_key = await store_image(settings.media_directory, encode_image("PNG", size=size))
         activity = await create_activity(images=[image_key])
         return read_json(await guest_client.get(f"/activities/{activity.id}"))["images"][0]
 
-    return publish
+    return publish_image
 
 
 @pytest.mark.parametrize(

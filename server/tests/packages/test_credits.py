@@ -16,11 +16,11 @@ from yamaa.bookings.jobs import expire_holds
 
 @pytest.fixture
 def spend_credit(client, create_session):
-    async def spend(ownership, **session_overrides):
+    async def spend_credit(ownership, **session_overrides):
         session = await create_session(**session_overrides)
         return read_json(await post_package_booking(client, session, ownership))
 
-    return spend
+    return spend_credit
 
 
 @pytest.fixture

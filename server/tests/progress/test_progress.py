@@ -9,7 +9,7 @@ from tests.support.times import START_TIME, parse_kuwait_time
 
 @pytest.fixture
 def attend_session(client, staff_client, create_activity, create_session, clock):
-    async def attend(start, category="sports", duration_min=90):
+    async def attend_session(start, category="sports", duration_min=90):
         starts_at = parse_kuwait_time(start)
         clock.freeze_time(starts_at - timedelta(minutes=45))
         activity = await create_activity(category=category)
@@ -19,7 +19,7 @@ def attend_session(client, staff_client, create_activity, create_session, clock)
         await post_scans(staff_client, build_scan(read_json(await post_booking(client, session))))
         clock.freeze_time(START_TIME)
 
-    return attend
+    return attend_session
 
 
 async def fetch_progress(client):

@@ -10,10 +10,10 @@ from yamaa.checkout.jobs import process_refunds
 
 @pytest.fixture
 def fetch_report(staff_client):
-    async def fetch(**period):
+    async def fetch_report(**period):
         return read_json(await staff_client.get("/staff/reports/sales", params=TODAY | period))
 
-    return fetch
+    return fetch_report
 
 
 def get_amounts(totals):

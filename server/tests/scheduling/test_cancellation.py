@@ -17,10 +17,10 @@ async def session(create_session):
 
 @pytest.fixture
 def cancel_session(staff_client, session):
-    async def cancel():
+    async def cancel_session():
         read_json(await staff_client.post(f"/staff/sessions/{session.id}/cancel"))
 
-    return cancel
+    return cancel_session
 
 
 @pytest.fixture

@@ -10,11 +10,11 @@ from yamaa.models.catalog import Category, Sport
 
 @pytest.fixture
 def fetch_page(guest_client, create_activity):
-    async def fetch(**overrides):
+    async def fetch_page(**overrides):
         activity = await create_activity(**overrides)
         return await guest_client.get(f"/share/activities/{activity.id}")
 
-    return fetch
+    return fetch_page
 
 
 def get_open_graph_value(page, name):

@@ -23,7 +23,7 @@ def guest_client(app):
 def create_client(app, context, clock, create_user):
     """Create a client that is signed in as user, or as a new user with user_overrides."""
 
-    async def create(user=None, **user_overrides):
+    async def create_client(user=None, **user_overrides):
         user = user or await create_user(**user_overrides)
         async with context.create_db_session.begin() as db_session:
             token = create_session_token(
@@ -31,7 +31,7 @@ def create_client(app, context, clock, create_user):
             )
         return build_client(app, headers={"Authorization": f"Bearer {token}"})
 
-    return create
+    return create_client
 
 
 @pytest.fixture

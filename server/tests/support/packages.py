@@ -14,23 +14,23 @@ def create_package(save_row, clock):
 
 @pytest.fixture
 def create_package_payment(client, create_package):
-    async def create(buyer=client, **overrides):
+    async def create_package_payment(buyer=client, **overrides):
         purchase = read_json(await post_purchase(buyer, await create_package(**overrides)))
         return read_json(await post_package_payment(buyer, purchase["id"]))
 
-    return create
+    return create_package_payment
 
 
 @pytest.fixture
 def buy_package(client, create_package_payment, complete_payment):
     """Buy and pay for a new package, and return the ownership."""
 
-    async def buy(buyer=client, **overrides):
+    async def buy_package(buyer=client, **overrides):
         payment = await create_package_payment(buyer, **overrides)
         await complete_payment(payment)
         return await fetch_ownership(buyer, payment["packageOwnershipId"])
 
-    return buy
+    return buy_package
 
 
 @pytest.fixture

@@ -24,9 +24,9 @@ def statements(context):
 def count_queries(statements):
     """Return the number of SQL statements that a GET request for path runs."""
 
-    async def count(client, path):
+    async def count_queries(client, path):
         statements.clear()
         read_json(await client.get(path))
         return len(statements)
 
-    return count
+    return count_queries

@@ -11,12 +11,12 @@ from yamaa.consistency import find_violations
 
 @pytest.fixture
 def save_row(context):
-    async def save(row):
+    async def save_row(row):
         async with context.create_db_session.begin() as db_session:
             db_session.add(row)
         return row
 
-    return save
+    return save_row
 
 
 @pytest.fixture
@@ -65,12 +65,14 @@ def create_activity(save_row, clock):
 def create_session(save_row, create_activity, clock):
     """Create a session, by default of a new activity: 8 places at 5.000 KWD, in three days."""
 
-    async def create(activity=None, starts_in=timedelta(days=3), starts_at=None, **overrides):
+    async def create_session(
+        activity=None, starts_in=timedelta(days=3), starts_at=None, **overrides
+    ):
         activity = activity or await create_activity()
         starts_at = starts_at or clock.get_time() + starts_in
         return await save_row(factories.build_session(activity, starts_at, **overrides))
 
-    return create
+    return create_session
 
 
 @pytest.fixture

@@ -11,11 +11,11 @@ from tests.support.requests import PHONE, post_code_request, post_verification, 
 def request_code(guest_client, sender):
     """Request a code and return it, read from the sent message."""
 
-    async def request(destination=PHONE, channel="phone"):
+    async def request_code(destination=PHONE, channel="phone"):
         read_json(await post_code_request(guest_client, destination, channel))
         return re.search(r"\d{6}", sender.messages[-1].text).group()
 
-    return request
+    return request_code
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from tests.support.tournament_requests import FAHAD, post_team
 
 @pytest.fixture
 def create_tournament(save_row, create_activity, clock):
-    async def create(activity=None, starts_in=timedelta(days=3), capacity=8, **terms):
+    async def create_tournament(activity=None, starts_in=timedelta(days=3), capacity=8, **terms):
         activity = activity or await create_activity(**factories.TOURNAMENT_ACTIVITY)
         session = factories.build_tournament_session(
             activity,
@@ -21,7 +21,7 @@ def create_tournament(save_row, create_activity, clock):
         )
         return await save_row(session)
 
-    return create
+    return create_tournament
 
 
 @pytest.fixture
@@ -36,12 +36,12 @@ async def tournament(create_tournament, tournament_activity):
 
 @pytest.fixture
 def pay_for_hold(client, complete_payment):
-    async def pay(hold_response, buyer=client):
+    async def pay_for_hold(hold_response, buyer=client):
         hold = read_json(hold_response)
         await complete_payment(read_json(await post_payment(buyer, hold["id"])))
         return await fetch_booking(buyer, hold["id"])
 
-    return pay
+    return pay_for_hold
 
 
 @pytest.fixture

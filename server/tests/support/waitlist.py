@@ -37,9 +37,9 @@ async def full_booking(create_booking, small_session):
 
 @pytest.fixture
 def create_waiting_client(create_client, small_session):
-    async def create(qty=1, **user_overrides):
+    async def create_waiting_client(qty=1, **user_overrides):
         client = await create_client(**user_overrides)
         read_json(await post_entry(client, small_session, qty))
         return client
 
-    return create
+    return create_waiting_client

@@ -16,13 +16,13 @@ from yamaa.tournaments.jobs import send_member_messages
 def send_messages(context, sender):
     """Run the SMS jobs, and return the destinations of the new messages."""
 
-    async def send():
+    async def send_messages():
         sender.messages.clear()
         await send_member_messages(context)
         await send_notifications(context)
         return sorted(message.destination for message in sender.messages)
 
-    return send
+    return send_messages
 
 
 async def test_unpaid_team_invites_nobody(client, tournament, send_messages):

@@ -10,12 +10,12 @@ from yamaa.notifications.pushes import send_pushes
 
 @pytest.fixture
 def send_offers(context, sender):
-    async def send():
+    async def send_offers():
         await send_notifications(context)
         await send_pushes(context)
         return [message for message in sender.messages if "by Mon 11 Jan, 12:30" in message.text]
 
-    return send
+    return send_offers
 
 
 @pytest.mark.usefixtures("queue")

@@ -35,7 +35,7 @@ class AttentionReason(StrEnum):
 def build_attention_subquery(current_time: datetime) -> Subquery:
     """Return the `id` and `reason` of each payment that needs attention at current_time."""
 
-    def has_refund_stayed(status: RefundStatus, age: timedelta) -> ColumnElement[bool]:
+    def build_age_condition(status: RefundStatus, age: timedelta) -> ColumnElement[bool]:
         return (Refund.status == status) & (Refund.updated_at <= current_time - age)
 
     is_unverified = (Payment.verification == CaptureVerification.PENDING) & (
@@ -45,10 +45,10 @@ def build_attention_subquery(current_time: datetime) -> Subquery:
         AttentionReason.CAPTURE_MISMATCH: Payment.verification == CaptureVerification.MISMATCH,
         AttentionReason.CAPTURE_UNVERIFIED: is_unverified,
         AttentionReason.REFUND_FAILED: Refund.status == RefundStatus.FAILED,
-        AttentionReason.REFUND_UNKNOWN: has_refund_stayed(RefundStatus.UNKNOWN, MAX_UNKNOWN_AGE),
+        AttentionReason.REFUND_UNKNOWN: build_age_condition(RefundStatus.UNKNOWN, MAX_UNKNOWN_AGE),
         AttentionReason.REFUND_DELAYED: (
-            has_refund_stayed(RefundStatus.QUEUED, MAX_QUEUED_AGE)
-            | has_refund_stayed(RefundStatus.SUBMITTED, MAX_SUBMITTED_AGE)
+            build_age_condition(RefundStatus.QUEUED, MAX_QUEUED_AGE)
+            | build_age_condition(RefundStatus.SUBMITTED, MAX_SUBMITTED_AGE)
         ),
     }
     first_reason = case(*((condition, reason.value) for reason, condition in conditions.items()))

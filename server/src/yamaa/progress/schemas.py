@@ -6,7 +6,7 @@ from yamaa.core.schemas import ApiModel
 from yamaa.models.catalog import Category
 
 
-class AttendanceTotals(ApiModel):
+class ProgressTotals(ApiModel):
     session_count: int
     hours: float = Field(description="Rounded to two decimals.")
 
@@ -16,11 +16,11 @@ class MonthProgress(ApiModel):
     session_count: int
 
 
-class CategoryProgress(AttendanceTotals):
+class CategoryProgress(ProgressTotals):
     category: Category
 
 
-class ProgressResponse(AttendanceTotals):
+class ProgressResponse(ProgressTotals):
     streak_weeks: int = Field(
         description="Consecutive weeks, Saturday to Friday, with an attendance. "
         "The current week does not break the streak."

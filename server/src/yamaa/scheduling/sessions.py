@@ -82,7 +82,7 @@ async def update_session(
     session = await lock_session_for_edit(db_session, session_id, current_time)
     check_terms_match_category(body.tournament, session.activity)
     old_price_fils = session.price_fils
-    has_taken_place = session.booked > 0 and session.ends_at <= current_time
+    has_ended_with_bookings = session.booked > 0 and session.ends_at <= current_time
     values = extract_terms(body)
     starts_at = recurrence.build_start_time(body.day, body.time)
     # body.time has no seconds, so a start within the same minute is not a move.
@@ -98,7 +98,7 @@ async def update_session(
         await update_terms(db_session, actor, tournament, terms, current_time)
 
     if changed_columns & TIME_COLUMNS:
-        if has_taken_place:
+        if has_ended_with_bookings:
             raise SessionNotEditableError(f"session {session.id} has bookings and has ended")
         await booker_updates.announce_change(
             db_session,
