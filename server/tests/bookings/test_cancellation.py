@@ -33,10 +33,16 @@ async def test_cancellation_closes_24_hours_before_start(
     assert get_refusal(await post_cancellation(client, booking)) == expected
 
 
-async def test_cancellation_voids_ticket_and_frees_places(client, create_booking, get_row):
-    booking = read_json(await post_cancellation(client, await create_booking(qty=2)))
+async def test_cancellation_voids_ticket(client, create_booking):
+    booking = read_json(await post_cancellation(client, await create_booking()))
 
-    assert (booking["ticket"], (await get_row(ActivitySession)).booked) == (None, 0)
+    assert booking["ticket"] is None
+
+
+async def test_cancellation_frees_places(client, create_booking, get_row):
+    await post_cancellation(client, await create_booking(qty=2))
+
+    assert (await get_row(ActivitySession)).booked == 0
 
 
 async def test_cancellation_removes_only_its_reminder(client, create_booking, get_row):

@@ -24,10 +24,16 @@ def list_payment_rows(guest_client, staff_client):
     return list_rows
 
 
-async def test_roster_keeps_phone_as_text_and_three_decimals(download_roster, user):
+async def test_roster_keeps_phone_as_text(download_roster, user):
     [row] = read_csv(await download_roster())
 
-    assert (row["Name"], row["Phone"], row["Amount (KWD)"]) == ("Noura", f"'{user.phone}", "10.000")
+    assert (row["Name"], row["Phone"]) == ("Noura", f"'{user.phone}")
+
+
+async def test_roster_amount_has_three_decimals(download_roster):
+    [row] = read_csv(await download_roster())
+
+    assert row["Amount (KWD)"] == "10.000"
 
 
 async def test_roster_omits_void_tickets(client, full_booking, download_roster):

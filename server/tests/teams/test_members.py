@@ -37,15 +37,17 @@ async def test_member_does_not_see_unpaid_team(client, member_client, tournament
     assert await list_items(member_client, "/bookings", tab="upcoming") == []
 
 
-async def test_member_sees_no_payment_and_no_other_phone(member_client, team_booking):
+async def test_member_sees_no_payment(member_client, team_booking):
     booking = await fetch_booking(member_client, team_booking["id"])
 
     assert (booking["amountFils"], booking["paymentId"]) == (0, None)
-    assert [member["phone"] for member in booking["team"]["members"]] == [
-        None,
-        FAHAD["phone"],
-        None,
-    ]
+
+
+async def test_member_sees_only_own_phone(member_client, team_booking):
+    booking = await fetch_booking(member_client, team_booking["id"])
+
+    phones = [member["phone"] for member in booking["team"]["members"]]
+    assert phones == [None, FAHAD["phone"], None]
 
 
 async def test_member_sign_up_does_not_change_captains_view(client, create_client, team_booking):

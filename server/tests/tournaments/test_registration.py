@@ -169,10 +169,15 @@ async def test_late_capture_needs_all_members_free(
     assert await list_violations() == []
 
 
-async def test_cancellation_refunds_captain_and_frees_team_place(client, tournament, team_booking):
+async def test_cancellation_refunds_captain(client, team_booking):
     booking = read_json(await post_cancellation(client, team_booking))
 
     assert booking["refund"]["status"] == "queued"
+
+
+async def test_cancellation_frees_team_place(client, tournament, team_booking):
+    await post_cancellation(client, team_booking)
+
     assert (await fetch_spots_left(client, tournament))["team"] == 4
 
 
