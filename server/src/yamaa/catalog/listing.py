@@ -81,6 +81,7 @@ SELECT_CARD_COLUMNS = SELECT_SESSIONS_WITH_ACTIVITY.options(
         Activity.sport,
         Activity.audience,
         Activity.images,
+        Activity.published,
         raiseload=True,
     )
     .joinedload(Activity.area)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
+from yamaa.catalog.listing import SELECT_CARD_COLUMNS, SELECT_SESSIONS_WITH_ACTIVITY
 from yamaa.core.errors import NotFoundError
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date
 from yamaa.core.pagination import fetch_page
@@ -33,7 +33,7 @@ async def get_session(db_session: AsyncSession, session_id: UUID) -> ActivitySes
 async def list_sessions(
     db_session: AsyncSession, condition: ColumnElement[bool]
 ) -> list[StaffSession]:
-    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(condition)
+    statement = SELECT_CARD_COLUMNS.where(condition)
     sessions = await db_session.scalars(
         statement.order_by(ActivitySession.starts_at, ActivitySession.id)
     )
@@ -44,7 +44,7 @@ async def list_activity_sessions(
     db_session: AsyncSession, activity_id: UUID, query: StaffSessionQuery, current_time: datetime
 ) -> StaffSessionPage:
     has_ended = ActivitySession.ends_at <= current_time
-    statement = SELECT_SESSIONS_WITH_ACTIVITY.where(
+    statement = SELECT_CARD_COLUMNS.where(
         ActivitySession.activity_id == activity_id, has_ended if query.ended else ~has_ended
     )
     sessions, next_cursor = await fetch_page(
