@@ -1,7 +1,7 @@
 import {test} from './support/accessibility';
+import {createAttendee, createCoachAccount, showCodeToCamera} from './support/checkIn';
 import {completeGatewayPage} from './support/checkout';
 import {fillField, pressButton} from './support/controls';
-import {createAttendee, createCoachAccount, showCodeToCamera} from './support/door';
 import {createOwnership, createPackage} from './support/packages';
 import {disconnectNetwork, openApp} from './support/phone';
 import {createTeam, createTournament} from './support/registration';
@@ -140,13 +140,13 @@ for (const appearance of APPEARANCES) {
       await createBooking(api, (await createUser(api, {name: 'Dana'})).token, session.id);
       await openApp(page, '/staff/scan', (await createStaffUser(api)).token);
 
-      await audit.checkScreen('door.scanner.hint');
-      await audit.checkSheet('door.code.open');
+      await audit.checkScreen('checkIn.scanner.hint');
+      await audit.checkSheet('checkIn.code.open');
       await showCodeToCamera(page, booking.ticket.qrPayload);
-      await audit.checkScreen('door.scanner.next');
-      await audit.checkLinkedScreen(`/staff/sessions/${session.id}/roster`, 'door.undo.action');
+      await audit.checkScreen('checkIn.scanner.next');
+      await audit.checkLinkedScreen(`/staff/sessions/${session.id}/roster`, 'checkIn.undo.action');
       await openApp(page, `/coach/sessions/${session.id}/roster`, coachToken);
-      await audit.checkScreen('door.roster.filters.checkedIn');
+      await audit.checkScreen('checkIn.roster.filters.checkedIn');
     });
 
     test.describe('with demo data', () => {

@@ -5,7 +5,7 @@ import {
   readTicketQrCode,
   showCodeToCamera,
   uploadScan,
-} from './support/door';
+} from './support/checkIn';
 import {expect, test} from './support/fixtures';
 import {disconnectNetwork, openApp, reconnectNetwork, waitUntilCached} from './support/phone';
 import {advanceClock, createSession, createStaffUser} from './support/server';

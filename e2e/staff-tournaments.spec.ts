@@ -1,5 +1,5 @@
+import {createCoachAccount, showCodeToCamera, uploadScan} from './support/checkIn';
 import {fillField, pressButton} from './support/controls';
-import {createCoachAccount, showCodeToCamera, uploadScan} from './support/door';
 import {expect, test} from './support/fixtures';
 import {openApp} from './support/phone';
 import {createStaffUser, findListing} from './support/server';

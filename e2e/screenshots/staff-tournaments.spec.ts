@@ -1,5 +1,5 @@
+import {showCodeToCamera} from '../support/checkIn';
 import {pressButton} from '../support/controls';
-import {showCodeToCamera} from '../support/door';
 import {expect, test} from '../support/fixtures';
 import {openApp} from '../support/phone';
 import {createStaffUser, createUser} from '../support/server';
@@ -9,7 +9,7 @@ test('tournament session, editor, roster and scan', async ({api, page, saveScree
   const {session, teamBooking} = await createTournamentWithEntries(api, 30, {audience: 'women'});
   await createUser(api, {name: 'Fahad', gender: 'male', phone: '+96566010001'});
   await openApp(page, `/staff/sessions/${session.id}`, (await createStaffUser(api)).token);
-  await expect(page.getByText(t('door.attendance'), {exact: true})).toBeVisible();
+  await expect(page.getByText(t('checkIn.attendance'), {exact: true})).toBeVisible();
   await saveScreenshot('staff-tournaments/session');
 
   await pressButton(page, t('staff.session.edit'));
@@ -17,13 +17,13 @@ test('tournament session, editor, roster and scan', async ({api, page, saveScree
   await saveScreenshot('staff-tournaments/editor');
   await pressButton(page, t('common.back'));
 
-  await pressButton(page, t('door.roster.open'));
+  await pressButton(page, t('checkIn.roster.open'));
   await expect(page.getByText('Goalkeeper')).toBeVisible();
   await saveScreenshot('staff-tournaments/roster');
 
-  await pressButton(page, t('door.scan'));
+  await pressButton(page, t('checkIn.scan'));
   await showCodeToCamera(page, teamBooking.ticket.qrPayload);
-  await expect(page.getByText(t('door.scanner.next'))).toBeVisible();
+  await expect(page.getByText(t('checkIn.scanner.next'))).toBeVisible();
   await saveScreenshot('staff-tournaments/scan');
 });
 

@@ -9,12 +9,12 @@ import bookingsAr from '../../translations/bookings/ar.json';
 import bookingsEn from '../../translations/bookings/en.json';
 import catalogEditorAr from '../../translations/catalogEditor/ar.json';
 import catalogEditorEn from '../../translations/catalogEditor/en.json';
+import checkInAr from '../../translations/checkIn/ar.json';
+import checkInEn from '../../translations/checkIn/en.json';
 import checkoutAr from '../../translations/checkout/ar.json';
 import checkoutEn from '../../translations/checkout/en.json';
 import coachesAr from '../../translations/coaches/ar.json';
 import coachesEn from '../../translations/coaches/en.json';
-import doorAr from '../../translations/door/ar.json';
-import doorEn from '../../translations/door/en.json';
 import sharedEn from '../../translations/en.json';
 import favouritesAr from '../../translations/favourites/ar.json';
 import favouritesEn from '../../translations/favourites/en.json';
@@ -55,7 +55,7 @@ export const resources = {
       catalogEditor: catalogEditorEn,
       checkout: checkoutEn,
       coaches: coachesEn,
-      door: doorEn,
+      checkIn: checkInEn,
       favourites: favouritesEn,
       home: homeEn,
       notifications: notificationsEn,
@@ -81,7 +81,7 @@ export const resources = {
       catalogEditor: catalogEditorAr,
       checkout: checkoutAr,
       coaches: coachesAr,
-      door: doorAr,
+      checkIn: checkInAr,
       favourites: favouritesAr,
       home: homeAr,
       notifications: notificationsAr,

@@ -36,7 +36,7 @@ function CoachSessionList() {
   }
   return (
     <View className="gap-3">
-      <SectionHeader title={t('door.coach.today')} />
+      <SectionHeader title={t('checkIn.coach.today')} />
       {sessions.map(session => (
         <CoachSessionCard key={session.id} session={session} />
       ))}

@@ -31,17 +31,17 @@ export function AttendeeRow({attendee, detail, children, action}: AttendeeRowPro
     expected: {
       picture: <Avatar name={name} size={AVATAR_SIZE} tone="accent" />,
       color: 'textSecondary' as const,
-      label: t(status === 'no_show' ? 'door.roster.noShow' : 'door.roster.notArrived'),
+      label: t(status === 'no_show' ? 'checkIn.roster.noShow' : 'checkIn.roster.notArrived'),
     },
     checkedIn: {
       picture: <IconTile icon="checkCircle" size={AVATAR_SIZE} tone="success" />,
       color: 'success' as const,
-      label: checkedInAt && t('door.roster.arrivedAt', {time: formatTime(checkedInAt)}),
+      label: checkedInAt && t('checkIn.roster.arrivedAt', {time: formatTime(checkedInAt)}),
     },
     cancelled: {
       picture: <IconTile icon="closeCircle" size={AVATAR_SIZE} tone="danger" />,
       color: 'danger' as const,
-      label: t('door.roster.ticketCancelled'),
+      label: t('checkIn.roster.ticketCancelled'),
     },
   }[getAttendance(attendee)];
 

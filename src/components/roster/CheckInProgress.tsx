@@ -10,12 +10,12 @@ const {t} = i18next;
 /** "4 of 6 checked in", or "Teams in: 1 of 2 · Others: 4 of 6" for a tournament. */
 export function formatCheckInCount({checkedInCount, booked, tournament}: RosterCounts): string {
   if (!tournament?.confirmedTeams) {
-    return t('door.checkedInOfBooked', {checkedInCount, booked});
+    return t('checkIn.checkedInOfBooked', {checkedInCount, booked});
   }
   const {checkedInTeams, confirmedTeams} = tournament;
   return joinDetails([
-    t('door.teamsCheckedIn', {checkedInTeams, confirmedTeams}),
-    booked > 0 && t('door.othersCheckedIn', {checkedInCount, booked}),
+    t('checkIn.teamsCheckedIn', {checkedInTeams, confirmedTeams}),
+    booked > 0 && t('checkIn.othersCheckedIn', {checkedInCount, booked}),
   ]);
 }
 

@@ -18,7 +18,10 @@ export function MemberBadges({members, flags = {}}: {members: MemberLabel[]; fla
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-1.5">
         {members.map(({id, name, isCaptain}) => {
-          const label = joinDetails([isolateDirection(name), isCaptain && t('door.team.captain')]);
+          const label = joinDetails([
+            isolateDirection(name),
+            isCaptain && t('checkIn.team.captain'),
+          ]);
           return (
             <View key={id} className="max-w-full">
               {id in memberRestrictions ? (
@@ -35,13 +38,13 @@ export function MemberBadges({members, flags = {}}: {members: MemberLabel[]; fla
         .map(({id, name}) => (
           <AppText key={id} variant="caption" color="danger">
             {memberRestrictions[id]?.code === 'audience_mismatch'
-              ? t('door.team.audienceFlag', {name})
-              : t('door.team.ageFlag', {name})}
+              ? t('checkIn.team.audienceFlag', {name})
+              : t('checkIn.team.ageFlag', {name})}
           </AppText>
         ))}
       {missingMemberCount > 0 && (
         <AppText variant="caption" color="warning">
-          {t('door.team.missingMembers', {count: missingMemberCount})}
+          {t('checkIn.team.missingMembers', {count: missingMemberCount})}
         </AppText>
       )}
     </View>

@@ -85,7 +85,7 @@ export function RosterList<Entry extends SearchableEntry>({
       getItemType={row => (typeof row === 'string' ? 'heading' : row.kind)}
       renderItem={({item}) =>
         typeof item === 'string' ? (
-          <SectionHeader title={t(`door.roster.groups.${item}`)} />
+          <SectionHeader title={t(`checkIn.roster.groups.${item}`)} />
         ) : (
           renderEntry(item)
         )
@@ -104,13 +104,13 @@ export function RosterList<Entry extends SearchableEntry>({
                 <SearchField
                   value={searchText}
                   onChangeText={setSearchText}
-                  placeholder={t('door.roster.search')}
+                  placeholder={t('checkIn.roster.search')}
                 />
                 <HorizontalRow>
                   {filters.map(value => (
                     <Chip
                       key={value}
-                      label={t(`door.roster.filters.${value}`)}
+                      label={t(`checkIn.roster.filters.${value}`)}
                       isSelected={value === filter}
                       onPress={() => setFilter(value)}
                     />
@@ -127,15 +127,15 @@ export function RosterList<Entry extends SearchableEntry>({
         hasEntries ? (
           <EmptyState
             illustration="search"
-            title={t('door.roster.noMatchTitle')}
-            message={t('door.roster.noMatchMessage')}
-            action={{label: t('door.roster.showAll'), onPress: clearFilters}}
+            title={t('checkIn.roster.noMatchTitle')}
+            message={t('checkIn.roster.noMatchMessage')}
+            action={{label: t('checkIn.roster.showAll'), onPress: clearFilters}}
           />
         ) : (
           <EmptyState
             illustration="clipboard"
-            title={t('door.roster.emptyTitle')}
-            message={t('door.roster.emptyMessage')}
+            title={t('checkIn.roster.emptyTitle')}
+            message={t('checkIn.roster.emptyMessage')}
           />
         )
       }

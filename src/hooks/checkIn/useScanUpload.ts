@@ -27,9 +27,9 @@ async function uploadQueuedScans(queryClient: QueryClient) {
     sessions.map(session => session.id),
   );
   if (conflicts.length > 0) {
-    showToast('danger', i18next.t('door.sync.conflict'));
+    showToast('danger', i18next.t('checkIn.sync.conflict'));
   } else {
-    showToast('success', i18next.t('door.sync.done'));
+    showToast('success', i18next.t('checkIn.sync.done'));
   }
 }
 

@@ -47,7 +47,7 @@ export function StaffTabs() {
       <Tab.Screen
         name="Scan"
         component={ScanTab}
-        options={{title: t('door.scan')}}
+        options={{title: t('checkIn.scan')}}
         listeners={{
           tabPress(event) {
             event.preventDefault();

@@ -13,7 +13,7 @@ export function CoachRosterScreen({route}: RootStackScreenProps<'CoachRoster'>) 
   useRosterSubscription(route.params.sessionId);
 
   return (
-    <ListScreen title={t('door.roster.title')} savedAt={query.dataUpdatedAt}>
+    <ListScreen title={t('checkIn.roster.title')} savedAt={query.dataUpdatedAt}>
       <RosterList query={query} renderEntry={attendee => <AttendeeRow attendee={attendee} />} />
     </ListScreen>
   );

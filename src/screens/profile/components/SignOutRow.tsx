@@ -42,8 +42,8 @@ export function SignOutRow() {
           <Banner
             tone="danger"
             icon="warning"
-            title={t('door.sync.unsynced', {count: queuedCount})}
-            message={t('door.sync.signOutWarning')}
+            title={t('checkIn.sync.unsynced', {count: queuedCount})}
+            message={t('checkIn.sync.signOutWarning')}
           />
         )}
       </ConfirmSheet>

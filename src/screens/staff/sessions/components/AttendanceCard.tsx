@@ -15,7 +15,7 @@ export function AttendanceCard({session}: {session: StaffSession}) {
       renderSummary={liveSession => (
         <View className="gap-2.5 p-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <AppText variant="subheading">{t('door.attendance')}</AppText>
+            <AppText variant="subheading">{t('checkIn.attendance')}</AppText>
             <CheckInCount counts={liveSession} />
           </View>
           <CheckInBar counts={liveSession} />

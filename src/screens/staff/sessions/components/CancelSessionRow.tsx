@@ -21,7 +21,7 @@ function CancellationPreview({preview}: {preview: SessionCancellationPreview}) {
       <DetailRow label={t('staff.session.cancel.people')} value={String(personCount)} />
       <DetailRow label={t('staff.session.cancel.places')} value={String(placeCount)} />
       {teamCount > 0 && (
-        <DetailRow label={t('door.roster.groups.team')} value={String(teamCount)} />
+        <DetailRow label={t('checkIn.roster.groups.team')} value={String(teamCount)} />
       )}
       {holdCount > 0 && (
         <DetailRow label={t('staff.session.cancel.holds')} value={String(holdCount)} />

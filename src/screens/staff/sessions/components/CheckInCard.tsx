@@ -31,7 +31,7 @@ export function CheckInCard({session, renderSummary}: CheckInCardProps) {
         <Banner
           tone="warning"
           icon="warning"
-          message={t('door.conflicts.count', {count: conflictCount})}
+          message={t('checkIn.conflicts.count', {count: conflictCount})}
         />
       )}
       <View className="flex-row gap-2">
@@ -39,7 +39,7 @@ export function CheckInCard({session, renderSummary}: CheckInCardProps) {
           size="small"
           variant="muted"
           icon="people"
-          label={t('door.roster.open')}
+          label={t('checkIn.roster.open')}
           onPress={() => navigation.navigate('StaffRoster', {sessionId: session.id})}
           className="flex-1"
         />
@@ -47,7 +47,7 @@ export function CheckInCard({session, renderSummary}: CheckInCardProps) {
           <Button
             size="small"
             icon="scan"
-            label={t('door.scan')}
+            label={t('checkIn.scan')}
             onPress={() => navigation.navigate('Scanner', {sessionId: session.id})}
             className="flex-1"
           />

@@ -22,7 +22,7 @@ function RoleRow({kind, offer: {isOpen, spotsLeft, feeFils}, takenCount}: RoleRo
       <IconTile {...APPEARANCE_BY_ROLE[kind]} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <AppText variant="label">{t(`door.roster.groups.${kind}`)}</AppText>
+          <AppText variant="label">{t(`checkIn.roster.groups.${kind}`)}</AppText>
           {isOpen && (
             <AppText variant="label" color="accent">
               {formatPrice(feeFils)}

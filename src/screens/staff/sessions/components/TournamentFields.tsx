@@ -32,7 +32,7 @@ function RoleCard({form: {control}, kind, children}: RoleCardProps) {
   return (
     <Card className="gap-4 p-4">
       <ToggleRow
-        label={t(`door.roster.groups.${kind}`)}
+        label={t(`checkIn.roster.groups.${kind}`)}
         description={t(field.value ? 'staff.tournament.open' : 'staff.tournament.closed')}
         leading={<IconTile {...APPEARANCE_BY_ROLE[kind]} />}
         value={field.value === true}

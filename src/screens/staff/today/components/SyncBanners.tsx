@@ -17,16 +17,16 @@ export function SyncBanners() {
         <Banner
           tone="info"
           icon="refresh"
-          message={t('door.sync.unsynced', {count: queue.length})}
+          message={t('checkIn.sync.unsynced', {count: queue.length})}
         />
       )}
       {sessionId !== undefined && (
         <Banner
           tone="danger"
           icon="warning"
-          message={t('door.conflicts.notice')}
+          message={t('checkIn.conflicts.notice')}
           action={{
-            label: t('door.conflicts.review'),
+            label: t('checkIn.conflicts.review'),
             onPress: () => navigation.navigate('StaffRoster', {sessionId}),
           }}
         />

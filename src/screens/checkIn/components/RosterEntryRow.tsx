@@ -26,7 +26,7 @@ export function RosterEntryRow({entry, sessionId, isCheckInOpen, onUndo}: Roster
       <CheckInButton key={entry.bookingId} entry={entry} sessionId={sessionId} />
     ),
     checkedIn: (
-      <Button size="small" variant="muted" label={t('door.undo.action')} onPress={onUndo} />
+      <Button size="small" variant="muted" label={t('checkIn.undo.action')} onPress={onUndo} />
     ),
     cancelled: null,
   };
@@ -36,7 +36,7 @@ export function RosterEntryRow({entry, sessionId, isCheckInOpen, onUndo}: Roster
       attendee={entry}
       detail={isolateDirection(formatTicketCode(entry.ticketCode))}
       action={actionByAttendance[getAttendance(entry)]}>
-      {isQueued && <Badge tone="warning" icon="offline" label={t('door.sync.queued')} />}
+      {isQueued && <Badge tone="warning" icon="offline" label={t('checkIn.sync.queued')} />}
     </AttendeeRow>
   );
 }

@@ -44,7 +44,7 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
   const {result, isChecking} = scanner;
 
   if (!roster) {
-    return <RecordPlaceholder title={t('door.scan')} error={error} onRetry={refetch} />;
+    return <RecordPlaceholder title={t('checkIn.scan')} error={error} onRetry={refetch} />;
   }
   return (
     <Screen>
@@ -69,9 +69,9 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
         <ScrollView contentContainerClassName="grow px-gutter" alwaysBounceVertical={false}>
           <EmptyState
             illustration="camera"
-            title={t(`door.camera.${problem.kind}.title`)}
-            message={t(`door.camera.${problem.kind}.message`)}
-            action={{label: t(`door.camera.${problem.kind}.action`), onPress: problem.resolve}}
+            title={t(`checkIn.camera.${problem.kind}.title`)}
+            message={t(`checkIn.camera.${problem.kind}.message`)}
+            action={{label: t(`checkIn.camera.${problem.kind}.action`), onPress: problem.resolve}}
           />
         </ScrollView>
       ) : (
@@ -88,7 +88,7 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
         <Button
           variant="outline"
           icon="keyboard"
-          label={t('door.code.open')}
+          label={t('checkIn.code.open')}
           onPress={codeSheet.open}
         />
       </ActionBar>

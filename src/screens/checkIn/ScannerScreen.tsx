@@ -36,16 +36,16 @@ export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner
       );
     }
     if (!data || (isFetching && !isOffline)) {
-      return <RecordPlaceholder title={t('door.scan')} error={error} onRetry={refetch} />;
+      return <RecordPlaceholder title={t('checkIn.scan')} error={error} onRetry={refetch} />;
     }
     return (
-      <ListScreen title={t('door.scan')} savedAt={dataUpdatedAt}>
+      <ListScreen title={t('checkIn.scan')} savedAt={dataUpdatedAt}>
         <EmptyState
           illustration="ticket"
-          title={t('door.scanner.emptyTitle')}
-          message={t('door.scanner.emptyMessage')}
+          title={t('checkIn.scanner.emptyTitle')}
+          message={t('checkIn.scanner.emptyMessage')}
           action={{
-            label: t('door.scanner.openSchedule'),
+            label: t('checkIn.scanner.openSchedule'),
             onPress: () => navigation.popTo('StaffTabs', {screen: 'Today'}),
           }}
         />

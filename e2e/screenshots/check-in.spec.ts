@@ -4,7 +4,7 @@ import {
   denyCameraPermission,
   showCodeToCamera,
   uploadScan,
-} from '../support/door';
+} from '../support/checkIn';
 import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, openApp} from '../support/phone';
 import {advanceClockToNoon, createSession, createStaffUser} from '../support/server';
@@ -21,8 +21,8 @@ test.beforeEach(async ({api}) => {
 
 test('scanner without sessions', async ({page, saveScreenshot, t}) => {
   await openApp(page, '/staff/scan', staffToken);
-  await expect(page.getByText(t('door.scanner.emptyTitle'))).toBeVisible();
-  await saveScreenshot('door/scanner-empty');
+  await expect(page.getByText(t('checkIn.scanner.emptyTitle'))).toBeVisible();
+  await saveScreenshot('check-in/scanner-empty');
 });
 
 test.describe('with an open session', () => {
@@ -49,15 +49,15 @@ test.describe('with an open session', () => {
   test('scanner', async ({apiUrl, page, saveScreenshot, t}) => {
     async function saveResult(text: string, name: string) {
       await showCodeToCamera(page, text);
-      await expect(page.getByRole('button', {name: t('door.scanner.next')})).toBeVisible();
-      await saveScreenshot(`door/scanner-${name}`);
+      await expect(page.getByRole('button', {name: t('checkIn.scanner.next')})).toBeVisible();
+      await saveScreenshot(`check-in/scanner-${name}`);
     }
 
     await openApp(page, '/staff/scan', staffToken);
-    await expect(page.getByText(t('door.scanner.hint'))).toBeVisible();
-    await saveScreenshot('door/scanner');
-    await openSheet(page, t('door.scanner.switchSession'));
-    await saveScreenshot('door/scanner-sessions');
+    await expect(page.getByText(t('checkIn.scanner.hint'))).toBeVisible();
+    await saveScreenshot('check-in/scanner');
+    await openSheet(page, t('checkIn.scanner.switchSession'));
+    await saveScreenshot('check-in/scanner-sessions');
     await page.getByRole('radio').click();
     await saveResult(tickets[0].qrPayload, 'green');
     await saveResult(tickets[2].qrPayload, 'amber');
@@ -69,45 +69,45 @@ test.describe('with an open session', () => {
   test('denied camera', async ({page, saveScreenshot, t}) => {
     await denyCameraPermission(page);
     await openApp(page, '/staff/scan', staffToken);
-    await expect(page.getByText(t('door.camera.denied.title'))).toBeVisible();
-    await saveScreenshot('door/scanner-denied');
-    await openSheet(page, t('door.code.open'));
-    await saveScreenshot('door/scanner-code');
+    await expect(page.getByText(t('checkIn.camera.denied.title'))).toBeVisible();
+    await saveScreenshot('check-in/scanner-denied');
+    await openSheet(page, t('checkIn.code.open'));
+    await saveScreenshot('check-in/scanner-code');
   });
 
   test('staff roster', async ({api, apiUrl, page, saveScreenshot, t}) => {
-    const rosterButton = page.getByRole('button', {name: t('door.roster.open'), exact: true});
+    const rosterButton = page.getByRole('button', {name: t('checkIn.roster.open'), exact: true});
     await openApp(page, '/staff/today', staffToken);
     await expect(rosterButton).toBeVisible();
-    await saveScreenshot('door/today');
+    await saveScreenshot('check-in/today');
     await page.getByRole('button', {name: /\d:\d\d/}).click();
-    await expect(page.getByText(t('door.attendance'), {exact: true})).toBeVisible();
-    await saveScreenshot('door/session');
+    await expect(page.getByText(t('checkIn.attendance'), {exact: true})).toBeVisible();
+    await saveScreenshot('check-in/session');
     await rosterButton.click();
-    await saveScreenshot('door/roster');
-    await openSheet(page, t('door.undo.action'));
-    await saveScreenshot('door/roster-undo');
+    await saveScreenshot('check-in/roster');
+    await openSheet(page, t('checkIn.undo.action'));
+    await saveScreenshot('check-in/roster-undo');
     await page.getByRole('button', {name: t('common.notNow')}).click();
 
     await uploadScan(api, staffToken, session.id, tickets[2].code);
-    await expect(page.getByText(t('door.conflicts.duplicate'))).toBeVisible();
-    await saveScreenshot('door/roster-conflict');
+    await expect(page.getByText(t('checkIn.conflicts.duplicate'))).toBeVisible();
+    await saveScreenshot('check-in/roster-conflict');
     await disconnectNetwork(page, apiUrl);
     await page.reload();
-    await expect(page.getByText(t('door.roster.offline'))).toBeVisible();
+    await expect(page.getByText(t('checkIn.roster.offline'))).toBeVisible();
     await page
-      .getByRole('button', {name: t('door.roster.checkIn')})
+      .getByRole('button', {name: t('checkIn.roster.checkIn')})
       .first()
       .click();
-    await expect(page.getByText(t('door.sync.queued'), {exact: true})).toBeVisible();
-    await saveScreenshot('door/roster-offline');
+    await expect(page.getByText(t('checkIn.sync.queued'), {exact: true})).toBeVisible();
+    await saveScreenshot('check-in/roster-offline');
   });
 
   test('coach roster', async ({page, saveScreenshot}) => {
     await openApp(page, `/coach/sessions/${session.id}/roster`, coach.token);
     await expect(page.getByText(LONG_NAME)).toBeVisible();
-    await saveScreenshot('door/roster-coach');
+    await saveScreenshot('check-in/roster-coach');
     await page.getByRole('searchbox').fill('zzz');
-    await saveScreenshot('door/roster-no-match');
+    await saveScreenshot('check-in/roster-no-match');
   });
 });

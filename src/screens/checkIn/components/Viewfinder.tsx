@@ -36,7 +36,7 @@ export function Viewfinder({outcome, isChecking}: {outcome?: ScanOutcome; isChec
       {!outcome && (
         <View className="rounded-card bg-surface px-4 py-2">
           <AppText weight="Medium" align="center">
-            {t(isChecking ? 'door.scanner.checking' : 'door.scanner.hint')}
+            {t(isChecking ? 'checkIn.scanner.checking' : 'checkIn.scanner.hint')}
           </AppText>
         </View>
       )}

@@ -22,7 +22,7 @@ export function ConflictList({conflicts}: {conflicts: ScanConflict[]}) {
       <View className="flex-row items-center gap-2">
         <Icon name="warning" color="danger" isFilled />
         <AppText role="heading" variant="label" color="danger" className="flex-1">
-          {t('door.conflicts.count', {count: conflicts.length})}
+          {t('checkIn.conflicts.count', {count: conflicts.length})}
         </AppText>
         {visibleConflicts.length < conflicts.length && (
           <TextButton
@@ -36,10 +36,10 @@ export function ConflictList({conflicts}: {conflicts: ScanConflict[]}) {
         <View key={id} accessible className="items-start">
           {booking && <AppText variant="label">{formatParty(booking)}</AppText>}
           <AppText variant="caption">
-            {formatReason(conflictReason, booking) ?? t('door.conflicts.duplicate')}
+            {formatReason(conflictReason, booking) ?? t('checkIn.conflicts.duplicate')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t('door.conflicts.admittedBy', {name: staffName, time: formatTime(scannedAt)})}
+            {t('checkIn.conflicts.admittedBy', {name: staffName, time: formatTime(scannedAt)})}
           </AppText>
         </View>
       ))}

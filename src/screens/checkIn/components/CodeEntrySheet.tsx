@@ -16,7 +16,7 @@ const codeSchema = z.object({
   code: z
     .string()
     .overwrite(normalizeTicketCode)
-    .length(TICKET_CODE_LENGTH, {error: () => i18next.t('door.code.wrongLength')}),
+    .length(TICKET_CODE_LENGTH, {error: () => i18next.t('checkIn.code.wrongLength')}),
 });
 
 interface CodeEntrySheetProps extends SheetControlProps {
@@ -37,12 +37,12 @@ export function CodeEntrySheet({isBusy, onSubmit, ...sheetProps}: CodeEntrySheet
   });
 
   return (
-    <Sheet {...sheetProps} title={t('door.code.open')}>
+    <Sheet {...sheetProps} title={t('checkIn.code.open')}>
       <FormTextField
         control={form.control}
         name="code"
-        label={t('door.code.label')}
-        hint={t('door.code.hint')}
+        label={t('checkIn.code.label')}
+        hint={t('checkIn.code.hint')}
         icon="ticket"
         direction="ltr"
         autoCapitalize="characters"
@@ -51,7 +51,7 @@ export function CodeEntrySheet({isBusy, onSubmit, ...sheetProps}: CodeEntrySheet
         enterKeyHint="go"
         onSubmitEditing={() => submitCode()}
       />
-      <Button label={t('door.checkIn')} isBusy={isBusy} onPress={submitCode} />
+      <Button label={t('checkIn.submit')} isBusy={isBusy} onPress={submitCode} />
     </Sheet>
   );
 }

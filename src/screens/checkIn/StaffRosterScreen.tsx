@@ -44,7 +44,7 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
   return (
     <Screen>
       <ScreenHeader
-        title={t('door.roster.title')}
+        title={t('checkIn.roster.title')}
         action={
           <>
             <IconButton
@@ -56,7 +56,7 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
             {isOpen && (
               <IconButton
                 icon="scan"
-                label={t('door.scan')}
+                label={t('checkIn.scan')}
                 onPress={() => navigation.navigate('Scanner', {sessionId}, {pop: true})}
               />
             )}
@@ -76,13 +76,13 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
         )}>
         <OfflineBanner
           savedAt={query.dataUpdatedAt}
-          message={isOpen ? t('door.roster.offline') : undefined}
+          message={isOpen ? t('checkIn.roster.offline') : undefined}
         />
         {session && !isOpen && isScannable(session, currentTime) && (
           <Banner
             tone="info"
             icon="clock"
-            message={t('door.roster.opensAt', {
+            message={t('checkIn.roster.opensAt', {
               time: formatRelativeDateTime(session.checkInOpensAt, currentTime),
             })}
           />

@@ -25,7 +25,7 @@ export function useCheckInReversal(): CheckInReversal {
   const isUnavailable = useIsQueued(bookingId) || isOffline;
   const action = useConfirmedAction(
     async () => cacheRoster(queryClient, await undoCheckIn(bookingId)),
-    t('door.undo.done'),
+    t('checkIn.undo.done'),
   );
 
   return {
@@ -35,9 +35,9 @@ export function useCheckInReversal(): CheckInReversal {
     },
     sheetProps: {
       ...action.sheetProps,
-      title: t('door.undo.title'),
-      message: isUnavailable ? t('door.undo.offline') : t('door.undo.message', {name}),
-      confirmLabel: t('door.undo.confirm'),
+      title: t('checkIn.undo.title'),
+      message: isUnavailable ? t('checkIn.undo.offline') : t('checkIn.undo.message', {name}),
+      confirmLabel: t('checkIn.undo.confirm'),
       isConfirmDisabled: isUnavailable,
       isDestructive: true,
     },

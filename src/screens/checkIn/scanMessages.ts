@@ -36,9 +36,9 @@ export function formatReason(
     return undefined;
   }
   if (!booking) {
-    return t('door.reasons.unknown');
+    return t('checkIn.reasons.unknown');
   }
-  return t(`door.reasons.${outcome}`, {
+  return t(`checkIn.reasons.${outcome}`, {
     title: getLocalizedText(booking.session.activity, 'title'),
     time: formatRelativeDateTime(booking.session.startsAt, getServerTime()),
   });
@@ -46,21 +46,27 @@ export function formatReason(
 
 function formatHeading({outcome, checkedInAt}: TicketCheck) {
   if (outcome === 'already_checked_in' && checkedInAt) {
-    return t('door.result.repeated', {time: buildTimeOfDay(getKuwaitParts(checkedInAt))});
+    return t('checkIn.result.repeated', {time: buildTimeOfDay(getKuwaitParts(checkedInAt))});
   }
-  return t(outcome === 'checked_in' ? 'door.result.admitted' : 'door.result.invalid');
+  return t(outcome === 'checked_in' ? 'checkIn.result.admitted' : 'checkIn.result.invalid');
 }
 
 export function describeCheck(check: TicketCheck): CheckDescription {
   const {outcome, booking, isOffline} = check;
   const heading = formatHeading(check);
   if (!booking) {
-    return {heading, reason: t(isOffline ? 'door.result.notInRoster' : 'door.reasons.unknown')};
+    return {
+      heading,
+      reason: t(isOffline ? 'checkIn.result.notInRoster' : 'checkIn.reasons.unknown'),
+    };
   }
   return {heading, reason: formatReason(outcome, booking), party: formatParty(booking)};
 }
 
 /** Reports a failed request, or a failed write of the scan queue. */
 export function showCheckInFailure(error: unknown): void {
-  showToast('danger', error instanceof ApiError ? getErrorMessage(error) : t('door.sync.notSaved'));
+  showToast(
+    'danger',
+    error instanceof ApiError ? getErrorMessage(error) : t('checkIn.sync.notSaved'),
+  );
 }

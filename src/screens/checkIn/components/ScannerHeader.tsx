@@ -23,8 +23,8 @@ function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
   const isOffline = useIsOffline();
   const queuedCount = useScanQueueStore(({queue}) => queue.length);
   const syncLabel = joinDetails([
-    isOffline && t('door.sync.offline'),
-    queuedCount > 0 && t('door.sync.pending', {queuedCount}),
+    isOffline && t('checkIn.sync.offline'),
+    queuedCount > 0 && t('checkIn.sync.pending', {queuedCount}),
   ]);
 
   function renderPill(icon: IconName, label: string) {
@@ -46,7 +46,7 @@ function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
       {renderPill('people', formatCheckInCount(session))}
       {syncLabel !== '' && renderPill(isOffline ? 'offline' : 'refresh', syncLabel)}
       {conflicts.length > 0 &&
-        renderPill('warning', t('door.conflicts.count', {count: conflicts.length}))}
+        renderPill('warning', t('checkIn.conflicts.count', {count: conflicts.length}))}
     </View>
   );
 }
@@ -75,7 +75,7 @@ export function ScannerHeader({
       <View className="flex-row items-center gap-3">
         <BackButton />
         <Touchable
-          aria-label={joinDetails([title, details, t('door.scanner.switchSession')])}
+          aria-label={joinDetails([title, details, t('checkIn.scanner.switchSession')])}
           onPress={onSwitchSession}
           className="min-h-12 flex-1 justify-center">
           <View className="flex-row items-center justify-center gap-1.5">
@@ -92,7 +92,7 @@ export function ScannerHeader({
           {onToggleTorch && (
             <IconButton
               icon="flash"
-              label={t(isTorchOn ? 'door.scanner.torchOff' : 'door.scanner.torchOn')}
+              label={t(isTorchOn ? 'checkIn.scanner.torchOff' : 'checkIn.scanner.torchOn')}
               isPrimary={isTorchOn}
               onPress={onToggleTorch}
             />

@@ -40,8 +40,8 @@ export function ScanResultCard({
   const isValidTeam = booking?.kind === 'team' && reason === undefined;
   const offlineLabel =
     result.outcome === 'checked_in'
-      ? t('door.result.savedOffline')
-      : t('door.result.lastSynced', {time: formatRelativeDateTime(syncedAt, getServerTime())});
+      ? t('checkIn.result.savedOffline')
+      : t('checkIn.result.lastSynced', {time: formatRelativeDateTime(syncedAt, getServerTime())});
 
   return (
     <View className="shrink rounded-sheet p-5" style={{backgroundColor: colors[color]}}>
@@ -72,7 +72,7 @@ export function ScanResultCard({
             {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
           </View>
         </ScrollView>
-        <Button label={t('door.scanner.next')} onPress={onDismiss} />
+        <Button label={t('checkIn.scanner.next')} onPress={onDismiss} />
       </ThemeProvider>
     </View>
   );

@@ -16,7 +16,7 @@ interface SessionSheetProps extends SheetControlProps {
 
 export function SessionSheet({sessions, selectedId, onSelect, ...sheetProps}: SessionSheetProps) {
   const {t} = useTranslation();
-  const title = t('door.scanner.switchSession');
+  const title = t('checkIn.scanner.switchSession');
 
   function selectSession(sessionId: string) {
     sheetProps.onClose();
@@ -26,7 +26,7 @@ export function SessionSheet({sessions, selectedId, onSelect, ...sheetProps}: Se
   return (
     <Sheet {...sheetProps} title={title}>
       {sessions.length === 0 && (
-        <AppText color="textSecondary">{t('door.scanner.emptyTitle')}</AppText>
+        <AppText color="textSecondary">{t('checkIn.scanner.emptyTitle')}</AppText>
       )}
       <View role="radiogroup" aria-label={title} className="gap-2">
         {sessions.map(session => (

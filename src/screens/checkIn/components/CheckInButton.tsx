@@ -27,6 +27,6 @@ export function CheckInButton({entry, sessionId}: {entry: RosterEntry; sessionId
   });
 
   return (
-    <Button size="small" label={t('door.roster.checkIn')} isBusy={isPending} onPress={mutate} />
+    <Button size="small" label={t('checkIn.roster.checkIn')} isBusy={isPending} onPress={mutate} />
   );
 }
