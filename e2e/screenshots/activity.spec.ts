@@ -36,7 +36,9 @@ test('full activity with a long title and no pin', async ({api, page, saveScreen
   await expect(page.getByText(t('activity.sessions.title'))).toBeVisible();
   await saveScreenshot('activity/full');
 
-  await page.getByText(t('maps.approximate')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('maps.approximate'))
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
   await saveScreenshot('activity/approximate-location');
 });
 

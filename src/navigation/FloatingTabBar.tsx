@@ -38,7 +38,7 @@ function TabButton({label, icon, isSelected, onPress}: TabButtonProps) {
         aria-selected={isSelected}
         hitSlop={4}
         onPress={onPress}
-        className="flex-1 flex-row items-center justify-center gap-2 overflow-hidden px-1 active:opacity-70">
+        className="flex-1 flex-row items-center justify-center gap-1.5 overflow-hidden px-1 active:opacity-70">
         <Icon name={icon} size={24} color={isSelected ? 'onAction' : 'outline'} isFilled />
         {isSelected && (
           <AppText

@@ -21,9 +21,10 @@ interface EmptyStateProps {
 export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
   const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_SCREEN_HEIGHT;
   const {colors} = useTheme();
+  const glowRadius = isCompact ? 44 : 76;
   const glows = [
-    buildRadialGradient('circle 76px at 40% 45%', colors.accentFill, 0.4),
-    buildRadialGradient('circle 76px at 62% 55%', colors.brandFill, 0.4),
+    buildRadialGradient(`circle ${glowRadius}px at 40% 45%`, colors.accentFill, 0.4),
+    buildRadialGradient(`circle ${glowRadius}px at 62% 55%`, colors.brandFill, 0.4),
   ];
 
   return (
@@ -31,8 +32,7 @@ export function EmptyState({illustration, title, message, action}: EmptyStatePro
       className={clsx('grow items-center justify-center gap-2 px-gutter', !isCompact && 'py-8')}>
       <View
         aria-hidden
-        pointerEvents="none"
-        className={clsx('h-44 w-60 items-center justify-center', isCompact && '-my-10')}
+        className={clsx('items-center justify-center', isCompact ? 'h-24 w-52' : 'h-44 w-60')}
         style={{backgroundImage: glows.join(', ')}}>
         <Image source={ILLUSTRATIONS[illustration]} style={styles.illustration} />
       </View>

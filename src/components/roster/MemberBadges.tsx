@@ -9,13 +9,27 @@ import {Badge} from '../primitives/Badge';
 
 export type TeamFlags = Partial<Pick<RosterEntry, 'missingMemberCount' | 'memberRestrictions'>>;
 
-/** A team's members, then the problems that `flags` reports. Only staff receive flags. */
+/** The problems that `flags` reports, then a team's members. Only staff receive flags. */
 export function MemberBadges({members, flags = {}}: {members: MemberLabel[]; flags?: TeamFlags}) {
   const {t} = useTranslation();
   const {missingMemberCount = 0, memberRestrictions = {}} = flags;
 
   return (
     <View className="gap-2">
+      {members
+        .filter(({id}) => id in memberRestrictions)
+        .map(({id, name}) => (
+          <AppText key={id} variant="caption" color="danger">
+            {memberRestrictions[id]?.code === 'audience_mismatch'
+              ? t('checkIn.team.audienceFlag', {name})
+              : t('checkIn.team.ageFlag', {name})}
+          </AppText>
+        ))}
+      {missingMemberCount > 0 && (
+        <AppText variant="caption" color="warning">
+          {t('checkIn.team.missingMembers', {count: missingMemberCount})}
+        </AppText>
+      )}
       <View className="flex-row flex-wrap gap-1.5">
         {members.map(({id, name, isCaptain}) => {
           const label = joinDetails([
@@ -33,20 +47,6 @@ export function MemberBadges({members, flags = {}}: {members: MemberLabel[]; fla
           );
         })}
       </View>
-      {members
-        .filter(({id}) => id in memberRestrictions)
-        .map(({id, name}) => (
-          <AppText key={id} variant="caption" color="danger">
-            {memberRestrictions[id]?.code === 'audience_mismatch'
-              ? t('checkIn.team.audienceFlag', {name})
-              : t('checkIn.team.ageFlag', {name})}
-          </AppText>
-        ))}
-      {missingMemberCount > 0 && (
-        <AppText variant="caption" color="warning">
-          {t('checkIn.team.missingMembers', {count: missingMemberCount})}
-        </AppText>
-      )}
     </View>
   );
 }

@@ -80,6 +80,8 @@ export function Sheet({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enableOverDrag={false}
+      // Removes the padding below the screen, which a scroll to a control could bring into view.
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}

@@ -59,6 +59,10 @@ export function ScanResultCard({
           <ResultLine variant="subheading" weight="Medium">
             {party}
           </ResultLine>
+          <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
+            {booking && <AudienceBadge audience={booking.audience} />}
+            {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
+          </View>
           {isValidTeam && (
             <View className="self-stretch rounded-input bg-surface p-3">
               <MemberBadges
@@ -67,10 +71,6 @@ export function ScanResultCard({
               />
             </View>
           )}
-          <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
-            {booking && <AudienceBadge audience={booking.audience} />}
-            {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
-          </View>
         </ScrollView>
         <Button label={t('checkIn.scanner.next')} onPress={onDismiss} />
       </ThemeProvider>
