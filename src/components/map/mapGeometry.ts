@@ -39,6 +39,8 @@ const NEARBY_DISTANCE = 200;
 
 const LABEL_WIDTH = 96;
 const LABEL_HEIGHT = 34;
+// Keeps labels clear of the badge at the top and the credit at the bottom.
+const VERTICAL_MARGIN = 44;
 const MAX_LABEL_COUNT = 4;
 
 /** Applies the Web Mercator projection. */
@@ -109,7 +111,7 @@ export function selectLabels<Area extends Coordinates>(
     const offset = {x: (x - center.x) * scale, y: (y - center.y) * scale};
     const isInside =
       Math.abs(offset.x) < (width - LABEL_WIDTH) / 2 &&
-      Math.abs(offset.y) < height / 2 - LABEL_HEIGHT;
+      Math.abs(offset.y) < height / 2 - VERTICAL_MARGIN;
     if (isInside && !occupiedOffsets.some(other => doLabelsOverlap(offset, other))) {
       occupiedOffsets.push(offset);
       labels.push({area, offset});
