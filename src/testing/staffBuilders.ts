@@ -62,7 +62,14 @@ export function buildStaffTournament(overrides: Partial<StaffTournament> = {}): 
 }
 
 export function buildDaySchedule(sessions: StaffSession[]): DaySchedule {
-  return {sessions, sessionCount: sessions.length, placesSold: 0, salesFils: 0, attentionCount: 0};
+  return {
+    sessions,
+    nextCursor: null,
+    sessionCount: sessions.length,
+    placesSold: 0,
+    salesFils: 0,
+    attentionCount: 0,
+  };
 }
 
 export function buildStaffPayment(overrides: Partial<StaffPayment> = {}): StaffPayment {

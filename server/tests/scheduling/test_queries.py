@@ -7,8 +7,8 @@ from tests.support.staff_requests import put_session
 from tests.support.times import parse_kuwait_time
 
 
-async def get_schedule(client, day):
-    return read_json(await client.get("/staff/schedule", params={"day": day}))
+async def get_schedule(client, day, **params):
+    return read_json(await client.get("/staff/schedule", params={"day": day, **params}))
 
 
 @pytest.mark.parametrize(
@@ -59,3 +59,22 @@ async def test_session_list_separates_ended_sessions(
     assert get_ids(read_json(response)["items"]) == [
         ended_session.id if ended else running_session.id
     ]
+
+
+async def test_schedule_cursor_returns_the_later_sessions(staff_client, create_session):
+    await create_session()
+    later_session = await create_session(starts_in=timedelta(days=3, hours=1))
+    first_page = await get_schedule(staff_client, "2027-01-14", limit=1)
+
+    page = await get_schedule(staff_client, "2027-01-14", cursor=first_page["nextCursor"])
+
+    assert [session["id"] for session in page["sessions"]] == [str(later_session.id)]
+
+
+async def test_schedule_totals_cover_sessions_beyond_the_page(staff_client, create_booking):
+    await create_booking(qty=1)
+    await create_booking(qty=2)
+
+    schedule = await get_schedule(staff_client, "2027-01-14", limit=1)
+
+    assert (schedule["placesSold"], schedule["salesFils"]) == (3, 15_000)

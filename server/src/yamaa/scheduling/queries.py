@@ -14,10 +14,20 @@ from yamaa.payments.attention import count_attention_payments
 from yamaa.scheduling.schemas import (
     MAX_DURATION_MIN,
     DaySchedule,
+    ScheduleQuery,
     StaffSession,
     StaffSessionPage,
     StaffSessionQuery,
 )
+
+SESSION_SALES_FILS = (
+    select(func.sum(Booking.amount_fils))
+    .where(Booking.session_id == ActivitySession.id, Booking.status.in_(BOOKED_STATUSES))
+    .scalar_subquery()
+)
+SELECT_SESSION_TOTALS = select(
+    func.count(), func.sum(ActivitySession.booked), func.sum(SESSION_SALES_FILS)
+).where(ActivitySession.status != SessionStatus.CANCELLED)
 
 
 async def get_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
@@ -70,22 +80,23 @@ def build_day_condition(day: date, current_time: datetime) -> ColumnElement[bool
 
 
 async def get_day_schedule(
-    db_session: AsyncSession, day: date, current_time: datetime
+    db_session: AsyncSession, query: ScheduleQuery, current_time: datetime
 ) -> DaySchedule:
-    sessions = await list_sessions(db_session, build_day_condition(day, current_time))
-    counted_sessions = [
-        session for session in sessions if session.status is not SessionStatus.CANCELLED
-    ]
-    sales_fils = await db_session.scalar(
-        select(func.sum(Booking.amount_fils)).where(
-            Booking.session_id.in_([session.id for session in counted_sessions]),
-            Booking.status.in_(BOOKED_STATUSES),
-        )
+    is_on_day = build_day_condition(query.day, current_time)
+    sessions, next_cursor = await fetch_page(
+        db_session,
+        SELECT_CARD_COLUMNS.where(is_on_day),
+        query,
+        sort_columns=(ActivitySession.starts_at, ActivitySession.id),
+        get_sort_key=lambda session: (session.starts_at, session.id),
     )
+    totals = await db_session.execute(SELECT_SESSION_TOTALS.where(is_on_day))
+    session_count, places_sold, sales_fils = totals.one()
     return DaySchedule(
-        sessions=sessions,
-        session_count=len(counted_sessions),
-        places_sold=sum(session.booked for session in counted_sessions),
+        sessions=[StaffSession.model_validate(session) for session in sessions],
+        next_cursor=next_cursor,
+        session_count=session_count,
+        places_sold=places_sold or 0,
         sales_fils=sales_fils or 0,
         attention_count=await count_attention_payments(db_session, current_time),
     )

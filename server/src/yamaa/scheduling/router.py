@@ -32,7 +32,7 @@ router = APIRouter(tags=["staff"])
 async def get_day_schedule(
     query: Annotated[ScheduleQuery, Query()], db_session: DatabaseSession, current_time: CurrentTime
 ) -> DaySchedule:
-    return await queries.get_day_schedule(db_session, query.day, current_time)
+    return await queries.get_day_schedule(db_session, query, current_time)
 
 
 @router.put("/activities/{activity_id}")

@@ -103,14 +103,15 @@ class StaffSessionPage(Page[StaffSession]):
     pass
 
 
-class ScheduleQuery(ApiModel):
+class ScheduleQuery(PageQuery):
     day: KuwaitDay
 
 
 class DaySchedule(ApiModel):
-    """The totals cover `sessions`, without the cancelled ones."""
+    """A page of a day's sessions. The totals cover the whole day, without cancelled sessions."""
 
     sessions: list[StaffSession]
+    next_cursor: str | None
     session_count: int
     places_sold: int
     sales_fils: int = Field(description="What the confirmed bookings cost when they were made.")

@@ -59,3 +59,15 @@ it('refetches the counts after a live update', async () => {
 
   expect(await screen.findByText('2 of 8 booked')).toBeOnTheScreen();
 });
+
+it('loads the next page at the end of the list', async () => {
+  const firstPage = {...buildDaySchedule([buildStaffSession()]), nextCursor: 'cursor-1'};
+  const lastPage = buildDaySchedule([
+    buildStaffSession({id: 'session-2', booked: 3, spotsLeft: 5}),
+  ]);
+  fakeApi.onGet('/staff/schedule').reply(({params}) => [200, params.cursor ? lastPage : firstPage]);
+
+  await renderApp('StaffTabs', undefined, {user: STAFF_USER});
+
+  expect(await screen.findByText('3 of 8 booked')).toBeOnTheScreen();
+});

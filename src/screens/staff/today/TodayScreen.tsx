@@ -28,7 +28,14 @@ export function TodayScreen() {
   // Undefined follows `today` across midnight.
   const [selectedDay, setSelectedDay] = useState<string>();
   const day = selectedDay ?? today;
-  const {data: schedule, dataUpdatedAt, error, refetch} = useDaySchedule(day, today);
+  const {
+    data: schedule,
+    dataUpdatedAt,
+    error,
+    refetch,
+    hasNextPage,
+    fetchNextPage,
+  } = useDaySchedule(day, today);
   useRefetchOnFocus(refetch);
 
   function startNewSession() {
@@ -49,7 +56,13 @@ export function TodayScreen() {
         }
       />
       <QueryList
-        query={{data: schedule?.sessions, error, refetch}}
+        query={{
+          data: schedule?.sessions,
+          error,
+          refetch,
+          hasNextPage,
+          loadNextPage: () => hasNextPage && fetchNextPage(),
+        }}
         keyExtractor={session => session.id}
         renderItem={({item}) => <ScheduleCard session={item} day={day} />}
         extraData={day}

@@ -1,25 +1,38 @@
-import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
-import type {ApiError} from '../../../../services/apiError';
 import type {DaySchedule} from '../../../../services/generated/models';
-import {useGetDaySchedule} from '../../../../services/generated/staff';
+import {getDaySchedule, getGetDayScheduleQueryKey} from '../../../../services/generated/staff';
 import {PERSISTED_QUERY_OPTIONS} from '../../../../services/queryPersistence';
 import {getHoldPollInterval} from '../../sessions/holdPolling';
 
-/** Returns the schedule of `day`. Only that of `today` survives a restart. */
-export function useDaySchedule(day: string, today: string): UseQueryResult<DaySchedule> {
-  const queryClient = useQueryClient();
+/** Returns the sessions of all `pages`, with the totals of the last one. */
+function mergePages({pages}: InfiniteData<DaySchedule>) {
+  return pages.reduce((merged, page) => ({
+    ...page,
+    sessions: [...merged.sessions, ...page.sessions],
+  }));
+}
 
-  const query = useGetDaySchedule<DaySchedule, ApiError>(
-    {day},
-    {
-      query: {
-        ...(day === today && PERSISTED_QUERY_OPTIONS),
-        refetchInterval: ({state}) => getHoldPollInterval(state.data?.sessions ?? []),
-      },
-    },
-  );
+/** Returns the schedule of `day`. Only that of `today` survives a restart. */
+export function useDaySchedule(day: string, today: string): UseInfiniteQueryResult<DaySchedule> {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    ...(day === today && PERSISTED_QUERY_OPTIONS),
+    queryKey: [...getGetDayScheduleQueryKey({day}), 'pages'],
+    queryFn: ({pageParam, signal}) =>
+      getDaySchedule({day, cursor: pageParam || undefined}, undefined, signal),
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    select: mergePages,
+    refetchInterval: ({state}) =>
+      getHoldPollInterval(state.data ? mergePages(state.data).sessions : []),
+  });
 
   // Removes the schedules of earlier days. It must run after `query` has subscribed.
   useEffect(() => {
