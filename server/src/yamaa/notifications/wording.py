@@ -81,7 +81,7 @@ TITLE_AND_BODY_BY_KIND = {
         ),
     ),
     NotificationKind.REMINDER: (
-        Bilingual("Your session is coming up", "اقترب موعد جلستك"),
+        Bilingual("Your session is coming up", "اقترب موعدك"),
         Bilingual("{name} starts on {start} at {venue}.", "موعد «{name}» يوم {start} في {venue}."),
     ),
     NotificationKind.TEAM_JOINED: (
