@@ -25,7 +25,7 @@ TITLE_AND_BODY_BY_KIND = {
         ),
     ),
     NotificationKind.SESSION_CANCELLED: (
-        Bilingual("Session cancelled", "تم إلغاء الجلسة"),
+        Bilingual("Session cancelled", "أُلغي الموعد"),
         Bilingual(
             "Sorry, we had to cancel {name} on {start}.",
             "نعتذر، اضطررنا إلى إلغاء «{name}» يوم {start}.",
