@@ -4,7 +4,7 @@ import {useMemo} from 'react';
 import type {ApiError} from '../../services/apiError';
 import {PERSISTED_QUERY_OPTIONS} from '../../services/queryPersistence';
 
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

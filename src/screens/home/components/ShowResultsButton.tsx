@@ -1,10 +1,11 @@
-import {keepPreviousData} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
-import {useCountActivities} from '../../../services/generated/catalog';
+import {getCountActivitiesQueryKey} from '../../../services/generated/catalog';
 import type {ActivityFilters} from '../../../store/filtersStore';
 import {type ActivitySearch, getMatchingIds} from '../hooks/useActivitySearch';
+import {countResults} from '../searchRequests';
 
 interface ShowResultsButtonProps {
   filters: ActivityFilters;
@@ -16,12 +17,11 @@ interface ShowResultsButtonProps {
 export function ShowResultsButton({filters, search, onPress}: ShowResultsButtonProps) {
   const {t} = useTranslation();
   const activityIds = getMatchingIds(search, filters);
-  const hasCandidates = activityIds?.length !== 0;
-  const {data} = useCountActivities(
-    {...filters, activityIds},
-    {query: {enabled: hasCandidates, placeholderData: keepPreviousData}},
-  );
-  const count = hasCandidates ? data?.count : 0;
+  const {data: count} = useQuery({
+    queryKey: [...getCountActivitiesQueryKey({...filters, activityIds}), 'total'],
+    queryFn: ({signal}) => countResults(filters, activityIds, signal),
+    placeholderData: keepPreviousData,
+  });
 
   function getLabel() {
     if (count === undefined) {

@@ -12,9 +12,6 @@ import {MINUTE_MS} from '../../../utils/kuwaitTime';
 import {createActivitySearch} from '../activitySearch';
 import {matchesCategoryAndArea} from '../localFilters';
 
-/** The server's limit for both `activityIds` and the page size. */
-export const MAX_SEARCH_RESULT_COUNT = 100;
-
 export interface ActivitySearch {
   /** The debounced search text; empty if the user is not searching. */
   query: string;
@@ -45,10 +42,7 @@ export function useActivitySearch(searchText: string): ActivitySearch {
   return {query, matches, error: error ?? areasError};
 }
 
-/**
- * Returns the `activityIds` parameter for `search`, or undefined if it has no query. An empty array
- * must not be sent: the server reads it as no filter.
- */
+/** Returns the ids of the matches of `search`, or undefined if it has no query. */
 export function getMatchingIds(
   search: ActivitySearch,
   filters: ActivityFilters,
@@ -56,9 +50,8 @@ export function getMatchingIds(
   if (!search.query) {
     return undefined;
   }
-  // Filtering first keeps the limit for activities that can appear in the result.
+  // Filtering first saves requests for activities that cannot appear in the result.
   return (search.matches ?? [])
     .filter(activity => matchesCategoryAndArea(activity, filters))
-    .slice(0, MAX_SEARCH_RESULT_COUNT)
     .map(activity => activity.id);
 }

@@ -10,47 +10,41 @@ import {getServerTime} from '../../../services/serverClock';
 import {type ActivityFilters, countSheetFilters} from '../../../store/filtersStore';
 import {getKuwaitDay} from '../../../utils/kuwaitTime';
 import {filterListings, selectListings} from '../localFilters';
-import {type ActivitySearch, getMatchingIds, MAX_SEARCH_RESULT_COUNT} from './useActivitySearch';
+import {fetchSearchPage} from '../searchRequests';
+import {type ActivitySearch, getMatchingIds} from './useActivitySearch';
 
 const FEATURED_PARAMS: ListActivitiesParams = {featuredOnly: true, limit: 6};
 const WEEKEND_PARAMS: ListActivitiesParams = {period: 'weekend', limit: 3};
 
 type ListingsQuery = PagedQuery<ActivityListing>;
 
-function useListings(
-  params: ListActivitiesParams,
-  options: {isEnabled: boolean; isPersisted?: boolean},
-): ListingsQuery {
+function useSection(params: ListActivitiesParams, isEnabled: boolean): ListingsQuery {
   return usePagedQuery({
-    // Observers of one key share their options, so a result must not have a section's key.
-    queryKey: [...getListActivitiesQueryKey(params), options.isPersisted ? 'section' : 'results'],
+    queryKey: getListActivitiesQueryKey(params),
     fetchPage: (cursor, signal) => listActivities({...params, cursor}, undefined, signal),
-    ...options,
+    isPersisted: true,
+    isEnabled,
   });
 }
 
-/** Returns the server's results. A search takes one page, so that all of it can be ranked. */
 function useResults(
   filters: ActivityFilters,
   search: ActivitySearch,
   isEnabled: boolean,
 ): ListingsQuery {
   const activityIds = getMatchingIds(search, filters);
-  const results = useListings(
-    activityIds ? {...filters, activityIds, limit: MAX_SEARCH_RESULT_COUNT} : filters,
-    {isEnabled: isEnabled && activityIds?.length !== 0},
-  );
+  const isAwaitingIndex = search.query !== '' && !search.matches;
+  const results = usePagedQuery({
+    // Observers of one key share their options, so a result must not have a section's key.
+    queryKey: [...getListActivitiesQueryKey({...filters, activityIds}), 'results'],
+    fetchPage: (cursor, signal) =>
+      activityIds
+        ? fetchSearchPage(filters, activityIds, cursor, signal)
+        : listActivities({...filters, cursor}, undefined, signal),
+    isEnabled: isEnabled && !isAwaitingIndex,
+  });
 
-  if (!activityIds) {
-    return results;
-  }
-  if (!search.matches) {
-    return {...results, error: search.error};
-  }
-  if (activityIds.length === 0) {
-    return {...results, data: []};
-  }
-  return {...results, data: results.data && selectListings(results.data, activityIds)};
+  return isAwaitingIndex ? {...results, error: search.error} : results;
 }
 
 function findSavedResults(
@@ -76,10 +70,9 @@ export function useHomeListings(filters: ActivityFilters, search: ActivitySearch
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const isFiltered = Boolean(search.query || filters.category) || countSheetFilters(filters) > 0;
-  const sectionOptions = {isEnabled: !isFiltered, isPersisted: true};
-  const featuredQuery = useListings(FEATURED_PARAMS, sectionOptions);
-  const weekendQuery = useListings(WEEKEND_PARAMS, sectionOptions);
-  const allQuery = useListings({}, sectionOptions);
+  const featuredQuery = useSection(FEATURED_PARAMS, !isFiltered);
+  const weekendQuery = useSection(WEEKEND_PARAMS, !isFiltered);
+  const allQuery = useSection({}, !isFiltered);
   const resultsQuery = useResults(filters, search, isFiltered);
   const featured = featuredQuery.data ?? [];
   const weekend = weekendQuery.data ?? [];
