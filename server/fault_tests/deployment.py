@@ -4,6 +4,7 @@ import asyncio
 import itertools
 import json
 import os
+import sys
 import sysconfig
 from contextlib import suppress
 from http import HTTPStatus
@@ -65,6 +66,8 @@ class Deployment:
     async def _start_process(self, command, variables):
         with self._log_path.open("ab") as log_file:
             process = await asyncio.create_subprocess_exec(
+                # `poetry -C server install` writes a shebang that is relative to server/.
+                sys.executable,
                 COMMAND_PATH,
                 command,
                 cwd=self._log_path.parent,
