@@ -8,11 +8,13 @@ import {API_URL} from './apiUrl';
 import {browserDeviceServices} from './device';
 import {NotificationShade} from './device/notifications';
 import {clearQueryCacheIfRequested} from './device/queryCache';
+import {installFontScale} from './fontScale';
 import {DevPanel} from './panel/DevPanel';
 import {DirectionRoot, patchReactNativeWeb} from './reactNativeWeb';
 import {installOfflineSwitch} from './switches';
 
 patchReactNativeWeb();
+installFontScale();
 installOfflineSwitch();
 clearQueryCacheIfRequested();
 

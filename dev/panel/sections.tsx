@@ -1,6 +1,7 @@
 import {formatPhone} from '../../src/utils/phone';
 import {restartPreview} from '../device/locale';
 import {changePhoneSettings} from '../device/notifications';
+import {fontScale, reloadWithFontScale} from '../fontScale';
 import {type Switches, useSwitches} from '../switches';
 import {advanceClock, type PanelState, resetClock, signInAs} from './devApi';
 
@@ -12,6 +13,8 @@ const SWITCH_LABELS: [keyof Switches, string][] = [
   ['allowsNotifications', 'Notification permission'],
   ['allowsExactAlarms', 'Exact alarm permission'],
 ];
+
+const FONT_SCALES = [1, 1.3, 2];
 
 const clockFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
@@ -71,6 +74,19 @@ export function SwitchesSection() {
           {label}
         </label>
       ))}
+      <div className="panel-buttons" role="radiogroup" aria-label="Text size">
+        Text size
+        {FONT_SCALES.map(scale => (
+          <label key={scale}>
+            <input
+              type="radio"
+              checked={scale === fontScale}
+              onChange={() => reloadWithFontScale(scale)}
+            />
+            {scale * 100}%
+          </label>
+        ))}
+      </div>
       <div className="panel-buttons">
         <button onClick={restartPreview}>Restart the app</button>
       </div>

@@ -9,6 +9,8 @@ import {emulateSafeArea, writeScreenshot} from './screenshot';
 export interface TestOptions {
   /** Whether the database holds the demo data when the test starts. */
   demoData: boolean;
+  /** The phone's text size setting, where 1 is the default size. */
+  fontScale: number;
   /** The language of the screenshot project. */
   language: 'en' | 'ar';
 }
@@ -30,6 +32,7 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
   demoData: [false, {option: true}],
+  fontScale: [1, {option: true}],
   language: ['en', {option: true}],
 
   apiUrl: [({}, use) => runWithApiServer(use), {scope: 'worker', timeout: 2 * STARTUP_TIMEOUT_MS}],
@@ -50,15 +53,16 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     {auto: true},
   ],
 
-  context: async ({apiUrl, baseURL, context}, use) => {
+  context: async ({apiUrl, baseURL, context, fontScale}, use) => {
     await context.addInitScript(
-      addresses => {
+      settings => {
         // The script also runs in blank pages and in the payment gateway's frame.
-        if (location.origin === addresses.baseURL) {
-          localStorage.setItem('dev.apiUrl', addresses.apiUrl);
+        if (location.origin === settings.baseURL) {
+          localStorage.setItem('dev.apiUrl', settings.apiUrl);
+          localStorage.setItem('dev.fontScale', String(settings.fontScale));
         }
       },
-      {apiUrl, baseURL},
+      {apiUrl, baseURL, fontScale},
     );
     const pageErrors: string[] = [];
     context.on('weberror', webError => {
