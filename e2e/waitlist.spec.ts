@@ -77,6 +77,6 @@ test('the staff roster shows who joins the waitlist', async ({api, page}) => {
   await createWaitingUser(api, session.id, 'Hessa');
 
   await expect(page.getByRole('list', {name: 'Waitlist'})).toContainText(
-    /Hessa\s*No. 1 in line · 2 places/,
+    /Hessa\s*No. 1 in line\s· 2 places/,
   );
 });

@@ -63,7 +63,7 @@ test.describe('with demo data', () => {
     await expect(page.getByRole('button', {name: '+965'}).first()).toBeVisible();
     await saveScreenshot('staff/users');
     await page.getByRole('searchbox').fill('97001122');
-    await openSheet(page, /9700 1122/);
+    await openSheet(page, /9700\s1122/);
     await saveScreenshot('staff/users-role');
   });
 });

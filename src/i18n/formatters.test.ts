@@ -24,8 +24,8 @@ it.each([
 });
 
 it.each([
-  ['en', 'Mon 1 Feb, 12:30 AM'],
-  ['ar', 'الاثنين 1 فبراير، 12:30 ص'],
+  ['en', 'Mon 1\u00a0Feb, 12:30\u00a0AM'],
+  ['ar', 'الاثنين 1\u00a0فبراير، 12:30\u00a0ص'],
 ])('shows 00:30 in Kuwait on its Kuwait day in %s', async (language, expected) => {
   await i18next.changeLanguage(language);
 
@@ -33,13 +33,13 @@ it.each([
 });
 
 it('does not shift a date that has no time', () => {
-  expect(formatDateWithYear('1996-02-01')).toBe('1 Feb 1996');
+  expect(formatDateWithYear('1996-02-01')).toBe('1\u00a0Feb 1996');
 });
 
 it.each([
-  ['2027-01-15T16:30:00Z', '2027-01-15T18:00:00Z', '7:30 – 9:00 PM'],
-  ['2027-01-15T08:00:00Z', '2027-01-15T09:00:00Z', '11:00 AM – 12:00 PM'],
-  ['2027-01-15T13:00:00Z', '2027-01-16T10:00:00Z', '4:00 PM – 1:00 PM'],
+  ['2027-01-15T16:30:00Z', '2027-01-15T18:00:00Z', '7:30\u00a0– 9:00\u00a0PM'],
+  ['2027-01-15T08:00:00Z', '2027-01-15T09:00:00Z', '11:00\u00a0AM\u00a0– 12:00\u00a0PM'],
+  ['2027-01-15T13:00:00Z', '2027-01-16T10:00:00Z', '4:00\u00a0PM\u00a0– 1:00\u00a0PM'],
 ])('formats the range from %s to %s as %s', (start, end, expected) => {
   expect(formatTimeRange(start, end)).toBe(expected);
 });
@@ -47,16 +47,16 @@ it.each([
 it.each([
   ['2027-01-11T20:59:00Z', 'Today'],
   ['2027-01-11T21:00:00Z', 'Tomorrow'],
-  ['2027-01-12T21:00:00Z', 'Wed 13 Jan'],
+  ['2027-01-12T21:00:00Z', 'Wed 13\u00a0Jan'],
 ])('on 11 January, calls %s %s', (instant, expected) => {
   expect(formatRelativeDate(instant, '2027-01-11T09:00:00Z')).toBe(expected);
 });
 
 it.each([
-  [45, '45 min'],
-  [60, '1 hour'],
-  [90, '90 min'],
-  [150, '2 hours 30 min'],
+  [45, '45\u00a0min'],
+  [60, '1\u00a0hour'],
+  [90, '90\u00a0min'],
+  [150, '2\u00a0hours 30\u00a0min'],
 ])('formats %i minutes as %s', (durationMin, expected) => {
   expect(formatDuration(durationMin)).toBe(expected);
 });

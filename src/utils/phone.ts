@@ -1,4 +1,4 @@
-/** Groups a Kuwaiti E.164 number: "+96555123456" gives "+965 5512 3456". Others stay as they are. */
+/** Groups a Kuwaiti E.164 number with no-break spaces: "+965 5512 3456". Others are unchanged. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+965(\d{4})(\d{4})$/, '+965 $1 $2');
+  return phone.replace(/^\+965(\d{4})(\d{4})$/, '+965\u00a0$1\u00a0$2');
 }
