@@ -1,15 +1,12 @@
 import clsx from 'clsx';
 import {Image, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
+import {useIsCompactHeight} from '../../hooks/layout/useIsCompactHeight';
 import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
 import {Button, type ButtonProps} from '../controls/Button';
 import {AppText} from '../primitives/AppText';
 import {type IllustrationName, ILLUSTRATIONS} from './illustrations';
-
-// Up to this height, the full spacing puts the action under the tab bar.
-const MAX_COMPACT_SCREEN_HEIGHT = 740;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -19,7 +16,8 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({illustration, title, message, action}: EmptyStateProps) {
-  const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_SCREEN_HEIGHT;
+  // On a short screen, the full spacing puts the action under the tab bar.
+  const isCompact = useIsCompactHeight();
   const {colors} = useTheme();
   const glowRadius = isCompact ? 44 : 76;
   const glows = [

@@ -55,13 +55,9 @@ function TicketContent({booking}: {booking: BookingResponse}) {
   }
   return (
     <>
-      {booking.hasSessionChanged && isUsable && (
-        <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
-      )}
       <ReturnBanners booking={booking} />
       {restriction && <RefusalBanner refusal={restriction} audience={activity.audience} />}
-      {team && isUsable && <IncompleteTeamBanner team={team} />}
-      <TicketCard booking={booking} state={state}>
+      <TicketCard booking={booking} currentTime={currentTime}>
         {ticket ? (
           <TicketQrCode ticket={ticket} />
         ) : (
@@ -73,6 +69,11 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           {restriction ? t('tournaments.team.restricted') : explanation}
         </AppText>
       </TicketCard>
+      {/* Under the card, which has their badges, so that the QR code stays on the screen. */}
+      {booking.hasSessionChanged && isUsable && (
+        <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
+      )}
+      {team && isUsable && <IncompleteTeamBanner team={team} />}
       {team && (
         <MenuCard>
           <MenuRow
