@@ -17,6 +17,8 @@ export interface ResultCardProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Shown under `message`, where a short screen needs no scrolling to see it. */
+  status?: ReactNode;
   /** Shown under a divider, such as a Receipt. */
   details: ReactNode;
 }
@@ -40,7 +42,7 @@ function ResultIcon({tone, icon}: Pick<ResultCardProps, 'tone' | 'icon'>) {
   );
 }
 
-export function ResultCard({tone, icon, title, message, details}: ResultCardProps) {
+export function ResultCard({tone, icon, title, message, status, details}: ResultCardProps) {
   const {colors} = useTheme();
   const glow = buildRadialGradient('ellipse 60% 100% at 50% 0%', colors[`${tone}Fill`], 0.24);
 
@@ -56,6 +58,7 @@ export function ResultCard({tone, icon, title, message, details}: ResultCardProp
             {message}
           </AppText>
         </View>
+        {status}
         <Divider />
         {details}
       </Card>

@@ -104,6 +104,7 @@ export function FailureView({payment, order}: PaymentAttempt) {
       icon="closeCircle"
       title={t('checkout.failure.title')}
       message={isPayable ? `${reason}\n${t('checkout.failure.hint')}` : reason}
+      status={<OrderStatus order={order} />}
       details={<Receipt payment={payment} />}
       actions={
         isPayable ? (
@@ -111,8 +112,7 @@ export function FailureView({payment, order}: PaymentAttempt) {
         ) : (
           <NextStepButton order={order} />
         )
-      }>
-      <OrderStatus order={order} />
-    </ResultLayout>
+      }
+    />
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card} from '../../../components/layout/Card';
 import {AppText} from '../../../components/primitives/AppText';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {ProgressRing} from '../../../components/primitives/ProgressRing';
@@ -18,10 +17,10 @@ export function HoldCountdownCard({booking}: {booking: BookingResponse}) {
   const stage = secondsLeft > 0 ? 'active' : 'ended';
 
   return (
-    <Card className="flex-row items-center gap-3.5 p-4">
+    <View className="-mx-2 flex-row items-center gap-3 rounded-input bg-background p-2.5">
       {stage === 'active' ? (
         <ProgressRing
-          size={64}
+          size={60}
           strokeWidth={5}
           tone="warning"
           fraction={secondsLeft / HOLD_DURATION_SECONDS}>
@@ -38,6 +37,6 @@ export function HoldCountdownCard({booking}: {booking: BookingResponse}) {
           {t(`checkout.hold.${stage}.message`, {time: formatTime(booking.holdExpiresAt)})}
         </AppText>
       </View>
-    </Card>
+    </View>
   );
 }
