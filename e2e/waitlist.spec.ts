@@ -42,6 +42,22 @@ test('an offer in the inbox opens its checkout', async ({api, page}) => {
   await expect(page.getByRole('button', {name: 'Pay KWD 10.000'})).toBeEnabled();
 });
 
+test('the notification of a lapsed offer says so and opens the activity', async ({api, page}) => {
+  const {session, cancelBooking} = await createFullSession(api);
+  const {token} = await createWaitingUser(api, session.id);
+  await createWaitingUser(api, session.id, 'Hessa');
+  await openApp(page, '/bookings', token);
+  await expect(page.getByText('No. 1 in line')).toBeVisible();
+  await cancelBooking();
+  const offerText = await page.getByTestId('notification').textContent();
+  await expireOffer(api, token);
+
+  await page.getByTestId('notification').filter({hasText: offerText!}).click();
+
+  await expect(page.getByText('This offer has ended. Choose a session')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Join waitlist'})).toBeEnabled();
+});
+
 test('paying for an offer gives a ticket for its places', async ({api, page}) => {
   const {session, cancelBooking} = await createFullSession(api);
   const {token} = await createWaitingUser(api, session.id);

@@ -11,6 +11,7 @@ import {TicketScreen} from '../screens/bookings/TicketScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {PackageCheckoutScreen} from '../screens/checkout/PackageCheckoutScreen';
 import {PaymentScreen} from '../screens/checkout/PaymentScreen';
+import {WaitlistOfferScreen} from '../screens/checkout/WaitlistOfferScreen';
 import {CoachesScreen} from '../screens/coaches/CoachesScreen';
 import {CoachProfileScreen} from '../screens/coaches/CoachProfileScreen';
 import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
         <Stack.Screen name="Inbox" component={InboxScreen} />
         <Stack.Screen name="Registration" component={RegistrationScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="WaitlistOffer" component={WaitlistOfferScreen} />
         <Stack.Screen name="Payment" component={PaymentScreen} options={{gestureEnabled: false}} />
         <Stack.Screen name="Ticket" component={TicketScreen} />
         <Stack.Screen name="Team" component={TeamScreen} />

@@ -28,6 +28,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
         // Only the tournament form supplies a registration.
         parse: {qty: Number, registration: () => undefined},
       },
+      WaitlistOffer: 'activities/:activityId/offers/:sessionId',
       Payment: 'payments/:paymentId',
       PackageCheckout: 'packages/:packageId/checkout',
       EndedPackages: 'packages/ended',

@@ -37,6 +37,7 @@ type ParticipantStackParamList = {
     membersRefusal?: Refusal;
   };
   Checkout: {sessionId: string; qty?: number; registration?: Registration};
+  WaitlistOffer: {activityId: string; sessionId: string};
   Payment: {paymentId: string};
   PackageCheckout: {packageId: string};
   EndedPackages: undefined;

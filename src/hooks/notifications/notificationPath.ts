@@ -1,26 +1,22 @@
-import type {NotificationResponse, WaitlistTarget} from '../../services/generated/models';
-import {getServerTime} from '../../services/serverClock';
+import type {NotificationResponse} from '../../services/generated/models';
 
 type NotificationTarget = Pick<
   NotificationResponse,
-  'bookingId' | 'packageOwnershipId' | 'waitlist'
+  'kind' | 'bookingId' | 'packageOwnershipId' | 'waitlist'
 >;
-
-function getWaitlistPath({activityId, sessionId, qty, offerExpiresAt}: WaitlistTarget) {
-  const isOfferOpen = offerExpiresAt !== null && Date.parse(offerExpiresAt) > getServerTime();
-  return isOfferOpen
-    ? `/checkout/${sessionId}?qty=${qty}`
-    : `/activities/${activityId}?sessionId=${sessionId}`;
-}
 
 /** Returns the path, in the link table, of the screen that a press on a notification opens. */
 export function getNotificationPath({
+  kind,
   bookingId,
   packageOwnershipId,
   waitlist,
 }: Partial<NotificationTarget>): string {
   if (waitlist) {
-    return getWaitlistPath(waitlist);
+    const {activityId, sessionId} = waitlist;
+    return kind === 'waitlist_offer'
+      ? `/activities/${activityId}/offers/${sessionId}`
+      : `/activities/${activityId}?sessionId=${sessionId}`;
   }
   if (bookingId) {
     return `/tickets/${bookingId}`;
