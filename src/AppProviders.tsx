@@ -16,6 +16,7 @@ import {createQueryClient} from './services/queryClient';
 import {persistOptions} from './services/queryPersistence';
 import {restoreServerClock} from './services/serverClock';
 import {usePreferencesStore} from './store/preferencesStore';
+import {useRegistrationDraftStore} from './store/registrationDraftStore';
 import {useScanQueueStore} from './store/scanQueueStore';
 import type {ColorScheme} from './theme/colors';
 import {ThemeProvider} from './theme/ThemeProvider';
@@ -34,6 +35,7 @@ function usePreferredScheme(): ColorScheme {
 async function loadSavedState({locale}: DeviceServices) {
   await Promise.all([
     usePreferencesStore.persist.rehydrate(),
+    useRegistrationDraftStore.persist.rehydrate(),
     useScanQueueStore.persist.rehydrate(),
     restoreServerClock(),
   ]);

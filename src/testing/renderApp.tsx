@@ -10,6 +10,7 @@ import {recordServerTime} from '../services/serverClock';
 import {useFiltersStore} from '../store/filtersStore';
 import {clearPendingPayment} from '../store/pendingPaymentStore';
 import {usePreferencesStore} from '../store/preferencesStore';
+import {useRegistrationDraftStore} from '../store/registrationDraftStore';
 import {useScanQueueStore} from '../store/scanQueueStore';
 import {buildUser, CURRENT_TIME} from './builders';
 import {createFakeDeviceServices} from './fakeDeviceServices';
@@ -26,6 +27,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   useFiltersStore.setState(useFiltersStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useRegistrationDraftStore.setState(useRegistrationDraftStore.getInitialState());
   useScanQueueStore.setState(useScanQueueStore.getInitialState());
   clearPendingPayment();
   await AsyncStorage.clear();

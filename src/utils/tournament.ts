@@ -1,8 +1,21 @@
-import type {BookingKind, Refusal, TeamInput, TournamentOffer} from '../services/generated/models';
+import type {
+  BookingKind,
+  MemberInput,
+  Refusal,
+  TeamInput,
+  TournamentOffer,
+} from '../services/generated/models';
 
 export type TournamentRole = Exclude<BookingKind, 'session'>;
 
 export const TOURNAMENT_ROLES: TournamentRole[] = ['team', 'player', 'supporter'];
+
+/** The fields of a tournament's form. `members` leaves out the captain. */
+export interface RegistrationValues {
+  teamName: string;
+  members: MemberInput[];
+  positionNote: string;
+}
 
 /** What a tournament's form adds to a booking request. */
 export interface Registration {

@@ -1,7 +1,10 @@
-import {screen, userEvent, within} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {act, screen, userEvent, within} from '@testing-library/react-native';
 
+import {useAuthStore} from '../../store/authStore';
 import {
   buildActivity,
+  buildBooking,
   buildRefusal,
   buildSession,
   buildTournament,
@@ -101,4 +104,32 @@ it('disables Continue when the last team place is taken', async () => {
 
   expect(await screen.findByText('All team places are taken.')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+describe('the draft of a team', () => {
+  beforeEach(async () => {
+    fakeApi.onPost('/teams/validate').reply(204);
+    fakeApi.onGet('/quote').reply(200, buildQuote({kind: 'team', totalFils: 0}));
+    await renderRegistration();
+    await submitTeam();
+  });
+
+  it('is saved on the phone', async () => {
+    expect(await AsyncStorage.getItem('registrationDrafts')).toMatch(/Falcons.*\+96566012288/);
+  });
+
+  it('is removed when the team is confirmed', async () => {
+    fakeApi.onPost('/bookings').reply(201, buildBooking({kind: 'team'}));
+
+    await pressButton('Confirm booking');
+
+    await screen.findByText('You’re booked!');
+    expect(await AsyncStorage.getItem('registrationDrafts')).not.toMatch('Falcons');
+  });
+
+  it('is removed at sign-out', async () => {
+    await act(() => useAuthStore.setState({token: null}));
+
+    expect(await AsyncStorage.getItem('registrationDrafts')).not.toMatch('Falcons');
+  });
 });

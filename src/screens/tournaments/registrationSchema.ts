@@ -2,8 +2,7 @@ import i18next from 'i18next';
 import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 import {z} from 'zod';
 
-import type {MemberInput} from '../../services/generated/models';
-import type {TournamentRole} from '../../utils/tournament';
+import type {RegistrationValues, TournamentRole} from '../../utils/tournament';
 import {
   buildRequiredTextSchema,
   buildTextSchema,
@@ -26,12 +25,6 @@ export const memberSchema = z.object({
   name: buildRequiredTextSchema(MAX_NAME_LENGTH),
   phone: phoneSchema,
 });
-
-export interface RegistrationValues {
-  teamName: string;
-  members: MemberInput[];
-  positionNote: string;
-}
 
 /** Validates only the fields of `role`. The others keep their input for a change of role. */
 export function buildRegistrationSchema(

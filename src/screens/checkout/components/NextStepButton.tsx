@@ -28,14 +28,15 @@ export function NextStepButton({order}: {order: Order}) {
       />
     );
   }
+  const params = {activityId: booking.activity.id, sessionId: booking.session.id};
+  const {kind} = booking;
   return (
     <Button
       label={t('bookings.bookAgain')}
       onPress={() =>
-        navigation.popTo('ActivityDetail', {
-          activityId: booking.activity.id,
-          sessionId: booking.session.id,
-        })
+        kind === 'session'
+          ? navigation.popTo('ActivityDetail', params)
+          : navigation.replace('Registration', {...params, role: kind})
       }
     />
   );

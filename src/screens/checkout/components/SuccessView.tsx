@@ -1,28 +1,16 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatBookingLabel} from '../../../components/activity/bookingLabel';
 import {Card} from '../../../components/layout/Card';
 import {OwnershipCard} from '../../../components/packages/OwnershipCard';
 import {Receipt} from '../../../components/payments/Receipt';
-import {useNotificationPermissions} from '../../../hooks/notifications/useNotificationPermissions';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
 import type {BookingResponse} from '../../../services/generated/models';
 import {useGetPackageOwnership} from '../../../services/generated/packages';
+import {useConfirmationEffects} from '../hooks/useConfirmationEffects';
 import {NextStepButton} from './NextStepButton';
 import {ResultLayout} from './ResultLayout';
 import {SessionRow} from './SessionRow';
-
-/** Asks for the notification permission once there is a session to be reminded of. */
-function usePermissionPrompt({isEnabled}: {isEnabled: boolean}) {
-  const {requestPermission} = useNotificationPermissions();
-
-  useEffect(() => {
-    if (isEnabled) {
-      void requestPermission();
-    }
-  }, [isEnabled, requestPermission]);
-}
 
 function BookedSessionRow({booking}: {booking: BookingResponse}) {
   return (
@@ -43,7 +31,7 @@ function UsedPackageCard({ownershipId}: {ownershipId: string}) {
 /** Reports a booking that was confirmed without a payment. */
 export function NothingDueView({booking}: {booking: BookingResponse}) {
   const {t} = useTranslation();
-  usePermissionPrompt({isEnabled: true});
+  useConfirmationEffects(booking);
 
   return (
     <ResultLayout
@@ -60,7 +48,7 @@ export function NothingDueView({booking}: {booking: BookingResponse}) {
 
 export function SuccessView({payment, order}: PaymentAttempt) {
   const {t} = useTranslation();
-  usePermissionPrompt({isEnabled: order.kind === 'booking'});
+  useConfirmationEffects(order.kind === 'booking' ? order.booking : undefined);
 
   return (
     <ResultLayout

@@ -1,7 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {ActivityRow} from '../../../components/activity/ActivityRow';
@@ -10,7 +8,6 @@ import {AvailabilityLabel} from '../../../components/activity/SpotsLeft';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {FormScrollView} from '../../../components/forms/FormScrollView';
 import {FormTextField} from '../../../components/forms/FormTextField';
-import {LeaveGuard} from '../../../components/sheets/LeaveGuard';
 import {useLiveAvailability} from '../../../hooks/live/useLiveAvailability';
 import {formatDateTime} from '../../../i18n/formatters';
 import {useValidateTeam} from '../../../services/generated/checkout';
@@ -25,9 +22,10 @@ import {
   findAvailableRole,
   isMembersRefusal,
   type Registration,
+  type RegistrationValues,
   type TournamentRole,
 } from '../../../utils/tournament';
-import {buildRegistrationSchema, type RegistrationValues} from '../registrationSchema';
+import {useRegistrationForm} from '../hooks/useRegistrationForm';
 import {RegistrationBar} from './RegistrationBar';
 import {RolePicker} from './RolePicker';
 import {SupporterCountCard} from './SupporterCountCard';
@@ -53,18 +51,10 @@ export function RegistrationForm({
 }: RegistrationFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const tournament = useLiveAvailability(session).tournament ?? session.tournament;
   const [role, setRole] = useState(initialRole ?? findAvailableRole(tournament) ?? 'team');
   const [supporterCount, setSupporterCount] = useState(1);
-  const {
-    control,
-    formState: {isDirty},
-    handleSubmit,
-  } = useForm<RegistrationValues>({
-    resolver: zodResolver(buildRegistrationSchema(role, tournament.teamMin)),
-    defaultValues: {teamName: '', members: [], positionNote: ''},
-  });
+  const {control, handleSubmit} = useRegistrationForm(session.id, role, tournament.teamMin);
   const teamValidation = useValidateTeam({
     mutation: {
       onSettled: (_result, error) =>
@@ -141,15 +131,6 @@ export function RegistrationForm({
           <ErrorBanner error={teamValidation.error} />
         )}
       </RegistrationBar>
-      <LeaveGuard
-        // Checkout removes this screen from under itself once the registration is held.
-        isActive={isDirty && isFocused}
-        title={t('tournaments.registration.discardTitle')}
-        message={t('tournaments.registration.discardMessage')}
-        confirmLabel={t('tournaments.registration.discard')}
-        dismissLabel={t('editor.discard.dismiss')}
-        isDestructive
-      />
     </>
   );
 }

@@ -8,8 +8,7 @@ import {FormTextField} from '../../../components/forms/FormTextField';
 import {AppText} from '../../../components/primitives/AppText';
 import {getRefusalMessage} from '../../../i18n/errorMessages';
 import type {Refusal, TournamentOffer, UserResponse} from '../../../services/generated/models';
-import {findRefusedMemberIndex} from '../../../utils/tournament';
-import type {RegistrationValues} from '../registrationSchema';
+import {findRefusedMemberIndex, type RegistrationValues} from '../../../utils/tournament';
 import {DraftMemberList} from './DraftMemberList';
 
 /** Stays in view beside the main button, because a marked member can be scrolled away. */
