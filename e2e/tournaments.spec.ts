@@ -1,4 +1,5 @@
 import type {APIRequestContext, Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
 
 import {getTicketQrCode, payAtCheckout} from './support/checkout';
 import {expect, test} from './support/fixtures';
@@ -28,6 +29,12 @@ async function openRegistration(api: APIRequestContext, page: Page, roleName: st
   await pressButton(page, `Register as ${roleName}`);
 }
 
+async function fillTeam(page: Page, t: TFunction) {
+  await page.getByLabel('Team name').fill('Salmiya Falcons');
+  await addMember(page, t, FAHAD);
+  await addMember(page, t, BADER);
+}
+
 async function verifyContact(api: APIRequestContext, page: Page, destination: string) {
   await page.getByRole('textbox', {name: /number|mail/i}).fill(destination);
   await pressButton(page, 'Send code');
@@ -55,9 +62,7 @@ test('a team with too few members gets a validation error', async ({api, page, t
 
 test('a team with enough members is confirmed after payment', async ({api, page, t}) => {
   await openRegistration(api, page, 'Team');
-  await page.getByLabel('Team name').fill('Salmiya Falcons');
-  await addMember(page, t, FAHAD);
-  await addMember(page, t, BADER);
+  await fillTeam(page, t);
 
   await pressButton(page, 'Continue');
   await payAtCheckout(page);
@@ -146,4 +151,68 @@ test('replacing a member gives the captain a new ticket', async ({api, page, t})
 
   await expect(getTicketQrCode(page)).toBeVisible();
   await expect(oldCode).toBeHidden();
+});
+
+test('a member added to a paid team gets its ticket', async ({api, page, t}) => {
+  const captain = await createUser(api);
+  const salem = await createUser(api, {name: 'Salem', gender: 'male'});
+  const {id} = await createTeam(api, captain.id, (await createTournament(api)).id);
+  await openApp(page, `/tickets/${id}`, captain.token);
+  await pressButton(page, 'Your team');
+
+  await addMember(page, t, salem);
+
+  await expect(page.getByRole('group', {name: 'Salem'})).toBeVisible();
+  await openApp(page, '/bookings', salem.token);
+  await pressButton(page, 'Show ticket');
+  await expect(getTicketQrCode(page)).toBeVisible();
+  await expect(getVisibleText(page, '4 people')).toBeVisible();
+});
+
+test.describe('a team that its captain cancels', () => {
+  let member;
+
+  test.beforeEach(async ({api, page}) => {
+    const captain = await createUser(api);
+    member = await createUser(api, {name: 'Salem', gender: 'male'});
+    const members = [FAHAD, {name: member.name, phone: member.phone}];
+    const {id} = await createTeam(api, captain.id, (await createTournament(api)).id, {members});
+    await openApp(page, `/tickets/${id}`, captain.token);
+
+    await openSheet(page, 'Cancel booking');
+    await expect(page.getByRole('dialog')).toContainText('This withdraws the whole team');
+    await pressButton(page, 'Yes, cancel it');
+    await expect(getTicketQrCode(page)).toBeHidden();
+    await advanceClock(api, 1);
+  });
+
+  test('is refunded to the captain', async ({page}) => {
+    await expect(page.getByText('KWD 40.000 was refunded')).toBeVisible();
+  });
+
+  test('leaves its member a notification and no ticket', async ({page}) => {
+    await openApp(page, '/inbox', member.token);
+    await expect(page.getByRole('button', {name: 'Team registration cancelled'})).toBeVisible();
+
+    await openApp(page, '/bookings');
+    await expect(page.getByText('No upcoming bookings')).toBeVisible();
+  });
+});
+
+test('a captain whose hold expired books again without retyping', async ({api, page, t}) => {
+  await openRegistration(api, page, 'Team');
+  await fillTeam(page, t);
+  await pressButton(page, 'Continue');
+  await payAtCheckout(page, 'KNET', 'declined');
+  await expect(page.getByText('Your place is still held')).toBeVisible();
+  await advanceClock(api, 11);
+  await page.reload();
+
+  await pressButton(page, 'Book again');
+  await pressButton(page, 'Continue');
+  await payAtCheckout(page);
+  await pressButton(page, 'Show ticket');
+
+  await expect(getVisibleText(page, 'Salmiya Falcons')).toBeVisible();
+  await expect(getVisibleText(page, '3 people')).toBeVisible();
 });
