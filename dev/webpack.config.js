@@ -40,6 +40,12 @@ module.exports = {
   module: {
     rules: [
       {test: /\.m?js$/, resolve: {fullySpecified: false}},
+      // The app's imports resolve as in Metro. The carousel's other builds have worklets that
+      // were compiled for an older Reanimated, whose reactions never run.
+      {
+        include: SOURCE_DIRECTORIES.map(name => path.join(ROOT_DIRECTORY, name)),
+        resolve: {conditionNames: ['react-native', '...']},
+      },
       {
         test: /\.(js|tsx?)$/,
         include: [

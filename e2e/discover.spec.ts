@@ -84,4 +84,16 @@ test.describe('in Arabic', () => {
 
     await expect(page).toHaveURL(new RegExp(activityId));
   });
+
+  test('a screen reader gets the slide reached by swiping', async ({api, page, t}) => {
+    await createSession(api, {activity: {featured: true}, startsInMinutes: 60});
+    await createSession(api, {activity: {...GAMES, featured: true}});
+    await openApp(page, '/', (await createUser(api)).token);
+    const slide = page.getByRole('region', {name: t('home.featured')}).getByRole('button');
+    await expect(slide).toBeInViewport({ratio: 0.99});
+
+    await swipeCarouselRight(page);
+
+    await expect(slide).toHaveText([new RegExp(GAMES.titleAr)]);
+  });
 });

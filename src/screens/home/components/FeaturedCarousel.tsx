@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
@@ -10,6 +11,7 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
+import {getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {ActivityListing} from '../../../services/generated/models';
 import {applyOpacity} from '../../../theme/colors';
 import {useTheme} from '../../../theme/ThemeProvider';
@@ -33,6 +35,7 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
   const carouselRef = useRef<CarouselRef>(null);
   const progress = useSharedValue(0);
   const [activeIndex, setActiveIndex] = useState(0);
+  const activeActivity = listings[activeIndex]?.activity;
   const hasSeveralSlides = listings.length > 1;
 
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
@@ -48,7 +51,7 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
       role="region"
       aria-label={t('home.featured')}
       onLayout={onLayout}
-      className="-mx-gutter -mb-2 gap-2.5">
+      className={clsx('-mx-gutter gap-2.5', hasSeveralSlides && '-mb-2')}>
       <View style={styles.slides}>
         {width > 0 && (
           <Carousel
@@ -80,10 +83,10 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
           aria-valuemin={1}
           aria-valuemax={listings.length}
           aria-valuenow={activeIndex + 1}
-          aria-valuetext={t('home.slidePosition', {
-            position: activeIndex + 1,
-            total: listings.length,
-          })}
+          aria-valuetext={joinDetails([
+            t('home.slidePosition', {position: activeIndex + 1, total: listings.length}),
+            activeActivity && getLocalizedText(activeActivity, 'title'),
+          ])}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}>
           <Pagination
