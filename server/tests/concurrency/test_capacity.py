@@ -5,6 +5,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import text
 
+from tests.support.locks import race_for_session_lock
 from tests.support.requests import count_statuses, post_booking
 from yamaa.bookings.holds import release_user_hold
 from yamaa.bookings.jobs import expire_holds
@@ -21,6 +22,19 @@ async def test_20_buyers_get_2_places(create_client, create_session, list_rows, 
 
     assert count_statuses(responses) == {201: 2, 409: 18}
     assert len(await list_rows(Booking)) == 2
+
+
+async def test_refusal_after_lock_wait_states_current_spots_left(
+    client, create_client, create_session, context
+):
+    session = await create_session(capacity=3)
+    first_checkout = post_booking(await create_client(), session, qty=2)
+
+    _, response = await race_for_session_lock(
+        context, session, first_checkout, post_booking(client, session, qty=2)
+    )
+
+    assert response.json()["params"] == {"count": 1}
 
 
 async def test_concurrent_releases_return_places_once(

@@ -1,9 +1,9 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
-from tests.support.requests import IDEMPOTENCY_KEY, count_statuses, post_booking
+from tests.support.locks import race_for_session_lock
+from tests.support.requests import IDEMPOTENCY_KEY, count_statuses, get_refusal, post_booking
 from tests.support.staff_requests import (
     post_activity,
     post_coach,
@@ -12,37 +12,9 @@ from tests.support.staff_requests import (
     put_role,
     put_session,
 )
-from yamaa.core.database import lock_row
 from yamaa.models.bookings import Booking
 from yamaa.models.catalog import Activity, ActivitySession, Coach
 from yamaa.models.users import Role, User
-
-LOCK_WAIT_TIMEOUT_SECONDS = 10
-COUNT_LOCK_WAITERS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_for_lock_waiters(context, waiter_count):
-    async with (
-        asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS),
-        context.create_db_session() as db_session,
-    ):
-        while await db_session.scalar(COUNT_LOCK_WAITERS) < waiter_count:
-            # pg_stat_activity is constant within a transaction.
-            await db_session.rollback()
-
-
-async def race_for_session_lock(context, session, *requests):
-    """Queue requests on the lock of session, in order, then release it and return the statuses."""
-    tasks = []
-    async with context.create_db_session.begin() as db_session:
-        await lock_row(db_session, ActivitySession, session.id)
-        for request in requests:
-            tasks.append(asyncio.create_task(request))
-            await wait_for_lock_waiters(context, len(tasks))
-    return [response.status_code for response in await asyncio.gather(*tasks)]
 
 
 @pytest.fixture
@@ -70,11 +42,11 @@ def send_conflicting_edit(request, staff_client, activity, session):
 async def test_edit_queued_behind_checkout_is_refused(
     context, client, session, send_conflicting_edit
 ):
-    statuses = await race_for_session_lock(
+    responses = await race_for_session_lock(
         context, session, post_booking(client, session, qty=2), send_conflicting_edit()
     )
 
-    assert statuses == [201, 409]
+    assert [response.status_code for response in responses] == [201, 409]
 
 
 async def test_checkout_queued_behind_edit_books_nothing(
@@ -85,6 +57,31 @@ async def test_checkout_queued_behind_edit_books_nothing(
     )
 
     assert await list_rows(Booking) == []
+
+
+@pytest.mark.parametrize(
+    "path", ["/staff/sessions/{0.id}/cancel", "/staff/activities/{0.activity_id}/unpublish"]
+)
+async def test_checkout_queued_behind_end_of_sales_is_refused(
+    context, client, staff_client, session, path
+):
+    _, response = await race_for_session_lock(
+        context, session, staff_client.post(path.format(session)), post_booking(client, session)
+    )
+
+    assert get_refusal(response) == (409, "sales_closed")
+
+
+async def test_checkout_queued_behind_price_change_is_refused(
+    context, client, staff_client, session
+):
+    price_change = put_session(staff_client, session, priceFils=9000)
+
+    _, response = await race_for_session_lock(
+        context, session, price_change, post_booking(client, session)
+    )
+
+    assert get_refusal(response) == (409, "price_changed")
 
 
 async def test_one_of_concurrent_edits_is_saved(staff_client, activity):

@@ -131,6 +131,8 @@ async def adjust_place_counters(
     rows = await db_session.execute(UPDATE_PLACE_COUNTERS, parameters)
     counters = rows.mappings().one_or_none()
     if counters is None:
+        # The caller may have read session without its lock.
+        await db_session.refresh(session, ["booked", "held_count"])
         raise SessionFullError(added_place_count, session.spots_left)
     for name, value in counters.items():
         set_committed_value(session, name, value)

@@ -33,6 +33,9 @@ SELECT_ACTIVITY = (
     .filter_by(id=bindparam("activity_id"))
     .options(joinedload(Activity.area), joinedload(Activity.coach))
 )
+SELECT_SESSION = SELECT_SESSIONS_WITH_ACTIVITY.where(
+    ActivitySession.id == bindparam("session_id")
+).execution_options(populate_existing=True)
 SELECT_UPCOMING_SESSIONS = (
     select(ActivitySession)
     .filter_by(activity_id=bindparam("activity_id"))
@@ -127,11 +130,16 @@ async def list_upcoming_sessions(
     return (await db_session.scalars(SELECT_UPCOMING_SESSIONS, parameters)).all()
 
 
-async def get_published_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
-    session = await db_session.scalar(
-        SELECT_SESSIONS_WITH_ACTIVITY.where(ActivitySession.id == session_id, Activity.published)
-    )
+async def get_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
+    session = await db_session.scalar(SELECT_SESSION, {"session_id": session_id})
     if session is None:
+        raise NotFoundError(f"ActivitySession {session_id} does not exist")
+    return session
+
+
+async def get_published_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
+    session = await get_session(db_session, session_id)
+    if not session.activity.published:
         raise NotFoundError(f"ActivitySession {session_id} does not exist")
     return session
 

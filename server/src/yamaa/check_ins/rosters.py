@@ -10,6 +10,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from yamaa.bookings.tickets import TicketKeys, sign_ticket
 from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.listing import SELECT_SESSIONS_WITH_ACTIVITY
+from yamaa.catalog.queries import get_session
 from yamaa.check_ins.queries import SELECT_SCANS
 from yamaa.check_ins.schemas import (
     Attendee,
@@ -27,7 +28,7 @@ from yamaa.models.catalog import CHECK_IN_LEAD_TIME, Activity, ActivitySession, 
 from yamaa.models.scans import Scan
 from yamaa.models.tournaments import TournamentEntry
 from yamaa.models.users import Role, User
-from yamaa.scheduling.queries import build_day_condition, get_session
+from yamaa.scheduling.queries import build_day_condition
 from yamaa.tournaments.responses import count_missing_members
 from yamaa.waitlist.queries import list_session_entries
 from yamaa.waitlist.schemas import RosterWaitlistEntry

@@ -1,12 +1,14 @@
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.auth.user_locks import lock_active_user
 from yamaa.bookings import holds, lifecycle, limits
 from yamaa.bookings.queries import find_booking_by_idempotency_key
+from yamaa.catalog.activity_locks import lock_activity_for_checkout
 from yamaa.catalog.capacity import lock_session
+from yamaa.catalog.queries import get_session
 from yamaa.checkout import quotes
 from yamaa.checkout.errors import PriceChangedError
 from yamaa.checkout.schemas import BookingRequest
@@ -41,15 +43,26 @@ async def validate_booking(
     return entries
 
 
-async def lock_session_with_usage(
-    db_session: AsyncSession, user: User, session_id: UUID, current_time: datetime
+async def load_session_with_usage(
+    db_session: AsyncSession, user: User, request: BookingRequest, current_time: datetime
 ) -> tuple[ActivitySession, limits.BookingUsage]:
-    """Lock a session, and return it with the usage of the locked user.
+    """Return the session of request, and the usage of the locked user, which can only shrink.
 
-    The usage is read first, to shorten the session lock. While user is locked it can only shrink.
+    The time under a session's lock limits its sales. A booking that involves no tournament,
+    package, earlier hold or waitlist is therefore priced without that lock. It takes the lock
+    with the conditional UPDATE of the counters, which checks the spots left again.
     """
+    session_id = request.session_id
+    await lock_activity_for_checkout(db_session, session_id)
     usage = await limits.get_booking_usage(db_session, user.id, session_id, current_time)
-    session = await lock_session(db_session, session_id)
+    session = await get_session(db_session, session_id)
+    if (
+        session.tournament
+        or request.package_ownership_id
+        or usage.session_hold
+        or session.waitlist_count
+    ):
+        session = await lock_session(db_session, session_id)
     if usage.session_hold:
         # The caller replaces this hold, which may have ended during the lock wait.
         db_session.expire(usage.session_hold)
@@ -72,9 +85,7 @@ async def create_booking(
         check_same_request(existing_booking.request_hash, request)
         return existing_booking
 
-    session, usage = await lock_session_with_usage(
-        db_session, user, request.session_id, current_time
-    )
+    session, usage = await load_session_with_usage(db_session, user, request, current_time)
     held_ownership_id = usage.session_hold.package_ownership_id if usage.session_hold else None
     await lock_ownerships(db_session, [request.package_ownership_id, held_ownership_id])
     quote = await quotes.create_quote(db_session, user, session, usage, request, current_time)

@@ -12,13 +12,13 @@ from yamaa.bookings.schemas import BookingResponse
 from yamaa.checkout import booking_creation, payment_creation, quotes, settlement
 from yamaa.checkout.responses import build_package_quote, build_quote_response
 from yamaa.checkout.schemas import (
-    BookingRequest,
     PackageQuote,
     PaymentStartRequest,
     QuoteRequest,
     QuoteResponse,
     TeamValidationRequest,
 )
+from yamaa.checkout.session_queues import QueuedBookingRequest
 from yamaa.core.idempotency import IdempotencyKey
 from yamaa.dependencies import Context, CurrentTime, DatabaseSession
 from yamaa.models.bookings import BookingKind
@@ -74,7 +74,7 @@ async def get_package_quote(
 
 @router.post("/bookings", status_code=HTTPStatus.CREATED)
 async def create_booking(
-    body: BookingRequest,
+    body: QueuedBookingRequest,
     idempotency_key: IdempotencyKey,
     user: CurrentUser,
     db_session: DatabaseSession,

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from fastapi.responses import StreamingResponse
 
+from yamaa.catalog.queries import get_session
 from yamaa.core.kuwait_time import KUWAIT_TIMEZONE
 from yamaa.dependencies import Context, DatabaseSession
 from yamaa.downloads.links import DownloadLink, InvalidLinkError, LinkSigner, StaffLinkUser
@@ -12,7 +13,6 @@ from yamaa.exports.payments import stream_payments_csv
 from yamaa.exports.rosters import build_roster_csv
 from yamaa.models.catalog import ActivitySession
 from yamaa.reports.periods import ReportPeriod, check_period
-from yamaa.scheduling.queries import get_session
 
 ROSTER_PATH = "/downloads/rosters/{session_id}.csv"
 PAYMENTS_PATH = "/downloads/payments/{first_day}/{last_day}.csv"

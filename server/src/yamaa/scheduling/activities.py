@@ -8,10 +8,10 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.catalog.activities import check_activity_input, check_publishable
+from yamaa.catalog.activity_locks import lock_activity_for_edit
 from yamaa.catalog.eligibility import find_restriction
 from yamaa.catalog.errors import AudienceMismatchError
 from yamaa.catalog.staff_schemas import ActivityUpdate
-from yamaa.core.database import lock_row
 from yamaa.core.versioning import apply_edit
 from yamaa.models.bookings import ACTIVE_STATUSES, Booking
 from yamaa.models.catalog import Activity, ActivitySession, Category
@@ -38,8 +38,8 @@ async def check_bookers_eligible(
 ) -> None:
     """Refuse to exclude a booker, or a team member whom old_rules admitted."""
     is_unfinished = build_unfinished_condition(activity, current_time)
-    # A checkout reads the activity under its session's lock. It has therefore either committed
-    # a booking that the query below returns, or it waits and reads the edited activity.
+    # A late capture reads the activity under its session's lock. It has therefore either
+    # restored a booking that the query below returns, or it waits and reads the edited activity.
     await lock_sessions(db_session, is_unfinished, current_time)
     bookers = await db_session.execute(
         select(User, ActivitySession.starts_at)
@@ -83,7 +83,7 @@ async def update_activity(
     current_time: datetime,
 ) -> None:
     await check_activity_input(db_session, media_directory, body)
-    activity = await lock_row(db_session, Activity, activity_id)
+    activity = await lock_activity_for_edit(db_session, activity_id)
     if activity.published:
         check_publishable(body)
     await check_category_change(db_session, activity, body.category)

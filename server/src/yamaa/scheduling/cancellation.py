@@ -10,7 +10,6 @@ from sqlalchemy.orm import joinedload
 from yamaa.audit.log import SessionCancellation, record_action
 from yamaa.bookings import holds
 from yamaa.bookings.cancellation import cancel_booking
-from yamaa.catalog.capacity import lock_session
 from yamaa.models.bookings import (
     ACTIVE_STATUSES,
     BOOKED_STATUSES,
@@ -23,6 +22,7 @@ from yamaa.models.users import User
 from yamaa.packages.purchases import lock_ownerships
 from yamaa.realtime.publisher import mark_session_changed
 from yamaa.scheduling.errors import SessionNotEditableError
+from yamaa.scheduling.locks import lock_activity_and_session
 from yamaa.scheduling.schemas import SessionCancellationPreview
 from yamaa.waitlist.offers import advance_queue
 
@@ -55,7 +55,7 @@ async def cancel_session(
     db_session: AsyncSession, actor: User, session_id: UUID, current_time: datetime
 ) -> None:
     """Cancel a session, and refund and notify its bookers. A repeated call changes nothing."""
-    session = await lock_session(db_session, session_id)
+    session = await lock_activity_and_session(db_session, session_id)
     if session.status is SessionStatus.CANCELLED:
         return
     if session.status is SessionStatus.COMPLETED:

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.core.database import lock_row
+from yamaa.catalog.activity_locks import lock_activity_for_edit
 from yamaa.models.bookings import Booking, BookingStatus
-from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.catalog import ActivitySession
 from yamaa.models.payments import Payment
 from yamaa.scheduling.errors import ActivityHasBookingsError, SessionHasBookingsError
 from yamaa.scheduling.locks import lock_session_for_edit, lock_sessions
@@ -49,7 +49,7 @@ async def delete_session(
 async def delete_activity(
     db_session: AsyncSession, activity_id: UUID, current_time: datetime
 ) -> None:
-    activity = await lock_row(db_session, Activity, activity_id)
+    activity = await lock_activity_for_edit(db_session, activity_id)
     condition = ActivitySession.activity_id == activity_id
     await lock_sessions(db_session, condition, current_time)
     if await has_sales(db_session, condition):

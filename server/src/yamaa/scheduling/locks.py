@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.bookings import holds
+from yamaa.catalog.activity_locks import lock_activity_for_edit
 from yamaa.catalog.capacity import lock_session
-from yamaa.core.database import lock_row
+from yamaa.catalog.queries import get_session
 from yamaa.models.bookings import Booking
 from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.packages.purchases import lock_ownerships
-from yamaa.scheduling import queries
 
 
 async def lock_sessions(
@@ -36,12 +36,16 @@ def build_unfinished_condition(activity: Activity, current_time: datetime) -> Co
     return (ActivitySession.activity_id == activity.id) & (ActivitySession.ends_at > current_time)
 
 
+async def lock_activity_and_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
+    session = await get_session(db_session, session_id)
+    await lock_activity_for_edit(db_session, session.activity_id)
+    return await lock_session(db_session, session_id)
+
+
 async def lock_session_for_edit(
     db_session: AsyncSession, session_id: UUID, current_time: datetime
 ) -> ActivitySession:
     """Lock a session after its activity, and release its overdue holds."""
-    session = await queries.get_session(db_session, session_id)
-    await lock_row(db_session, Activity, session.activity_id)
-    session = await lock_session(db_session, session_id)
+    session = await lock_activity_and_session(db_session, session_id)
     await holds.expire_overdue_holds(db_session, session_id, current_time)
     return session

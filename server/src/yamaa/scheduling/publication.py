@@ -5,9 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.catalog.activities import check_publishable
+from yamaa.catalog.activity_locks import lock_activity_for_edit
 from yamaa.catalog.capacity import lock_session
-from yamaa.core.database import lock_row
-from yamaa.models.catalog import Activity, ActivitySession
+from yamaa.models.catalog import ActivitySession
 from yamaa.scheduling.locks import build_unfinished_condition, lock_sessions
 from yamaa.waitlist.offers import advance_queue
 
@@ -19,7 +19,7 @@ async def set_published(
 
     The version stays the same: an edit never writes `published`, so the two cannot conflict.
     """
-    activity = await lock_row(db_session, Activity, activity_id)
+    activity = await lock_activity_for_edit(db_session, activity_id)
     if published:
         check_publishable(activity)
     activity.published = published

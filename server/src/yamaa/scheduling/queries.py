@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.catalog.listing import SELECT_CARD_COLUMNS, SELECT_SESSIONS_WITH_ACTIVITY
-from yamaa.core.errors import NotFoundError
+from yamaa.catalog.listing import SELECT_CARD_COLUMNS
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date
 from yamaa.core.pagination import fetch_page
 from yamaa.models.bookings import BOOKED_STATUSES, Booking
@@ -28,16 +27,6 @@ SESSION_SALES_FILS = (
 SELECT_SESSION_TOTALS = select(
     func.count(), func.sum(ActivitySession.booked), func.sum(SESSION_SALES_FILS)
 ).where(ActivitySession.status != SessionStatus.CANCELLED)
-
-
-async def get_session(db_session: AsyncSession, session_id: UUID) -> ActivitySession:
-    session = await db_session.scalar(
-        SELECT_SESSIONS_WITH_ACTIVITY.where(ActivitySession.id == session_id),
-        execution_options={"populate_existing": True},
-    )
-    if session is None:
-        raise NotFoundError(f"ActivitySession {session_id} does not exist")
-    return session
 
 
 async def list_sessions(

@@ -9,9 +9,9 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.audit.log import PriceChange, record_action
-from yamaa.core.database import lock_row
+from yamaa.catalog.activity_locks import lock_activity_for_edit
 from yamaa.core.versioning import apply_edit, increment_version
-from yamaa.models.catalog import Activity, ActivitySession, SessionStatus
+from yamaa.models.catalog import ActivitySession, SessionStatus
 from yamaa.models.notifications import NotificationKind
 from yamaa.models.users import User
 from yamaa.realtime.publisher import mark_session_changed
@@ -42,7 +42,7 @@ def extract_terms(body: SessionTerms) -> dict[str, object]:
 async def create_sessions(
     db_session: AsyncSession, body: SessionsInput, current_time: datetime
 ) -> list[UUID]:
-    activity = await lock_row(db_session, Activity, body.activity_id)
+    activity = await lock_activity_for_edit(db_session, body.activity_id)
     check_terms_match_category(body.tournament, activity)
     terms = extract_terms(body)
     sessions = [
