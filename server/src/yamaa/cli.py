@@ -16,7 +16,6 @@ from yamaa.app import create_api
 from yamaa.consistency import find_violations
 from yamaa.core.database import create_database_engine
 from yamaa.core.errors import ApiError
-from yamaa.core.migration import migrate_database
 from yamaa.core.settings import DatabaseSettings, InvalidSettingsError, load_settings
 from yamaa.main import run_server
 from yamaa.models.users import Role
@@ -53,6 +52,9 @@ def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> 
 
 
 def apply_migrations(arguments: argparse.Namespace) -> None:
+    # Imported here, because Alembic would add 8 MB to each API and worker process.
+    from yamaa.core.migration import migrate_database
+
     migrate_database(load_settings(DatabaseSettings).database_url)
     print("The database is up to date")
 
