@@ -9,12 +9,12 @@ from uuid import UUID
 
 from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import DateTime, Integer, Select, SQLColumnExpression, Uuid, bindparam, tuple_
+from sqlalchemy import DateTime, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.errors import ValidationFailedError
 from yamaa.core.schemas import ApiModel
-from yamaa.core.statements import Parameters
+from yamaa.core.statements import ROW_LIMIT, Parameters
 
 ItemT = TypeVar("ItemT")
 SortKey = tuple[datetime, UUID]
@@ -61,9 +61,7 @@ def build_page_statement(
             sort_key < CURSOR_SORT_KEY if descending else sort_key > CURSOR_SORT_KEY
         )
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    # With an inline limit, PostgreSQL can reuse the plan of a prepared statement.
-    row_limit = bindparam("row_limit", type_=Integer(), literal_execute=True)
-    return statement.order_by(*ordering).limit(row_limit)
+    return statement.order_by(*ordering).limit(ROW_LIMIT)
 
 
 async def execute_page_statement(

@@ -21,6 +21,7 @@ from yamaa.customer_service.schemas import (
     StaffPaymentQuery,
 )
 from yamaa.models.bookings import ACTIVE_STATUSES, Booking
+from yamaa.models.catalog import Activity, ActivitySession
 from yamaa.models.payments import CaptureVerification, Payment, PaymentStatus
 from yamaa.packages.queries import find_used_ownership_ids
 from yamaa.payments.attention import (
@@ -31,6 +32,12 @@ from yamaa.payments.attention import (
 from yamaa.payments.queries import SELECT_RECEIPTS
 
 SELECT_STAFF_BOOKINGS = SELECT_BOOKING_DETAILS.options(joinedload(Booking.user))
+SELECT_BOOKING_SUMMARIES = select(Booking).options(
+    joinedload(Booking.user),
+    joinedload(Booking.session)
+    .joinedload(ActivitySession.activity)
+    .load_only(Activity.title_en, Activity.title_ar, raiseload=True),
+)
 SELECT_STAFF_PAYMENTS = SELECT_RECEIPTS.options(joinedload(Payment.user))
 
 ACTIONS_BY_ATTENTION_REASON: dict[AttentionReason | None, list[PaymentAction]] = {
@@ -103,7 +110,7 @@ async def list_payments(
 
 
 async def list_bookings(db_session: AsyncSession, query: StaffBookingQuery) -> StaffBookingPage:
-    statement = SELECT_STAFF_BOOKINGS
+    statement = SELECT_BOOKING_SUMMARIES
     if query.search:
         statement = statement.where(search.build_booking_condition(query.search))
     if query.session_id:

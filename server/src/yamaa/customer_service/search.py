@@ -1,13 +1,12 @@
 """Conditions that find bookings and payments from what a customer can read out."""
 
-from uuid import UUID
+from sqlalchemy import ColumnElement, or_, select
 
-from sqlalchemy import ColumnElement, CompoundSelect, or_, select, union
-
+from yamaa.core.statements import build_lookup_condition
 from yamaa.core.text import normalize_code
 from yamaa.models.bookings import Booking
 from yamaa.models.payments import Payment
-from yamaa.roles.queries import select_user_ids
+from yamaa.roles.queries import build_user_condition
 
 
 def build_receipt_condition(search: str) -> ColumnElement[bool]:
@@ -19,19 +18,18 @@ def build_receipt_condition(search: str) -> ColumnElement[bool]:
 
 
 def build_booking_condition(search: str) -> ColumnElement[bool]:
-    booking_ids: CompoundSelect[UUID | None] = union(
-        select(Booking.id).where(Booking.user_id.in_(select_user_ids(search))),
-        select(Booking.id).where(Booking.ticket_code == normalize_code(search)),
-        select(Payment.booking_id).where(build_receipt_condition(search)),
+    select_receipt_booking_ids = select(Payment.booking_id).where(build_receipt_condition(search))
+    return or_(
+        build_user_condition(Booking.user_id, search),
+        Booking.ticket_code == normalize_code(search),
+        build_lookup_condition(Booking.id, select_receipt_booking_ids),
     )
-    return Booking.id.in_(booking_ids)
 
 
 def build_payment_condition(search: str) -> ColumnElement[bool]:
-    select_ids = select(Payment.id)
-    payment_ids = union(
-        select_ids.where(Payment.user_id.in_(select_user_ids(search))),
-        select_ids.join(Payment.booking).where(Booking.ticket_code == normalize_code(search)),
-        select_ids.where(build_receipt_condition(search)),
+    select_ticket_booking_ids = select(Booking.id).filter_by(ticket_code=normalize_code(search))
+    return or_(
+        build_user_condition(Payment.user_id, search),
+        build_lookup_condition(Payment.booking_id, select_ticket_booking_ids),
+        build_receipt_condition(search),
     )
-    return Payment.id.in_(payment_ids)

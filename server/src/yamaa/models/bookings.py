@@ -62,6 +62,7 @@ class Booking(Base):
         CheckConstraint("credits_used BETWEEN 0 AND qty", "credits_within_qty"),
         CheckConstraint("(kind = 'team') = (team_name IS NOT NULL)", "team_name_matches_kind"),
         Index(None, "created_at", "id"),
+        Index(None, "session_id", "status", postgresql_include=["amount_fils"]),
         UniqueConstraint("user_id", "idempotency_key"),
         Index(
             "uq_bookings_hold",
@@ -75,7 +76,7 @@ class Booking(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id"), index=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id"))
     kind: Mapped[BookingKind] = mapped_column(default=BookingKind.SESSION, server_default="session")
     # 1 for a team, whatever its size.
     qty: Mapped[int]

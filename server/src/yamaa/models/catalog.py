@@ -158,6 +158,13 @@ class ActivitySession(Base):
         Index(None, "activity_id", "starts_at"),
         Index(None, "starts_at", "id"),
         Index(None, "starts_at", postgresql_where=text("status = 'scheduled'")),
+        Index(
+            None,
+            "activity_id",
+            "starts_at",
+            "price_fils",
+            postgresql_where=text("status = 'scheduled'"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from yamaa.core.pagination import fetch_newest_first
+from yamaa.core.statements import build_lookup_condition
 from yamaa.core.text import extract_digits
 from yamaa.core.text_search import build_words_condition
 from yamaa.models.catalog import Coach
@@ -12,14 +14,15 @@ from yamaa.models.users import User
 from yamaa.roles.schemas import ManagedUser, ManagedUserPage, UserListQuery
 
 
-def select_user_ids(search: str) -> Select[UUID]:
+def build_user_condition(user_id: InstrumentedAttribute[UUID], search: str) -> ColumnElement[bool]:
+    """Match the user_id of each user whose name, e-mail address or phone number has search."""
     condition = build_words_condition(search, User.search_text)
     digits = extract_digits(search)
     if digits and not any(character.isalpha() for character in search):
         condition |= User.phone.contains(digits)
         if digits.startswith("00"):
             condition |= User.phone.startswith("+" + digits.removeprefix("00"))
-    return select(User.id).where(condition)
+    return build_lookup_condition(user_id, select(User.id).where(condition))
 
 
 async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -> list[ManagedUser]:
@@ -35,9 +38,7 @@ async def build_managed_users(db_session: AsyncSession, users: Sequence[User]) -
 async def list_users(db_session: AsyncSession, query: UserListQuery) -> ManagedUserPage:
     statement = select(User).where(User.deleted_at.is_(None))
     if query.search:
-        # Without MATERIALIZED, PostgreSQL may read all users in date order to find one match.
-        matches = select_user_ids(query.search).cte().prefix_with("MATERIALIZED")
-        statement = statement.join(matches, matches.c.id == User.id)
+        statement = statement.where(build_user_condition(User.id, query.search))
     if query.role:
         statement = statement.where(User.role == query.role)
     users, next_cursor = await fetch_newest_first(db_session, statement, query)
