@@ -163,6 +163,16 @@ async def test_count_includes_each_matching_activity_once(
     assert read_json(response) == {"count": 1}
 
 
+@pytest.mark.parametrize(("limit", "expected_count"), [(2, 2), (4, 3)])
+async def test_count_stops_at_limit(guest_client, create_session, limit, expected_count):
+    for _ in range(3):
+        await create_session()
+
+    response = await guest_client.get("/activities/count", params={"limit": limit})
+
+    assert read_json(response) == {"count": expected_count}
+
+
 async def test_pages_cover_simultaneous_sessions_once(guest_client, create_session):
     ids = sorted([(await create_session()).id for _ in range(4)])
 

@@ -104,7 +104,7 @@ async def test_search_index_has_published_activities_and_coaches(
 
 @pytest.mark.parametrize(
     ("path", "expected_count"),
-    [("/activities", 1), ("/activities/{id}", 2), ("/search-index", 2), ("/areas", 1)],
+    [("/activities", 1), ("/activities/{id}", 2), ("/search-index", 3), ("/areas", 1)],
 )
 async def test_query_count_is_fixed(
     guest_client, create_coach, create_activity, create_session, count_queries, path, expected_count

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -7,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.catalog.listing import SELECT_CARD_COLUMNS, build_upcoming_condition
-from yamaa.catalog.schemas import ActivityListing, CoachProfile
+from yamaa.catalog.schemas import ActivityListing, CoachProfile, CoachSummary
 from yamaa.catalog.staff_schemas import CoachInput, CoachUpdate
 from yamaa.core.database import lock_row
 from yamaa.core.errors import NotFoundError
@@ -18,8 +17,9 @@ from yamaa.models.catalog import Activity, ActivitySession, Coach
 MAX_PROFILE_SESSION_COUNT = 20
 
 
-async def list_coaches(db_session: AsyncSession) -> Sequence[Coach]:
-    return (await db_session.scalars(select(Coach).order_by(Coach.name_en, Coach.id))).all()
+async def list_coaches(db_session: AsyncSession) -> list[CoachSummary]:
+    coaches = await db_session.scalars(select(Coach).order_by(Coach.name_en, Coach.id))
+    return [CoachSummary.model_validate(coach) for coach in coaches]
 
 
 async def get_coach(db_session: AsyncSession, coach_id: UUID) -> Coach:
@@ -27,6 +27,10 @@ async def get_coach(db_session: AsyncSession, coach_id: UUID) -> Coach:
     if coach is None:
         raise NotFoundError(f"Coach {coach_id} does not exist")
     return coach
+
+
+async def find_linked_coach(db_session: AsyncSession, user_id: UUID) -> Coach | None:
+    return await db_session.scalar(select(Coach).filter_by(user_id=user_id))
 
 
 async def get_profile(

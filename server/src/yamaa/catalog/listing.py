@@ -19,10 +19,16 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager, joinedload
 
-from yamaa.catalog.schemas import ActivityFilters, ActivityListQuery, Period
+from yamaa.catalog.schemas import ActivityCountQuery, ActivityFilters, ActivityListQuery, Period
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date, get_weekend
 from yamaa.core.pagination import build_page_statement, execute_page_statement
-from yamaa.core.statements import CURRENT_TIME, Parameters, TimeExpression, build_any_condition
+from yamaa.core.statements import (
+    CURRENT_TIME,
+    ROW_LIMIT,
+    Parameters,
+    TimeExpression,
+    build_any_condition,
+)
 from yamaa.models.catalog import (
     SCHEDULED_LITERAL,
     Activity,
@@ -171,9 +177,10 @@ def select_activity_count(parameter_names: tuple[str, ...]) -> Select[int]:
         ActivitySession.activity_id == Activity.id,
         *build_session_conditions(ActivitySession, parameter_names),
     )
-    return select(func.count(Activity.id)).where(
+    matching_ids = select(Activity.id).where(
         *build_activity_conditions(parameter_names), has_matching_session
     )
+    return select(func.count()).select_from(matching_ids.limit(ROW_LIMIT).subquery())
 
 
 async def list_card_sessions(
@@ -197,8 +204,9 @@ async def find_card_sessions(
 
 
 async def count_activities(
-    db_session: AsyncSession, filters: ActivityFilters, current_time: datetime
+    db_session: AsyncSession, query: ActivityCountQuery, current_time: datetime
 ) -> int:
-    parameters = build_filter_parameters(filters, current_time)
-    counts = await db_session.scalars(select_activity_count(tuple(parameters)), parameters)
+    parameters = build_filter_parameters(query, current_time)
+    statement = select_activity_count(tuple(parameters))
+    counts = await db_session.scalars(statement, parameters | {"row_limit": query.limit})
     return counts.one()

@@ -39,6 +39,12 @@ class ActivityListQuery(ActivityFilters, PageQuery):
     pass
 
 
+class ActivityCountQuery(ActivityFilters):
+    limit: int | None = Field(
+        default=None, ge=1, le=MAX_PAGE_SIZE, description="Counting stops at this number."
+    )
+
+
 class AreaSummary(ApiModel):
     id: str
     name_en: str
