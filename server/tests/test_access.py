@@ -81,6 +81,7 @@ SIGNED_IN_ROUTES = [
     "DELETE /favourites/{target_type}/{target_id}",
 ]
 COACH_ROUTES = [
+    "GET /coach/profile",
     "GET /coach/sessions",
     "GET /coach/sessions/{session_id}/roster",
 ]

@@ -79,3 +79,13 @@ async def test_coach_cannot_read_roster_of_other_coach(other_coach_client, open_
 async def test_coach_lists_only_own_sessions(coach_client, other_coach_client, open_session):
     assert get_ids(read_json(await coach_client.get("/coach/sessions"))) == [open_session.id]
     assert read_json(await other_coach_client.get("/coach/sessions")) == []
+
+
+async def test_coach_gets_own_profile(coach_client, other_coach_client, coach_user, create_coach):
+    coach = await create_coach(user_id=coach_user.id)
+
+    assert read_json(await coach_client.get("/coach/profile"))["id"] == str(coach.id)
+
+
+async def test_unlinked_coach_has_no_profile(coach_client, other_coach_client):
+    assert read_json(await coach_client.get("/coach/profile")) is None

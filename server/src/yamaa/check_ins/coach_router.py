@@ -3,11 +3,22 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from yamaa.auth.dependencies import CoachUser
+from yamaa.catalog.coaches import find_linked_coach
+from yamaa.catalog.schemas import CoachSummary
 from yamaa.check_ins import rosters
 from yamaa.check_ins.schemas import CoachRoster, RosterSession
 from yamaa.dependencies import CurrentTime, DatabaseSession
 
 router = APIRouter(prefix="/coach", tags=["rosters"])
+
+
+@router.get("/profile")
+async def get_own_coach_profile(
+    user: CoachUser, db_session: DatabaseSession
+) -> CoachSummary | None:
+    """Return the coach profile that staff linked to the caller's account, if any."""
+    coach = await find_linked_coach(db_session, user.id)
+    return CoachSummary.model_validate(coach) if coach else None
 
 
 @router.get("/sessions")

@@ -30,6 +30,9 @@ class ScanInput(ApiModel):
         description="True for a queued scan that the phone showed as green, false for a live "
         "scan. A scan that the phone refused offline must not be uploaded."
     )
+    is_manual: bool = Field(
+        default=False, description="True for a check-in from the roster, which is audited."
+    )
 
 
 class MalformedScan(ApiModel):

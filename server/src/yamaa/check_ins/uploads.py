@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from yamaa.audit.log import ManualCheckIn, record_action
 from yamaa.bookings.tickets import TicketKeys
 from yamaa.catalog.capacity import lock_sessions_by_id
 from yamaa.check_ins.admission import apply_scan
@@ -49,6 +50,9 @@ async def record_scans(
                 scanned_at=get_scan_time(scan_input, current_time),
             )
             await apply_scan(db_session, scan, admitted_offline=scan_input.admitted_offline)
+            if scan_input.is_manual and scan.booking and scan.outcome is ScanOutcome.CHECKED_IN:
+                details = ManualCheckIn(booking_id=scan.booking.id)
+                record_action(db_session, actor, details, current_time)
         # This includes a stored live scan that the phone admitted because no response arrived.
         if scan_input.admitted_offline and scan.outcome is not ScanOutcome.CHECKED_IN:
             scan.conflict_reason = scan.outcome
