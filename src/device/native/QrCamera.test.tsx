@@ -1,28 +1,40 @@
-import {render} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {Camera, useCameraDevice} from 'react-native-vision-camera';
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
 
 import {QrCamera} from './QrCamera';
 
+const mockSetTorchMode = jest.fn();
+
 jest.mock('react-native-vision-camera', () => ({
-  Camera: jest.fn(() => null),
+  Camera: jest.fn(({ref}) => {
+    ref.current = {controller: {setTorchMode: mockSetTorchMode}};
+    return null;
+  }),
   useCameraDevice: jest.fn(),
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
 
-async function renderCamera(device: object | undefined, props = {}) {
-  const onScan = jest.fn();
-  jest.clearAllMocks();
+async function renderCamera(device: object | undefined) {
+  const callbacks = {onScan: jest.fn(), onError: jest.fn()};
   jest.mocked(useCameraDevice).mockReturnValue(device);
-  await render(<QrCamera isActive isTorchOn onScan={onScan} onError={jest.fn()} {...props} />);
+  await render(<QrCamera isActive isTorchOn {...callbacks} />);
   return {
-    onScan,
-    cameraProps: jest.mocked(Camera).mock.lastCall?.[0],
+    ...callbacks,
     reportBarcodes: jest.mocked(useBarcodeScannerOutput).mock.lastCall[0].onBarcodeScanned,
   };
 }
+
+function sendCameraEvent(eventName: 'onStarted' | 'onStopped') {
+  return act(() => jest.mocked(Camera).mock.lastCall[0][eventName]());
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockSetTorchMode.mockResolvedValue(undefined);
+});
 
 it('reports the text of a QR code', async () => {
   const {onScan, reportBarcodes} = await renderCamera({hasTorch: true});
@@ -43,21 +55,41 @@ it.each([[[]], [[{rawValue: undefined}]]])(
   },
 );
 
-it.each([
-  [true, true, 'on'],
-  [false, true, undefined],
-  [true, false, undefined],
-])(
-  'with hasTorch %p and isActive %p, sets the torch mode %p',
-  async (hasTorch, isActive, expected) => {
-    const {cameraProps} = await renderCamera({hasTorch}, {isActive});
+it('sets no torch mode before the camera has started', async () => {
+  await renderCamera({hasTorch: true});
 
-    expect(cameraProps).toMatchObject({isActive, torchMode: expected});
-  },
-);
+  expect(mockSetTorchMode).not.toHaveBeenCalled();
+});
+
+it('sets the torch mode each time the camera starts', async () => {
+  await renderCamera({hasTorch: true});
+
+  await sendCameraEvent('onStarted');
+  await sendCameraEvent('onStopped');
+  await sendCameraEvent('onStarted');
+
+  expect(mockSetTorchMode.mock.calls).toEqual([['on'], ['on']]);
+});
+
+it('sets no torch mode on a camera without a torch', async () => {
+  await renderCamera({hasTorch: false});
+
+  await sendCameraEvent('onStarted');
+
+  expect(mockSetTorchMode).not.toHaveBeenCalled();
+});
+
+it('does not report a rejected torch mode as a camera failure', async () => {
+  mockSetTorchMode.mockRejectedValue(new Error('Camera is not active.'));
+  const {onError} = await renderCamera({hasTorch: true});
+
+  await sendCameraEvent('onStarted');
+
+  expect(onError).not.toHaveBeenCalled();
+});
 
 it('renders no camera on a phone without one', async () => {
-  const {cameraProps} = await renderCamera(undefined);
+  await renderCamera(undefined);
 
-  expect(cameraProps).toBeUndefined();
+  expect(Camera).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, useCameraDevice} from 'react-native-vision-camera';
+import {Camera, type CameraRef, useCameraDevice} from 'react-native-vision-camera';
 import {
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
@@ -12,6 +13,8 @@ const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 
 /** Composes Camera and the scanner output, because the library's CodeScanner has no torch. */
 export function QrCamera({isActive, isTorchOn, onScan, onError}: QrScannerProps) {
+  const cameraRef = useRef<CameraRef>(null);
+  const [isRunning, setIsRunning] = useState(false);
   const device = useCameraDevice('back');
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
@@ -22,19 +25,28 @@ export function QrCamera({isActive, isTorchOn, onScan, onError}: QrScannerProps)
     },
     onError,
   });
-  const torchMode = isTorchOn ? 'on' : 'off';
+  // Android rejects any torch mode until the camera has started.
+  const canSetTorch = isRunning && device?.hasTorch === true;
+
+  // The `torchMode` prop would report a rejected or superseded change as a camera failure.
+  useEffect(() => {
+    if (canSetTorch) {
+      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+    }
+  }, [canSetTorch, isTorchOn]);
 
   if (!device) {
     return null;
   }
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[output]}
       isActive={isActive}
-      // Setting any mode fails on a camera that is stopped or has no torch.
-      torchMode={isActive && device.hasTorch ? torchMode : undefined}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );
