@@ -1,19 +1,28 @@
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
 import {waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 
 import {notifications} from './notifications';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const REMINDER = {id: 'reminder-1', title: 'Padel', body: 'At 7:30 PM', path: '/tickets/1'};
-const PRESSED_NOTIFICATION = {data: {path: REMINDER.path}};
 const [[sendBackgroundEvent]] = jest.mocked(notifee.onBackgroundEvent).mock.calls;
+
+function buildPress(id: string) {
+  return {notification: {id, data: {path: REMINDER.path}}};
+}
+
+async function resumeApp() {
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+  await new Promise(setImmediate);
+}
 
 function setSettings(
   authorizationStatus: AuthorizationStatus,
@@ -75,7 +84,7 @@ it('keeps markup in a title as text on Android', async () => {
 
 it('delivers a press that arrived before the listener', async () => {
   const listener = jest.fn();
-  await sendBackgroundEvent({type: EventType.PRESS, detail: {notification: PRESSED_NOTIFICATION}});
+  await sendBackgroundEvent({type: EventType.PRESS, detail: buildPress('early')});
 
   const unsubscribe = notifications.subscribeToPresses(listener);
   unsubscribe();
@@ -85,14 +94,41 @@ it('delivers a press that arrived before the listener', async () => {
 
 it('delivers the press that launched the app', async () => {
   const listener = jest.fn();
-  jest
-    .mocked(notifee.getInitialNotification)
-    .mockResolvedValue({notification: PRESSED_NOTIFICATION});
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(buildPress('launch'));
 
   const unsubscribe = notifications.subscribeToPresses(listener);
 
   await waitFor(() => expect(listener).toHaveBeenCalledWith(REMINDER.path));
   unsubscribe();
+});
+
+it('delivers a press that resumed the app without an event', async () => {
+  const listener = jest.fn();
+  const unsubscribe = notifications.subscribeToPresses(listener);
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(buildPress('resume'));
+
+  await resumeApp();
+  unsubscribe();
+
+  expect(listener.mock.calls).toEqual([[REMINDER.path]]);
+});
+
+it('does not deliver the launching press again on resume', async () => {
+  const listener = jest.fn();
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(buildPress('repeated'));
+  const unsubscribe = notifications.subscribeToPresses(listener);
+
+  await resumeApp();
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('lets Android expand a notification to its whole body', async () => {
+  await notifications.displayNotification(REMINDER);
+
+  const [{android}] = jest.mocked(notifee.displayNotification).mock.lastCall;
+  expect(android.style).toEqual({type: AndroidStyle.BIGTEXT, text: REMINDER.body});
 });
 
 it('lists the ids of the scheduled notifications', async () => {

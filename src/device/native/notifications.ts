@@ -2,24 +2,29 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
-import {Linking, Platform} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 
 import {i18next} from '../../i18n';
+import {COLORS_BY_SCHEME} from '../../theme/colors';
 import type {LocalNotification, NotificationPermissions, NotificationService} from '../types';
 
 let pressListener: ((path: string) => void) | null = null;
 // A press can start the app, and then arrives before any listener.
 let undeliveredPath: string | null = null;
+// One press can arrive as an event, and any number of times as the initial notification.
+const pressedIds = new Set<string | undefined>();
 
 function reportPress(notification: Notification | undefined) {
   const path = notification?.data?.path;
-  if (typeof path === 'string') {
+  if (typeof path === 'string' && !pressedIds.has(notification?.id)) {
+    pressedIds.add(notification?.id);
     undeliveredPath = pressListener ? null : path;
     pressListener?.(path);
   }
@@ -29,6 +34,10 @@ async function handleEvent({type, detail}: Event) {
   if (type === EventType.PRESS) {
     reportPress(detail.notification);
   }
+}
+
+async function reportInitialPress() {
+  reportPress((await notifee.getInitialNotification())?.notification);
 }
 
 notifee.onForegroundEvent(handleEvent);
@@ -59,6 +68,9 @@ async function buildNotification({
     android: {
       channelId,
       smallIcon: 'ic_notification',
+      color: COLORS_BY_SCHEME.light.brand,
+      // Without this style, Android cuts the body to one line.
+      style: {type: AndroidStyle.BIGTEXT, text: escapeText(body)},
       onlyAlertOnce: true,
       pressAction: {id: 'default'},
     },
@@ -116,8 +128,16 @@ export const notifications: NotificationService = {
       listener(undeliveredPath);
       undeliveredPath = null;
     }
-    void notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
+    void reportInitialPress();
+    // On Android, Notifee sends its events through ReactNativeHost, which this React Native lacks.
+    // Every press also resumes the app and becomes the initial notification.
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        void reportInitialPress();
+      }
+    });
     return () => {
+      appStateSubscription.remove();
       pressListener = null;
     };
   },
