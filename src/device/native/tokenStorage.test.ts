@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {tokenStorage} from './tokenStorage';
 
 // Behaves as the library does on iOS, where a missing key gives undefined.
@@ -10,10 +12,20 @@ jest.mock('react-native-encrypted-storage', () => {
   };
 });
 
+beforeEach(() => AsyncStorage.setItem('preferences', '{}'));
+
 it('loads the saved token', async () => {
   await tokenStorage.saveToken('token');
 
   expect(await tokenStorage.loadToken()).toBe('token');
+});
+
+it('discards the token of an earlier installation', async () => {
+  await tokenStorage.saveToken('token');
+
+  await AsyncStorage.clear();
+
+  expect(await tokenStorage.loadToken()).toBeNull();
 });
 
 it('loads null after the token is deleted', async () => {
