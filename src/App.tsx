@@ -2,11 +2,14 @@ import '../global.css';
 
 import {type AppProps, AppProviders} from './AppProviders';
 import {AppNavigation} from './navigation/AppNavigation';
+import {ErrorBoundary} from './navigation/ErrorBoundary';
 
 export function App(props: AppProps) {
   return (
     <AppProviders {...props}>
-      <AppNavigation />
+      <ErrorBoundary>
+        <AppNavigation />
+      </ErrorBoundary>
     </AppProviders>
   );
 }
