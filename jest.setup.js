@@ -1,6 +1,10 @@
 require('@shopify/flash-list/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
+
+// The library's own cleanup yields to pending timers first, whose updates are then outside act().
+// This hook precedes it, because it is registered before the library's main entry is loaded.
+afterEach(require('@testing-library/react-native/pure').cleanup);
 // The first render of a screen loads its modules, which exceeds the default on a busy machine.
 require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});
 
@@ -29,6 +33,8 @@ jest.mock('@gorhom/bottom-sheet', () => {
     componentDidUpdate(_previousProps, previousState) {
       if (previousState.isPresented && !this.state.isPresented) {
         this.props.onDismiss?.();
+      } else if (!previousState.isPresented && this.state.isPresented) {
+        this.props.onChange?.(0);
       }
     }
 

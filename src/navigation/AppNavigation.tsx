@@ -3,6 +3,7 @@ import {DefaultTheme, type InitialState, NavigationContainer} from '@react-navig
 import {useTranslation} from 'react-i18next';
 
 import {ToastHost} from '../components/feedback/toast';
+import {CoverableView} from '../components/sheets/CoverableView';
 import {isRtl} from '../i18n';
 import {useTheme} from '../theme/ThemeProvider';
 import {linking} from './linking';
@@ -25,7 +26,9 @@ export function AppNavigation({initialState}: {initialState?: InitialState}) {
       direction={isRtl() ? 'rtl' : 'ltr'}
       documentTitle={{formatter: () => t('common.appName')}}>
       <BottomSheetModalProvider>
-        <RootNavigator />
+        <CoverableView>
+          <RootNavigator />
+        </CoverableView>
       </BottomSheetModalProvider>
       <ToastHost />
     </NavigationContainer>

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {use} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Platform, Pressable, StyleSheet, View, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {AppText} from '../components/primitives/AppText';
@@ -15,6 +15,9 @@ import {useTheme} from '../theme/ThemeProvider';
 
 const TIMING = {duration: 300};
 const SELECTED_FLEX_GROW = 3;
+// iOS has no tab role. VoiceOver reads "Tab, 2 of 5" for the children of a `tabbar`.
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
 
 interface TabButtonProps {
   label: string;
@@ -75,7 +78,8 @@ export function FloatingTabBar({state, descriptors, navigation, iconByRoute}: Fl
       style={[styles.container, {paddingBottom}]}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}>
       <View
-        role="tablist"
+        {...TAB_LIST_ROLE}
+        collapsable={false}
         style={shadows.floating}
         className="h-[66px] flex-row rounded-full border border-border bg-surface p-[7px]">
         {state.routes.map((route, index) => (

@@ -7,8 +7,9 @@ export function HorizontalRow(props: ScrollViewProps) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      className="-mx-gutter shrink-0 grow-0"
-      contentContainerClassName="grow gap-2 px-gutter"
+      // A scroll view clips the `hitSlop` of its children, so the padding makes room for it.
+      className="-mx-gutter -my-0.5 shrink-0 grow-0"
+      contentContainerClassName="grow gap-2 px-gutter py-0.5"
       {...props}
     />
   );

@@ -1,12 +1,18 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import {type TextInstance, View} from 'react-native';
 
 import {AppText} from '../primitives/AppText';
 
-export function SectionHeader({title, action}: {title: string; action?: ReactNode}) {
+interface SectionHeaderProps {
+  title: string;
+  titleRef?: Ref<TextInstance>;
+  action?: ReactNode;
+}
+
+export function SectionHeader({title, titleRef, action}: SectionHeaderProps) {
   return (
     <View className="flex-row items-center gap-3">
-      <AppText role="heading" variant="heading" className="flex-1">
+      <AppText ref={titleRef} role="heading" variant="heading" className="flex-1">
         {title}
       </AppText>
       {action}

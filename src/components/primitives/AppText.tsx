@@ -1,4 +1,5 @@
-import {Text, type TextProps} from 'react-native';
+import type {Ref} from 'react';
+import {Text, type TextInstance, type TextProps} from 'react-native';
 
 import {getLanguage} from '../../i18n';
 import type {Language} from '../../services/generated/models';
@@ -10,8 +11,10 @@ import {
   MAX_FONT_SCALE,
   type TextVariant,
 } from '../../theme/typography';
+import {LiveText} from './LiveText';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
@@ -30,9 +33,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const {colors} = useTheme();
+  const Component = textProps['aria-live'] || textProps.role === 'alert' ? LiveText : Text;
 
   return (
-    <Text
+    <Component
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         getTextStyle(language, variant, weight),

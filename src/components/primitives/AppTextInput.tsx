@@ -1,6 +1,13 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {createContext, type Ref, use} from 'react';
-import {StyleSheet, TextInput, type TextInputInstance, type TextInputProps} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 
 import {getLanguage, isRtl} from '../../i18n';
 import {useTheme} from '../../theme/ThemeProvider';
@@ -21,6 +28,7 @@ export function AppTextInput({
   style,
   ...inputProps
 }: AppTextInputProps) {
+  const {t} = useTranslation();
   const {colors, scheme} = useTheme();
   const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const fontFamily = getFontFamily(direction === 'rtl' ? 'ar' : getLanguage(), 'Regular');
@@ -31,6 +39,10 @@ export function AppTextInput({
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accentFill}
+      // iOS takes the caret's colour from the selection. Android would draw it opaque.
+      selectionColor={Platform.OS === 'ios' ? colors.accentFill : undefined}
+      // A number pad on iOS gets a button for its missing return key, by default in English.
+      inputAccessoryViewButtonLabel={inputProps.enterKeyHint && t('common.done')}
       style={[styles.input, styles[direction], {fontFamily, color: colors.text}, style]}
       {...inputProps}
     />

@@ -5,17 +5,27 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type ReactNode, useState} from 'react';
+import {type PropsWithChildren, type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, type TextInstance, View} from 'react-native';
 
 import {useSafeBottomInset} from '../../hooks/layout/useBottomInset';
 import {useTopInset} from '../../hooks/layout/useTopInset';
 import {SectionHeader} from '../layout/SectionHeader';
 import {IsInSheetContext} from '../primitives/AppTextInput';
+import {CoverableView} from './CoverableView';
 import {useSheetPresentation} from './useSheetPresentation';
 
 const TALL_SNAP_POINTS = ['92%'];
+
+/** VoiceOver skips only the siblings of a modal view, so this one encloses the whole sheet. */
+function ModalContainer({children}: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const {t} = useTranslation();
@@ -27,7 +37,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       opacity={0.6}
       accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      accessibilityHint={t('common.closeHint')}
     />
   );
 }
@@ -66,14 +76,22 @@ export function Sheet({
   isTall = false,
   children,
 }: SheetProps) {
-  const {modalRef, handleDismiss} = useSheetPresentation(isOpen, onClose);
+  const {sheetId, modalRef, handleDismiss} = useSheetPresentation(isOpen, onClose);
+  const titleRef = useRef<TextInstance>(null);
   const topInset = useTopInset();
   const bottomInset = useSafeBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
 
+  function focusTitle(snapIndex: number) {
+    if (snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={topInset}
@@ -87,23 +105,24 @@ export function Sheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}>
       <IsInSheetContext value={true}>
-        <View
+        <CoverableView
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="flex-1">
+          onAccessibilityEscape={onClose}>
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}>
             <View
               className="gap-4 px-gutter pt-1"
               style={{paddingBottom: footer ? footerHeight + 8 : bottomInset}}>
-              <SectionHeader title={title} action={headerAction} />
+              <SectionHeader title={title} titleRef={titleRef} action={headerAction} />
               {children}
             </View>
           </BottomSheetScrollView>
@@ -115,8 +134,10 @@ export function Sheet({
               {footer}
             </View>
           )}
-        </View>
+        </CoverableView>
       </IsInSheetContext>
     </BottomSheetModal>
   );
 }
+
+const styles = StyleSheet.create({container: {pointerEvents: 'box-none'}});
