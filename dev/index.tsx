@@ -9,16 +9,19 @@ import {browserDeviceServices} from './device';
 import {NotificationShade} from './device/notifications';
 import {clearQueryCacheIfRequested} from './device/queryCache';
 import {installFontScale} from './fontScale';
+import {installKeyboard} from './keyboard';
 import {DevPanel} from './panel/DevPanel';
 import {DirectionRoot, patchReactNativeWeb} from './reactNativeWeb';
 import {installOfflineSwitch} from './switches';
 
 patchReactNativeWeb();
 installFontScale();
+installKeyboard();
 installOfflineSwitch();
 clearQueryCacheIfRequested();
 
-createRoot(document.getElementById('phone')!).render(
+// An error that the app's error boundary catches must still fail a test.
+createRoot(document.getElementById('phone')!, {onCaughtError: error => reportError(error)}).render(
   <DirectionRoot>
     <App apiUrl={API_URL} deviceServices={browserDeviceServices} />
     <NotificationShade />

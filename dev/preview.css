@@ -15,6 +15,14 @@ body {
 #phone :is(input, textarea) {
   outline: none;
 }
+/* The simulated keyboard. */
+#phone::after {
+  content: '';
+  position: absolute;
+  inset: auto 0 0;
+  height: var(--keyboard-height, 0);
+  background: #a9adb6;
+}
 .payment-frame {
   flex: 1;
   width: 100%;

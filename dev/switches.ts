@@ -10,6 +10,7 @@ export interface Switches {
   allowsCamera: boolean;
   allowsNotifications: boolean;
   allowsExactAlarms: boolean;
+  showsKeyboard: boolean;
 }
 
 /** The simulated conditions of the phone. They survive a restart of the preview. */
@@ -20,6 +21,7 @@ export const useSwitches = create(
       allowsCamera: true,
       allowsNotifications: true,
       allowsExactAlarms: true,
+      showsKeyboard: false,
     }),
     {name: 'dev.switches'},
   ),

@@ -1,7 +1,7 @@
 import {useIsRestoring} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {type ReactNode, useEffect, useState} from 'react';
-import {useColorScheme} from 'react-native';
+import {Appearance, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -29,6 +29,10 @@ export interface AppProps {
 function usePreferredScheme(): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = usePreferencesStore(state => state.theme);
+
+  // The system's own views, such as the share sheet and the photo picker, follow the override.
+  useEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
+
   return theme === 'system' ? systemScheme : theme;
 }
 

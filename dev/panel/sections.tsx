@@ -12,6 +12,7 @@ const SWITCH_LABELS: [keyof Switches, string][] = [
   ['allowsCamera', 'Camera permission'],
   ['allowsNotifications', 'Notification permission'],
   ['allowsExactAlarms', 'Exact alarm permission'],
+  ['showsKeyboard', 'On-screen keyboard'],
 ];
 
 const FONT_SCALES = [1, 1.3, 2];

@@ -1,6 +1,9 @@
 /** Controls the phone that the preview simulates. */
 import type {Page} from '@playwright/test';
 
+// The same height as in dev/keyboard.ts.
+export const KEYBOARD_HEIGHT = 300;
+
 /** Starts the app on the screen at `path`, signed in if `token` is given. */
 export async function openApp(page: Page, path = '/', token?: string) {
   if (token) {
@@ -22,6 +25,16 @@ export async function openLink(page: Page, path: string) {
     history.replaceState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
+}
+
+/** Makes a focused input open the preview's keyboard, from the next page load. */
+export async function simulateKeyboard(page: Page) {
+  await page.addInitScript(() =>
+    localStorage.setItem(
+      'dev.switches',
+      JSON.stringify({state: {showsKeyboard: true}, version: 0}),
+    ),
+  );
 }
 
 /** Makes every request to the server fail, as it does without a network. */

@@ -1,10 +1,25 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
+import {useKeyboardInset} from '../../hooks/layout/useBottomInset';
+import {useStatusBarStyle} from '../../hooks/layout/useStatusBarStyle';
 import {type Tone} from '../../theme/colors';
 import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
+import {useIsCoveredBySheet} from '../sheets/openSheets';
+
+/** Neither iOS nor an edge-to-edge Android window resizes for the keyboard. */
+function AboveKeyboard({children}: {children: ReactNode}) {
+  const keyboardInset = useKeyboardInset();
+  // While a sheet is open, the keyboard belongs to the sheet.
+  const paddingBottom = useIsCoveredBySheet() ? 0 : keyboardInset;
+
+  return (
+    <View className="flex-1" style={{paddingBottom}}>
+      {children}
+    </View>
+  );
+}
 
 interface ScreenProps {
   children: ReactNode;
@@ -17,12 +32,10 @@ interface ScreenProps {
 /** The root of every screen. It keeps content above the keyboard; a header adds the top inset. */
 export function Screen({children, glow = 'info', hasLightStatusBar = false}: ScreenProps) {
   const {scheme, colors} = useTheme();
-  const isFocused = useIsFocused();
-  const barStyle = hasLightStatusBar || scheme === 'dark' ? 'light-content' : 'dark-content';
+  useStatusBarStyle(hasLightStatusBar || scheme === 'dark' ? 'light' : 'dark');
 
   return (
     <View className="flex-1 bg-background">
-      {isFocused && <StatusBar barStyle={barStyle} />}
       {glow !== 'none' && (
         <View
           className="absolute h-72 w-full"
@@ -34,12 +47,7 @@ export function Screen({children, glow = 'info', hasLightStatusBar = false}: Scr
           }}
         />
       )}
-      {/* An edge-to-edge Android window does not resize for the keyboard, so it pads as iOS does. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard>{children}</AboveKeyboard>
     </View>
   );
 }
-
-const styles = StyleSheet.create({content: {flex: 1}});
