@@ -8,10 +8,9 @@
     <uses-permission android:name="android.permission.VIBRATE" />
     <!-- NetInfo declares this permission for Wi-Fi details, which the app does not read. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
-    <!-- Notifee's releases declare these for notification types that the app does not use. -->
+    <!-- Notifee declares these for features that the app does not use. -->
+    <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
 
     <!-- Only staff scan tickets, and they can type a code instead. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
