@@ -1,7 +1,7 @@
 import io
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from tests.support.images import encode_image, post_image
 from tests.support.requests import get_refusal, read_json
@@ -57,6 +57,38 @@ async def test_48_megapixel_photo_is_scaled_and_rotated(upload_and_fetch):
     image = await upload_and_fetch(encode_image(size=(8064, 6048), exif=build_rotation_exif()))
 
     assert image.size == (1200, 1600)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+async def test_orientation_is_applied(upload_and_fetch, orientation):
+    original = Image.new("RGB", (64, 32), "white")
+    original.paste("black", (0, 0, 16, 16))
+    original.getexif()[ExifTags.Base.Orientation] = orientation
+    output = io.BytesIO()
+    original.save(output, "PNG", exif=original.getexif())
+
+    image = await upload_and_fetch(output.getvalue())
+
+    assert image.tobytes() == ImageOps.exif_transpose(original).tobytes()
+
+
+async def test_photo_with_mistyped_exif_tag_is_rotated(upload_and_fetch):
+    exif = build_rotation_exif()
+    exif[ExifTags.Base.XResolution] = 72.0
+    rational_tag, text_tag = b"\x01\x1a\x00\x05", b"\x01\x1a\x00\x02"
+    content = encode_image(exif=exif.tobytes().replace(rational_tag, text_tag))
+
+    assert (await upload_and_fetch(content)).size == (20, 30)
+
+
+async def test_photo_with_truncated_exif_is_stored(upload_and_fetch):
+    content = encode_image(exif=build_rotation_exif().tobytes()[:10], dpi=(72, 72))
+
+    assert (await upload_and_fetch(content)).size == (30, 20)
+
+
+async def test_very_long_image_keeps_one_pixel_row(upload_and_fetch):
+    assert (await upload_and_fetch(encode_image(size=(5000, 1)))).size == (1600, 1)
 
 
 async def test_metadata_is_stripped(upload_and_fetch):
