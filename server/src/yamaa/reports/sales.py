@@ -1,6 +1,19 @@
 from operator import attrgetter
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Float, cast, func, select, text, tuple_
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Date,
+    Float,
+    Uuid,
+    cast,
+    func,
+    select,
+    text,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -19,6 +32,10 @@ from yamaa.reports.schemas import (
 from yamaa.reports.transactions import select_transactions
 
 TOP_ACTIVITY_COUNT = 5
+
+
+class ActivityTotals(SalesTotals):
+    activity_id: UUID
 
 
 def build_session_condition(period: ReportPeriod) -> ColumnElement[bool]:
@@ -49,16 +66,15 @@ async def get_attendance(db_session: AsyncSession, period: ReportPeriod) -> Atte
 
 
 async def list_top_activities(
-    db_session: AsyncSession, period: ReportPeriod
+    db_session: AsyncSession, period: ReportPeriod, activity_totals: list[ActivityTotals]
 ) -> list[ActivitySales]:
-    transactions = select_transactions(period).c
     sales = (
-        select(
-            transactions.activity_id,
-            func.sum(transactions.gross_fils - transactions.refund_fils).label("net_fils"),
+        func.unnest(
+            cast([totals.activity_id for totals in activity_totals], ARRAY(Uuid)),
+            cast([totals.net_fils for totals in activity_totals], ARRAY(BigInteger)),
         )
-        .group_by(transactions.activity_id)
-        .subquery()
+        .table_valued("activity_id", "net_fils")
+        .render_derived()
     )
     places = (
         select(
@@ -99,14 +115,14 @@ async def sum_pending_refunds(db_session: AsyncSession, period: ReportPeriod) ->
 
 
 async def list_sales_groups(db_session: AsyncSession, period: ReportPeriod) -> list[SalesTotals]:
-    """Return the totals of each day, method and category, and last those of the whole period.
+    """Return the totals of each day, method, category and activity, and last the period's.
 
     One statement reads one snapshot, so each breakdown adds up to the whole.
     """
     transactions = select_transactions(period)
     gross_fils, refund_fils = transactions.c.gross_fils, transactions.c.refund_fils
     day = cast(func.timezone(text("'Asia/Kuwait'"), transactions.c.occurred_at), Date).label("day")
-    dimensions = (day, transactions.c.method, Activity.category)
+    dimensions = (day, transactions.c.method, Activity.category, transactions.c.activity_id)
     rows = await db_session.execute(
         select(
             *dimensions,
@@ -130,6 +146,8 @@ async def list_sales_groups(db_session: AsyncSession, period: ReportPeriod) -> l
             groups.append(MethodSales.model_validate(row))
         elif row.is_category:
             groups.append(CategorySales.model_validate(row))
+        elif row.activity_id:
+            groups.append(ActivityTotals.model_validate(row))
         else:
             groups.append(SalesTotals.model_validate(row))
     return groups
@@ -139,6 +157,7 @@ async def build_report(db_session: AsyncSession, period: ReportPeriod) -> SalesR
     *groups, totals = await list_sales_groups(db_session, period)
     groups.sort(key=attrgetter("net_fils"), reverse=True)
     sales_by_day = {group.day: group for group in groups if isinstance(group, DaySales)}
+    activity_totals = [group for group in groups if isinstance(group, ActivityTotals)]
     return SalesReport(
         totals=totals,
         pending_refund_fils=await sum_pending_refunds(db_session, period),
@@ -146,5 +165,5 @@ async def build_report(db_session: AsyncSession, period: ReportPeriod) -> SalesR
         by_category=[group for group in groups if isinstance(group, CategorySales)],
         by_method=[group for group in groups if isinstance(group, MethodSales)],
         attendance=await get_attendance(db_session, period),
-        top_activities=await list_top_activities(db_session, period),
+        top_activities=await list_top_activities(db_session, period, activity_totals),
     )
