@@ -50,7 +50,8 @@ async def cancel_booking(
         extend_after_cancellation(ownership, current_time, is_by_user=is_by_user)
 
     refund_fils = 0
-    if payment := await attempts.lock_primary_payment(db_session, booking):
+    payments_by_id = await attempts.lock_item_payments(db_session, booking)
+    if payment := attempts.find_primary_payment(payments_by_id.values()):
         refunds.queue_refund(db_session, actor, payment, RefundReason(reason), current_time)
         refund_fils = payment.amount_fils
 

@@ -63,12 +63,12 @@ async def settle_capture(
         await holds.expire_holds_of_locked_session(
             db_session, item.session, current_time, item.package_ownership_id
         )
-    payment = await lock_row(db_session, Payment, payment.id)
-    primary_payment = await attempts.lock_primary_payment(db_session, item)
+    payments_by_id = await attempts.lock_item_payments(db_session, item)
+    payment = payments_by_id[payment.id]
     if not attempts.record_capture(payment, result, current_time):
         return
 
-    if primary_payment:
+    if attempts.find_primary_payment(payments_by_id.values()):
         refund_capture(db_session, item, payment, RefundReason.DUPLICATE_CAPTURE, current_time)
         return
     payment.is_primary = True

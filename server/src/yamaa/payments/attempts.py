@@ -1,5 +1,6 @@
 """State changes of a payment attempt. What a capture buys is decided in yamaa.checkout."""
 
+from collections.abc import Iterable
 from dataclasses import asdict
 from datetime import datetime, timedelta
 from functools import cache
@@ -148,16 +149,21 @@ def mark_voided(payment: Payment, current_time: datetime) -> None:
 
 
 @cache
-def select_primary_payment(item_column: str) -> Select[Payment]:
-    return select_for_update(Payment).filter_by(
-        is_primary=True, **{item_column: bindparam(item_column)}
-    )
+def select_item_payments(item_column: str) -> Select[Payment]:
+    is_for_item = getattr(Payment, item_column) == bindparam(item_column)
+    return select_for_update(Payment).where(is_for_item).order_by(Payment.id)
 
 
-async def lock_primary_payment(db_session: AsyncSession, item: PayableItem) -> Payment | None:
-    """Lock and return the first capture for the locked item, if it has one."""
+async def lock_item_payments(db_session: AsyncSession, item: PayableItem) -> dict[UUID, Payment]:
+    """Lock every attempt to pay for the locked item, and return them by id."""
     item_columns = build_item_columns(item)
-    return await db_session.scalar(select_primary_payment(*item_columns), item_columns)
+    payments = await db_session.scalars(select_item_payments(*item_columns), item_columns)
+    return {payment.id: payment for payment in payments}
+
+
+def find_primary_payment(payments: Iterable[Payment]) -> Payment | None:
+    """Return the first capture among the payments of one item."""
+    return next((payment for payment in payments if payment.is_primary), None)
 
 
 def matches_attempt(result: PaymentResult, payment: Payment) -> bool:
