@@ -123,6 +123,15 @@ it('requests the filters chosen in the sheet', async () => {
   });
 });
 
+it('marks a result count that reached its limit', async () => {
+  await renderHome();
+  fakeApi.onGet('/activities/count').reply(200, {count: 100});
+
+  await pressControl('button', 'Filters');
+
+  expect(await screen.findByRole('button', {name: 'Show 100+ activities'})).toBeOnTheScreen();
+});
+
 it('removes a filter with its chip', async () => {
   await renderHome();
   await pressControl('button', 'Filters');

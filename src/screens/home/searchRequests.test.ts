@@ -40,6 +40,13 @@ it('counts the results among all matches', async () => {
   expect(await countResults(FILTERS, ACTIVITY_IDS)).toBe(2);
 });
 
+it('stops counting at 100 results', async () => {
+  fakeApi.onGet('/activities/count').reply(200, {count: 60});
+
+  expect(await countResults(FILTERS, ACTIVITY_IDS)).toBe(100);
+  expect(fakeApi.history.get).toHaveLength(2);
+});
+
 it('sends no request for a search without matches', async () => {
   await fetchSearchPage(FILTERS, [], undefined);
 

@@ -7,6 +7,8 @@ import {selectListings} from './localFilters';
 
 // The server's limit for both `activityIds` and the page size.
 const BATCH_SIZE = 100;
+// An exact count would read every matching activity.
+export const MAX_RESULT_COUNT = 100;
 
 /** No batch is empty, which matters because the server reads an empty array as no filter. */
 function splitIntoBatches(activityIds: string[]) {
@@ -34,15 +36,19 @@ export async function fetchSearchPage(
   return {items: [], nextCursor: null};
 }
 
-/** Counts the activities that match `filters`, among `activityIds` if it is defined. */
+/** Counts, up to MAX_RESULT_COUNT, the matches of `filters`, among `activityIds` if defined. */
 export async function countResults(
   filters: ActivityFilters,
   activityIds: string[] | undefined,
   signal?: AbortSignal,
 ): Promise<number> {
-  const batches = activityIds ? splitIntoBatches(activityIds) : [undefined];
-  const responses = await Promise.all(
-    batches.map(batch => countActivities({...filters, activityIds: batch}, undefined, signal)),
-  );
-  return responses.reduce((total, {count}) => total + count, 0);
+  let resultCount = 0;
+  for (const batch of activityIds ? splitIntoBatches(activityIds) : [undefined]) {
+    const params = {...filters, activityIds: batch, limit: MAX_RESULT_COUNT};
+    resultCount += (await countActivities(params, undefined, signal)).count;
+    if (resultCount >= MAX_RESULT_COUNT) {
+      return MAX_RESULT_COUNT;
+    }
+  }
+  return resultCount;
 }

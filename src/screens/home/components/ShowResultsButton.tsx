@@ -5,7 +5,7 @@ import {Button} from '../../../components/controls/Button';
 import {getCountActivitiesQueryKey} from '../../../services/generated/catalog';
 import type {ActivityFilters} from '../../../store/filtersStore';
 import {type ActivitySearch, getMatchingIds} from '../hooks/useActivitySearch';
-import {countResults} from '../searchRequests';
+import {countResults, MAX_RESULT_COUNT} from '../searchRequests';
 
 interface ShowResultsButtonProps {
   filters: ActivityFilters;
@@ -26,6 +26,9 @@ export function ShowResultsButton({filters, search, onPress}: ShowResultsButtonP
   function getLabel() {
     if (count === undefined) {
       return t('home.filters.show');
+    }
+    if (count === MAX_RESULT_COUNT) {
+      return t('home.filters.showAtLeast', {minimum: count});
     }
     return count === 0 ? t('home.filters.noResults') : t('home.filters.showCount', {count});
   }
