@@ -22,6 +22,14 @@ async function signOut(page: Page) {
   await expect(page.getByRole('tablist')).toBeHidden();
 }
 
+async function addCoach(page: Page) {
+  await pressButton(page, 'New coach');
+  await fillField(page, 'Name in English', 'Fahad');
+  await fillField(page, 'Name in Arabic', 'فهد');
+  await page.getByRole('checkbox', {name: 'Boxing'}).click();
+  await pressButton(page, 'Save');
+}
+
 test('a participant sees the activity that staff published from an empty database', async ({
   api,
   page,
@@ -87,11 +95,7 @@ test('a participant sees the coach that staff added', async ({api, page}) => {
   await openApp(page, '/staff/catalog', (await createStaffUser(api)).token);
   await page.getByRole('tab', {name: 'Coaches'}).click();
 
-  await pressButton(page, 'New coach');
-  await fillField(page, 'Name in English', 'Fahad');
-  await fillField(page, 'Name in Arabic', 'فهد');
-  await page.getByRole('checkbox', {name: 'Boxing'}).click();
-  await pressButton(page, 'Save');
+  await addCoach(page);
   await expect(page.getByRole('button', {name: 'Fahad'})).toBeVisible();
 
   await openApp(page, '/coaches', (await createUser(api)).token);
@@ -126,6 +130,29 @@ test('staff make a user a coach with a profile', async ({api, page}) => {
     api.get(`/staff/coaches/${coach.id}`, {headers: buildHeaders(staff.token)}),
   );
   expect(linkedCoach.userId).toBe(user.id);
+});
+
+test('the role sheet keeps its choice while a coach profile is created', async ({api, page}) => {
+  await createUser(api);
+  await openApp(page, '/staff/users', (await createStaffUser(api)).token);
+  await pressButton(page, /Noura/);
+  await page.getByRole('radio', {name: /^Coach Leads/}).click();
+
+  await pressButton(page, /^Coach profile:/);
+  await addCoach(page);
+
+  await expect(page.getByRole('radio', {name: /^Coach Leads/})).toBeChecked();
+});
+
+test('a coach created from the activity editor can be chosen there', async ({api, page}) => {
+  await openApp(page, '/staff/activity-editor', (await createStaffUser(api)).token);
+  await pressButton(page, /^Coach:/);
+  await addCoach(page);
+
+  await pressButton(page, /^Coach:/);
+  await page.getByRole('radio', {name: 'Fahad'}).click();
+
+  await expect(page.getByRole('button', {name: 'Coach: Fahad'})).toBeVisible();
 });
 
 test('a session shows a new booking live', async ({api, page}) => {

@@ -2,6 +2,7 @@ import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, failRequests, openApp, stallRequests} from '../support/phone';
 import {choosePhotos} from '../support/photos';
 import {createUser, findListing, readJson} from '../support/server';
+import {closeSheet, openSheet} from '../support/sheets';
 
 test.use({demoData: true});
 
@@ -49,10 +50,14 @@ test('existing activity', async ({api, apiUrl, page, saveScreenshot, t}) => {
   await page
     .getByLabel(t('catalogEditor.labelIn.en', {label: t('catalogEditor.activity.title')}))
     .fill('Padel by the sea at dusk'.padEnd(120, ' and under the lights'));
-  for (const section of ['about', 'details', 'where']) {
+  for (const section of ['about', 'details', 'whoCanJoin', 'where']) {
     await scrollToHeading(page, t(`catalogEditor.activity.${section}`));
     await saveScreenshot(`editors/activity-${section}`);
   }
+
+  await openSheet(page, `${t('catalogEditor.activity.coach')}:`);
+  await saveScreenshot('editors/activity-coach-sheet');
+  await closeSheet(page);
 
   const pinInput = page.getByRole('textbox', {name: t('catalogEditor.pin.label')});
   await pinInput.fill('48.0766, 29.3389');

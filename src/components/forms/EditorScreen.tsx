@@ -57,7 +57,7 @@ interface EditorScreenProps<Values extends FieldValues, Output, Result> {
 /** The props of a component that creates a form and renders it in an EditorScreen. */
 export interface EditorProps<Values extends FieldValues, Output, Result> extends Pick<
   EditorScreenProps<Values, Output, Result>,
-  'title' | 'submitLabel' | 'confirmation' | 'saveValues' | 'onSaved' | 'onReload'
+  'title' | 'headerAction' | 'submitLabel' | 'confirmation' | 'saveValues' | 'onSaved' | 'onReload'
 > {
   defaultValues: Values;
 }

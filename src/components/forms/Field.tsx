@@ -20,6 +20,8 @@ export function FieldError({message}: {message: string}) {
 
 export interface FieldProps {
   label: string;
+  /** For a control whose purpose a heading or a shared label already shows. */
+  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
   className?: string;
@@ -28,6 +30,7 @@ export interface FieldProps {
 /** The label above a control, and its error or hint below. */
 export function Field({
   label,
+  isLabelHidden = false,
   hint,
   error,
   className,
@@ -35,7 +38,7 @@ export function Field({
 }: FieldProps & {children: ReactNode}) {
   return (
     <View className={clsx('gap-2', className)}>
-      <AppText variant="label">{label}</AppText>
+      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       {children}
       {error !== undefined && <FieldError message={error} />}
       {hint !== undefined && error === undefined && (

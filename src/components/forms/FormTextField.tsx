@@ -10,7 +10,7 @@ import {Field, type FieldProps} from './Field';
 import {OutlinedInput, type OutlinedInputProps} from './OutlinedInput';
 
 interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Pick<FieldProps, 'label' | 'hint'>, OutlinedInputProps {
+  extends Pick<FieldProps, 'label' | 'isLabelHidden' | 'hint'>, OutlinedInputProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | undefined>;
   /** Other fields to validate whenever this one is validated. */
@@ -23,6 +23,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   deps,
   label,
+  isLabelHidden,
   hint,
   className,
   onBlur,
@@ -31,7 +32,12 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {field, fieldState} = useController({control, name, rules: {deps}});
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={fieldState.error?.message}
+      className={className}>
       <OutlinedInput
         ref={field.ref}
         aria-label={label}

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../theme/ThemeProvider';
@@ -22,6 +22,8 @@ export function useInputBorderStyle(isFocused: boolean, isInvalid: boolean) {
 export interface OutlinedInputProps extends AppTextInputProps {
   isInvalid?: boolean;
   icon?: IconName;
+  /** Shown before the value, in place of an icon. */
+  leading?: ReactNode;
   /** A unit after the value, such as "KWD". */
   suffix?: string;
 }
@@ -29,6 +31,7 @@ export interface OutlinedInputProps extends AppTextInputProps {
 export function OutlinedInput({
   isInvalid = false,
   icon,
+  leading,
   suffix,
   onFocus,
   onBlur,
@@ -42,10 +45,11 @@ export function OutlinedInput({
     <View
       style={borderStyle}
       className={clsx(
-        'flex-row items-center gap-2.5 rounded-input border bg-surface px-4',
-        inputProps.multiline ? 'min-h-32 py-3' : 'min-h-control',
+        'flex-row gap-2.5 rounded-input border bg-surface px-4',
+        inputProps.multiline ? 'min-h-32 items-start py-3' : 'min-h-control items-center',
       )}>
       {icon && <Icon name={icon} color="textSecondary" />}
+      {leading}
       <AppTextInput
         style={[inputProps.multiline && styles.multiline, style]}
         onFocus={event => {

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {IconButton} from '../../components/controls/IconButton';
 import {showToast} from '../../components/feedback/toast';
 import {EditorLoader} from '../../components/forms/EditorLoader';
 import type {RootStackScreenProps} from '../../navigation/types';
@@ -9,6 +11,7 @@ import {CoachEditor} from './components/CoachEditor';
 
 function ExistingCoachEditor({coachId, onSaved}: {coachId: string; onSaved: () => void}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const query = useGetStaffCoach(coachId);
   const title = t('catalogEditor.coach.editTitle');
 
@@ -19,6 +22,13 @@ function ExistingCoachEditor({coachId, onSaved}: {coachId: string; onSaved: () =
       renderEditor={(coach, reload) => (
         <CoachEditor
           title={title}
+          headerAction={
+            <IconButton
+              icon="eye"
+              label={t('staff.activity.preview')}
+              onPress={() => navigation.navigate('CoachProfile', {coachId})}
+            />
+          }
           defaultValues={getCoachValues(coach)}
           saveValues={input => updateCoach(coachId, {...input, version: coach.version})}
           onSaved={onSaved}

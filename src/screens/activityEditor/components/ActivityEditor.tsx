@@ -25,7 +25,7 @@ export function ActivityEditor({
       form={form}
       formFieldByRequestField={{images: 'photos', lat: 'pin', lng: 'pin'}}>
       <PhotosField control={form.control} />
-      <FormSection title={t('catalogEditor.activity.about')}>
+      <FormSection title={t('catalogEditor.activity.about')} icon="edit" tone="accent">
         <BilingualFields name="title" label={t('catalogEditor.activity.title')} />
         <BilingualFields name="desc" label={t('catalogEditor.activity.description')} isMultiline />
       </FormSection>

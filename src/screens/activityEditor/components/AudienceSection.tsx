@@ -1,35 +1,41 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Chip} from '../../../components/controls/Chip';
 import {FormField} from '../../../components/forms/FormField';
 import {FormSection} from '../../../components/forms/FormSection';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {TileGroup} from '../../../components/forms/TileGroup';
+import {type IconName} from '../../../components/primitives/icons';
 import {Audience} from '../../../services/generated/models';
-import type {ActivityFieldsProps} from '../activityForm';
+import {type Tone} from '../../../theme/colors';
+import {type ActivityFieldsProps} from '../activityForm';
+const APPEARANCE_BY_AUDIENCE: Record<Audience, {icon: IconName; tone: Tone}> = {
+  all: {icon: 'people', tone: 'brand'},
+  women: {icon: 'woman', tone: 'danger'},
+  men: {icon: 'man', tone: 'info'},
+};
 
 export function AudienceSection({control}: ActivityFieldsProps) {
   const {t} = useTranslation();
   const audienceLabel = t('catalogEditor.activity.audience');
 
   return (
-    <FormSection title={t('catalogEditor.activity.whoCanJoin')}>
+    <FormSection title={t('catalogEditor.activity.whoCanJoin')} icon="people" tone="warning">
       <FormField
         control={control}
         name="audience"
         label={audienceLabel}
+        isLabelHidden
         renderControl={({value, onChange}) => (
-          <View role="radiogroup" aria-label={audienceLabel} className="flex-row flex-wrap gap-2">
-            {Object.values(Audience).map(audience => (
-              <Chip
-                key={audience}
-                role="radio"
-                label={t(`audiences.${audience}`)}
-                isSelected={audience === value}
-                onPress={() => onChange(audience)}
-              />
-            ))}
-          </View>
+          <TileGroup
+            label={audienceLabel}
+            options={Object.values(Audience).map(audience => ({
+              ...APPEARANCE_BY_AUDIENCE[audience],
+              value: audience,
+              label: t(`audiences.${audience}`),
+            }))}
+            selectedValues={[value]}
+            onSelect={onChange}
+          />
         )}
       />
       <FormTextField

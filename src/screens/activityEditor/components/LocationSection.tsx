@@ -24,7 +24,7 @@ export function LocationSection({control}: ActivityFieldsProps) {
   const areaLabel = t('catalogEditor.activity.area');
 
   return (
-    <FormSection title={t('catalogEditor.activity.where')}>
+    <FormSection title={t('catalogEditor.activity.where')} icon="location" tone="info">
       <FormField
         control={control}
         name="areaId"

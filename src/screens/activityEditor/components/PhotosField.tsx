@@ -1,37 +1,50 @@
-import clsx from 'clsx';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ActivityCover} from '../../../components/activity/ActivityCover';
 import {FormField} from '../../../components/forms/FormField';
 import {UploadFailure} from '../../../components/photos/UploadFailure';
 import {AppText} from '../../../components/primitives/AppText';
+import {Icon} from '../../../components/primitives/Icon';
 import {IconTile} from '../../../components/primitives/IconTile';
 import {Touchable} from '../../../components/primitives/Touchable';
 import {usePhotoUploads} from '../../../hooks/photos/usePhotoUploads';
-import type {ActivityFieldsProps} from '../activityForm';
+import {type ActivityFieldsProps, type ActivityValues, canHaveSport} from '../activityForm';
 import {PhotoTile} from './PhotoTile';
 
 const MAX_PHOTO_COUNT = 8;
 
-function AddPhotosTile({isLarge, onPress}: {isLarge: boolean; onPress: () => void}) {
+/** The cover that participants see until the activity has a photo. */
+function DefaultCoverTile({onPress}: {onPress: () => void}) {
   const {t} = useTranslation();
-  const label = t('catalogEditor.photos.add');
+  const {control} = useFormContext<ActivityValues>();
+  const [category, sport] = useWatch({control, name: ['category', 'sport']});
 
   return (
-    <View className={clsx('p-1', isLarge ? 'w-full' : 'w-1/4')}>
+    <Touchable onPress={onPress}>
+      <ActivityCover
+        activity={{category, sport: canHaveSport(category) ? sport : null, images: []}}
+        className="h-44 items-end justify-end rounded-card p-3">
+        <View className="min-h-11 flex-row items-center gap-2 rounded-full bg-surface px-4">
+          <Icon name="imageAdd" size={18} color="accent" isFilled />
+          <AppText variant="label">{t('catalogEditor.photos.add')}</AppText>
+        </View>
+      </ActivityCover>
+    </Touchable>
+  );
+}
+
+function AddPhotosTile({onPress}: {onPress: () => void}) {
+  const {t} = useTranslation();
+
+  return (
+    <View className="w-1/4 p-1">
       <Touchable
-        aria-label={label}
+        aria-label={t('catalogEditor.photos.add')}
         onPress={onPress}
-        className={clsx(
-          'items-center justify-center gap-2 border border-dashed border-outline bg-surface',
-          isLarge ? 'h-36 rounded-card' : 'h-20 rounded-input',
-        )}>
-        <IconTile icon="imageAdd" tone="accent" size={isLarge ? 56 : 40} />
-        {isLarge && (
-          <AppText variant="label" color="accent">
-            {label}
-          </AppText>
-        )}
+        className="h-20 items-center justify-center rounded-input border border-dashed border-outline bg-surface">
+        <IconTile icon="imageAdd" tone="accent" size={40} />
       </Touchable>
     </View>
   );
@@ -42,6 +55,9 @@ function PhotoGrid() {
   const {photos, uploadByPhotoId, addPhotos, retryUpload, movePhoto, removePhoto} =
     usePhotoUploads();
 
+  if (photos.length === 0) {
+    return <DefaultCoverTile onPress={() => addPhotos(MAX_PHOTO_COUNT)} />;
+  }
   return (
     <>
       <View className="-m-1 flex-row flex-wrap">
@@ -57,7 +73,7 @@ function PhotoGrid() {
           />
         ))}
         {photos.length < MAX_PHOTO_COUNT && (
-          <AddPhotosTile isLarge={photos.length === 0} onPress={() => addPhotos(MAX_PHOTO_COUNT)} />
+          <AddPhotosTile onPress={() => addPhotos(MAX_PHOTO_COUNT)} />
         )}
       </View>
       {photos.map((photo, index) => (
@@ -74,13 +90,17 @@ function PhotoGrid() {
 
 export function PhotosField({control}: ActivityFieldsProps) {
   const {t} = useTranslation();
+  const hasPhotos = useWatch({control, name: 'photos'}).length > 0;
 
   return (
     <FormField
       control={control}
       name="photos"
       label={t('catalogEditor.photos.label')}
-      hint={t('catalogEditor.photos.hint', {maxCount: MAX_PHOTO_COUNT})}
+      isLabelHidden
+      hint={t(`catalogEditor.photos.${hasPhotos ? 'hint' : 'defaultCoverHint'}`, {
+        maxCount: MAX_PHOTO_COUNT,
+      })}
       renderControl={() => <PhotoGrid />}
     />
   );

@@ -29,13 +29,14 @@ export function CoachEditor({
         control={form.control}
         name="photos"
         label={t('catalogEditor.coach.photo')}
+        isLabelHidden
         renderControl={() => <PortraitPicker />}
       />
-      <FormSection title={t('catalogEditor.coach.about')}>
+      <FormSection title={t('catalogEditor.coach.about')} icon="user" tone="accent">
         <BilingualFields name="name" label={t('catalogEditor.coach.name')} />
         <BilingualFields name="bio" label={t('catalogEditor.coach.bio')} isMultiline />
       </FormSection>
-      <FormSection title={t('catalogEditor.coach.specialties')}>
+      <FormSection title={t('catalogEditor.coach.specialties')} icon="trophy" tone="brand">
         <ChipGroup label={t('catalogEditor.coach.specialtiesHint')}>
           {Object.values(Specialty).map(specialty => (
             <Chip

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {Button} from '../../../components/controls/Button';
 import {TextButton} from '../../../components/controls/TextButton';
-import {Card} from '../../../components/layout/Card';
+import {GradientCard} from '../../../components/layout/GradientCard';
 import {PhotoPreview} from '../../../components/photos/PhotoPreview';
 import {UploadFailure} from '../../../components/photos/UploadFailure';
 import {IconTile} from '../../../components/primitives/IconTile';
@@ -17,7 +17,7 @@ export function PortraitPicker() {
 
   return (
     <>
-      <Card className="items-center gap-3 p-4">
+      <GradientCard startTone="accent" endTone="brand" className="items-center gap-3 p-4">
         {photo ? (
           <PhotoPreview photo={photo} upload={upload} className="h-24 w-24 rounded-full" />
         ) : (
@@ -39,7 +39,7 @@ export function PortraitPicker() {
             />
           )}
         </View>
-      </Card>
+      </GradientCard>
       {photo && <UploadFailure upload={upload} onRetry={() => retryUpload(photo.id)} />}
     </>
   );

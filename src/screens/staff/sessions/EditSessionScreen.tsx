@@ -3,51 +3,28 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../../components/feedback/Banner';
 import {showToast} from '../../../components/feedback/toast';
 import {EditorLoader} from '../../../components/forms/EditorLoader';
 import {EditorScreen} from '../../../components/forms/EditorScreen';
-import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import type {StaffSession} from '../../../services/generated/models';
 import {updateSession, useGetStaffSession} from '../../../services/generated/staff';
-import {getKuwaitDay, getKuwaitParts} from '../../../utils/kuwaitTime';
-import {formatDinars} from '../../../utils/money';
-import {buildTimeOfDay} from '../../../utils/timeOfDay';
 import {SalesFields} from './components/SalesFields';
 import {SessionActivityCard} from './components/SessionActivityCard';
 import {TimeChange} from './components/TimeChange';
 import {TimeFields} from './components/TimeFields';
 import {TournamentFields} from './components/TournamentFields';
 import {hasBookings} from './sessionCounts';
-import {
-  NO_REPEAT,
-  type SessionForm,
-  type SessionFormOutput,
-  type SessionFormValues,
-  sessionSchema,
-} from './sessionSchema';
-import {buildTournamentValues} from './tournamentSchema';
+import {type SessionForm, type SessionFormOutput, sessionSchema} from './sessionSchema';
+import {getSessionValues} from './sessionValues';
 
 const TIME_FIELDS = ['day', 'time', 'durationMin'] as const;
-
-function buildFormValues(session: StaffSession): SessionFormValues {
-  return {
-    day: getKuwaitDay(session.startsAt),
-    time: buildTimeOfDay(getKuwaitParts(session.startsAt)),
-    durationMin: String(session.durationMin),
-    capacity: String(session.capacity),
-    priceFils: formatDinars(session.priceFils),
-    tournament: session.tournament ? buildTournamentValues(session.tournament) : undefined,
-    repeat: NO_REPEAT,
-  };
-}
 
 function EditSessionForm({session, onReload}: {session: StaffSession; onReload: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hasBookers = hasBookings(session);
-  const defaultValues = buildFormValues(session);
+  const defaultValues = getSessionValues(session);
   const form: SessionForm = useForm({
     resolver: zodResolver(sessionSchema),
     defaultValues,
@@ -89,9 +66,7 @@ function EditSessionForm({session, onReload}: {session: StaffSession; onReload: 
       onSaved={finishEdit}
       onReload={onReload}>
       <SessionActivityCard activity={session.activity} />
-      <SectionHeader title={t('staff.session.timeSection')} />
-      {hasBookers && <Banner tone="info" icon="bell" message={t('staff.session.move.notice')} />}
-      <TimeFields form={form} />
+      <TimeFields form={form} hasSales={hasBookers} />
       {session.tournament ? (
         <TournamentFields form={form} hasSales={hasBookers} />
       ) : (

@@ -10,11 +10,21 @@ import {
   STAFF_USER,
 } from '../../../testing/staffBuilders';
 
+const ACTIVITY_URL = '/staff/activities/activity-1';
 const SESSION_URL = '/staff/sessions/session-1';
 
 async function renderEditSession(session = buildStaffSession()) {
   fakeApi.onGet(SESSION_URL).reply(200, session);
   await renderApp('EditSession', {sessionId: session.id}, {user: STAFF_USER});
+  await screen.findByLabelText('Price');
+}
+
+async function renderNewSession({upcoming = [], ended = []} = {}) {
+  fakeApi.onGet(ACTIVITY_URL).reply(200, buildStaffActivity());
+  fakeApi
+    .onGet(`${ACTIVITY_URL}/sessions`)
+    .reply(({params}) => [200, {items: params.ended ? ended : upcoming, nextCursor: null}]);
+  await renderApp('NewSession', {activityId: 'activity-1', day: '2027-01-22'}, {user: STAFF_USER});
   await screen.findByLabelText('Price');
 }
 
@@ -88,9 +98,18 @@ it('saves over the latest version after an edit conflict', async () => {
   expect(getRequestBodies('put', SESSION_URL)[1]).toMatchObject({version: 2, capacity: 12});
 });
 
+it.each(['upcoming', 'ended'])('prefills a new session from an %s one', async period => {
+  await renderNewSession({[period]: [buildStaffSession()]});
+
+  await pressSave();
+
+  expect(getRequestBodies('post', '/staff/sessions')).toMatchObject([
+    {day: '2027-01-22', time: '19:30', durationMin: 90, capacity: 8, priceFils: 5000},
+  ]);
+});
+
 it('requires a weekday for a weekly repeat', async () => {
-  fakeApi.onGet('/staff/activities/activity-1').reply(200, buildStaffActivity());
-  await renderApp('NewSession', {activityId: 'activity-1', day: '2027-01-15'}, {user: STAFF_USER});
+  await renderNewSession();
 
   await userEvent.press(await screen.findByRole('switch', {name: /Repeat weekly/}));
   await userEvent.press(screen.getByRole('checkbox', {name: 'Friday', checked: true}));

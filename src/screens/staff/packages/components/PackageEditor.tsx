@@ -1,18 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Chip} from '../../../../components/controls/Chip';
-import {SegmentedControl} from '../../../../components/controls/SegmentedControl';
 import {ToggleRow} from '../../../../components/controls/ToggleRow';
 import {BilingualFields} from '../../../../components/forms/BilingualFields';
+import {listCategoryOptions} from '../../../../components/forms/categoryOptions';
 import {type EditorProps, EditorScreen} from '../../../../components/forms/EditorScreen';
+import {FieldRow} from '../../../../components/forms/FieldRow';
 import {FormField} from '../../../../components/forms/FormField';
 import {FormSection} from '../../../../components/forms/FormSection';
 import {FormTextField} from '../../../../components/forms/FormTextField';
+import {TileGroup} from '../../../../components/forms/TileGroup';
+import {APPEARANCE_BY_PACKAGE_TYPE} from '../../../../components/packages/PackageIcon';
 import {
-  Category,
   type PackageInput,
   type PackageResponse,
   PackageType,
@@ -37,28 +37,30 @@ export function PackageEditor({
 
   return (
     <EditorScreen {...screenProps} form={form}>
-      <FormSection title={t('catalogEditor.package.about')}>
+      <FormSection title={t('catalogEditor.package.about')} icon="edit" tone="accent">
         <BilingualFields name="name" label={t('catalogEditor.package.name')} />
       </FormSection>
-      <FormSection title={t('catalogEditor.package.benefit')}>
+      <FormSection title={t('catalogEditor.package.benefit')} icon="gift" tone="info">
         <FormField
           control={control}
           name="type"
           label={typeLabel}
+          isLabelHidden
           hint={t(`catalogEditor.package.typeHints.${type}`)}
           renderControl={({value, onChange}) => (
-            <SegmentedControl
+            <TileGroup
               label={typeLabel}
               options={Object.values(PackageType).map(option => ({
+                ...APPEARANCE_BY_PACKAGE_TYPE[option],
                 value: option,
                 label: t(`packages.types.${option}`),
               }))}
-              value={value}
-              onChange={onChange}
+              selectedValues={[value]}
+              onSelect={onChange}
             />
           )}
         />
-        <View className="flex-row gap-3">
+        <FieldRow>
           <FormTextField
             key={benefitField}
             control={control}
@@ -66,7 +68,6 @@ export function PackageEditor({
             label={t(`catalogEditor.package.${benefitField}`)}
             suffix={type === 'membership' ? '%' : undefined}
             inputMode="numeric"
-            className="flex-1"
           />
           <FormTextField
             control={control}
@@ -74,29 +75,24 @@ export function PackageEditor({
             label={t('catalogEditor.package.validDays')}
             suffix={t('catalogEditor.package.dayUnit')}
             inputMode="numeric"
-            className="flex-1"
           />
-        </View>
+        </FieldRow>
         <FormField
           control={control}
           name="categories"
           label={categoriesLabel}
           renderControl={({value, onChange}) => (
-            <View role="group" aria-label={categoriesLabel} className="flex-row flex-wrap gap-2">
-              {Object.values(Category).map(category => (
-                <Chip
-                  key={category}
-                  role="checkbox"
-                  label={t(`categories.${category}`)}
-                  isSelected={value.includes(category)}
-                  onPress={() => onChange(toggleItem(value, category))}
-                />
-              ))}
-            </View>
+            <TileGroup
+              role="checkbox"
+              label={categoriesLabel}
+              options={listCategoryOptions()}
+              selectedValues={value}
+              onSelect={category => onChange(toggleItem(value, category))}
+            />
           )}
         />
       </FormSection>
-      <FormSection title={t('catalogEditor.package.sale')}>
+      <FormSection title={t('catalogEditor.package.sale')} icon="card" tone="brand">
         <FormTextField
           control={control}
           name="priceFils"

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
+import {FieldRow} from '../../../../components/forms/FieldRow';
+import {FormSection} from '../../../../components/forms/FormSection';
 import {FormTextField} from '../../../../components/forms/FormTextField';
-import {SectionHeader} from '../../../../components/layout/SectionHeader';
 import type {SessionForm} from '../sessionSchema';
 
 /** The capacity and price. `takenCount` is the number of places that are booked or held. */
@@ -11,9 +11,8 @@ export function SalesFields({form, takenCount = 0}: {form: SessionForm; takenCou
   const hasSales = takenCount > 0;
 
   return (
-    <>
-      <SectionHeader title={t('staff.session.salesSection')} />
-      <View className="flex-row gap-3">
+    <FormSection title={t('staff.session.salesSection')} icon="ticket" tone="brand">
+      <FieldRow>
         <FormTextField
           control={form.control}
           name="capacity"
@@ -21,7 +20,6 @@ export function SalesFields({form, takenCount = 0}: {form: SessionForm; takenCou
           hint={hasSales ? t('staff.session.minimumCapacity', {takenCount}) : undefined}
           icon="people"
           inputMode="numeric"
-          className="flex-1"
         />
         <FormTextField
           control={form.control}
@@ -30,9 +28,8 @@ export function SalesFields({form, takenCount = 0}: {form: SessionForm; takenCou
           hint={t(hasSales ? 'staff.session.newPriceHint' : 'staff.session.priceHint')}
           suffix={t('staff.session.currency')}
           inputMode="decimal"
-          className="flex-1"
         />
-      </View>
-    </>
+      </FieldRow>
+    </FormSection>
   );
 }

@@ -1,9 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Chip} from '../../../../components/controls/Chip';
+import {Banner} from '../../../../components/feedback/Banner';
+import {FieldRow} from '../../../../components/forms/FieldRow';
 import {FormField} from '../../../../components/forms/FormField';
+import {FormSection} from '../../../../components/forms/FormSection';
 import {FormTextField} from '../../../../components/forms/FormTextField';
 import {PickerButton} from '../../../../components/forms/PickerButton';
 import {HorizontalRow} from '../../../../components/layout/HorizontalRow';
@@ -16,7 +18,7 @@ import {DayField} from './DayField';
 
 const COMMON_DURATIONS_MIN = [45, 60, 90, 120, 180, 240];
 
-export function TimeFields({form}: {form: SessionForm}) {
+export function TimeFields({form, hasSales = false}: {form: SessionForm; hasSales?: boolean}) {
   const {t} = useTranslation();
   const {control} = form;
   const timeSheet = useSheet();
@@ -24,18 +26,17 @@ export function TimeFields({form}: {form: SessionForm}) {
   const timeLabel = t('staff.session.startTime');
 
   return (
-    <>
+    <FormSection title={t('staff.session.timeSection')} icon="calendar" tone="info">
+      {hasSales && <Banner tone="info" icon="bell" message={t('staff.session.move.notice')} />}
       <DayField form={form} name="day" label={t('staff.session.date')} />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormField
           control={control}
           name="time"
           label={timeLabel}
-          className="min-w-40 flex-1"
           renderControl={({value, onChange, isInvalid}) => (
             <>
               <PickerButton
-                icon="clock"
                 label={timeLabel}
                 value={formatTime(convertToInstant(value))}
                 placeholder={t('editor.choose')}
@@ -52,9 +53,8 @@ export function TimeFields({form}: {form: SessionForm}) {
           label={t('staff.session.duration')}
           suffix={t('staff.session.minuteUnit')}
           inputMode="numeric"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <HorizontalRow>
         {COMMON_DURATIONS_MIN.map(durationMin => (
           <Chip
@@ -70,6 +70,6 @@ export function TimeFields({form}: {form: SessionForm}) {
           />
         ))}
       </HorizontalRow>
-    </>
+    </FormSection>
   );
 }

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {APPEARANCE_BY_ROLE} from '../../../../components/activity/roles';
 import {ToggleRow} from '../../../../components/controls/ToggleRow';
 import {Banner} from '../../../../components/feedback/Banner';
+import {FieldRow} from '../../../../components/forms/FieldRow';
 import {FormTextField} from '../../../../components/forms/FormTextField';
 import {Card, Divider} from '../../../../components/layout/Card';
 import {SectionHeader} from '../../../../components/layout/SectionHeader';
@@ -67,22 +67,20 @@ export function TournamentFields({
       <SectionHeader title={t('staff.tournament.section')} />
       {hasSales && <Banner tone="info" icon="info" message={t('staff.tournament.salesNotice')} />}
       <RoleCard form={form} kind="team">
-        <View className="flex-row gap-3">
+        <FieldRow>
           <FormTextField
             {...integerProps}
             name="tournament.teamMin"
             deps={['tournament.teamMax']}
             label={t('staff.tournament.teamMin')}
             hint={t('staff.tournament.teamSizeHint')}
-            className="flex-1"
           />
           <FormTextField
             {...integerProps}
             name="tournament.teamMax"
             label={t('staff.tournament.teamMax')}
-            className="flex-1"
           />
-        </View>
+        </FieldRow>
         <FormTextField
           {...integerProps}
           name="tournament.maxTeams"
@@ -98,13 +96,15 @@ export function TournamentFields({
           hint={t('staff.tournament.maxSupportersHint')}
         />
       </RoleCard>
-      <FormTextField
-        {...integerProps}
-        name="capacity"
-        icon="people"
-        label={t('staff.session.capacity')}
-        hint={t('staff.tournament.capacityHint')}
-      />
+      <Card className="p-4">
+        <FormTextField
+          {...integerProps}
+          name="capacity"
+          icon="people"
+          label={t('staff.session.capacity')}
+          hint={t('staff.tournament.capacityHint')}
+        />
+      </Card>
     </>
   );
 }

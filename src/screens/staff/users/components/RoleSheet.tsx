@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,19 +10,21 @@ import {Banner} from '../../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../../components/feedback/ErrorBanner';
 import {OfflineBanner} from '../../../../components/feedback/OfflineBanner';
 import {showToast} from '../../../../components/feedback/toast';
+import {CoachPicker} from '../../../../components/forms/CoachPicker';
+import {Field} from '../../../../components/forms/Field';
 import {AppText} from '../../../../components/primitives/AppText';
 import {Sheet, type SheetControlProps} from '../../../../components/sheets/Sheet';
 import {useAccount} from '../../../../hooks/auth/useAccount';
 import {useIsOffline} from '../../../../hooks/connectivity/useIsOffline';
 import {type ManagedUser, Role} from '../../../../services/generated/models';
 import {useUpdateUserRole} from '../../../../services/generated/roles';
-import {CoachLinkField} from './CoachLinkField';
 import {UserRow} from './UserRow';
 
 /** Edits the role and coach link of `user`. Its state starts from `user` when it mounts. */
 export function RoleSheet({user, ...sheetProps}: SheetControlProps & {user: ManagedUser}) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
+  const isScreenFocused = useIsFocused();
   const isOffline = useIsOffline();
   const {data: account} = useAccount();
   const [role, setRole] = useState(user.role);
@@ -34,6 +37,7 @@ export function RoleSheet({user, ...sheetProps}: SheetControlProps & {user: Mana
       },
     },
   });
+  const coachLabel = t('staff.users.coachProfile');
   const canLinkCoach = role !== 'participant';
 
   function saveRole() {
@@ -46,6 +50,8 @@ export function RoleSheet({user, ...sheetProps}: SheetControlProps & {user: Mana
   return (
     <Sheet
       {...sheetProps}
+      // CoachPicker can open the coach editor. The sheet returns afterwards with its choices.
+      isOpen={sheetProps.isOpen && isScreenFocused}
       title={t('staff.users.changeRole')}
       footer={
         <>
@@ -79,7 +85,18 @@ export function RoleSheet({user, ...sheetProps}: SheetControlProps & {user: Mana
           </RadioCard>
         ))}
       </View>
-      {canLinkCoach && <CoachLinkField coachId={coachId} onChange={setCoachId} />}
+      {canLinkCoach && (
+        <Field
+          label={coachLabel}
+          hint={role === 'coach' ? t('staff.users.coachProfileHint') : undefined}>
+          <CoachPicker
+            label={coachLabel}
+            noCoachLabel={t('staff.users.notLinked')}
+            coachId={coachId}
+            onChange={setCoachId}
+          />
+        </Field>
+      )}
       {user.id === account?.id && role !== 'staff' && (
         <Banner tone="warning" icon="warning" message={t('staff.users.selfDemotion')} />
       )}
