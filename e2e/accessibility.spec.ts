@@ -118,7 +118,7 @@ for (const appearance of APPEARANCES) {
 
       await audit.checkScreen('staff.activity.edit');
       for (const [path, contentKey] of [
-        [`sessions/${sessionId}`, 'staff.session.statusLabel'],
+        [`sessions/${sessionId}`, 'staff.session.cancel.action'],
         [`sessions/${sessionId}/edit`, 'staff.session.salesSection'],
         [`sessions/${sessionId}/bookings`, 'bookings.states.confirmed'],
         [`bookings/${payment.bookingId}`, 'staffSales.booking.attempts'],

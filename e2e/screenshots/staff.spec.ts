@@ -31,7 +31,7 @@ test.describe('with demo data', () => {
     await page.getByRole('button', {name: t('common.back'), exact: true}).click();
 
     await sessionCard.click();
-    await expect(page.getByText(t('staff.session.statusLabel'))).toBeVisible();
+    await expect(page.getByText(t('staff.session.cancel.action'))).toBeVisible();
     await saveScreenshot('staff/session');
 
     await page.getByRole('button', {name: t('staff.session.edit')}).click();

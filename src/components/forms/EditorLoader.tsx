@@ -1,21 +1,27 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {Fragment, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
 
 import {getErrorMessage} from '../../i18n/errorMessages';
 import {ErrorState} from '../feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {showToast} from '../feedback/toast';
+import {Card} from '../layout/Card';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
 
 function FormSkeleton() {
   return (
-    <Skeleton className="gap-2 px-gutter">
-      {Array.from({length: 5}, (_, index) => (
-        <Fragment key={index}>
-          <SkeletonBlock className="mt-3 h-4 w-1/3 rounded-full" />
+    <Skeleton className="gap-4 px-gutter">
+      {Array.from({length: 2}, (_, index) => (
+        <Card key={index} className="gap-4 p-4">
+          <View className="flex-row items-center gap-3">
+            <SkeletonBlock className="h-9 w-9 rounded-full" />
+            <SkeletonBlock className="h-4 w-1/2 rounded-full" />
+          </View>
           <SkeletonBlock className="h-control rounded-input" />
-        </Fragment>
+          <SkeletonBlock className="h-control rounded-input" />
+        </Card>
       ))}
     </Skeleton>
   );

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {formatTime} from '../../i18n/formatters';
 import type {Attendee} from '../../services/generated/models';
@@ -8,10 +8,13 @@ import {Card} from '../layout/Card';
 import {AppText} from '../primitives/AppText';
 import {Avatar} from '../primitives/Avatar';
 import {IconTile} from '../primitives/IconTile';
+import {Touchable} from '../primitives/Touchable';
 import {getAttendance} from './attendance';
 import {MemberBadges, type TeamFlags} from './MemberBadges';
 
 const AVATAR_SIZE = 44;
+// In points at the default text size. On a narrower screen, the name needs the picture's room.
+const MIN_WIDTH_WITH_PICTURE = 350;
 
 interface AttendeeRowProps {
   attendee: Attendee & TeamFlags & {positionNote?: string};
@@ -21,10 +24,15 @@ interface AttendeeRowProps {
   children?: ReactNode;
   /** A control at the end of the row. */
   action?: ReactNode;
+  /** Makes the text a button. */
+  onPress?: () => void;
 }
 
-export function AttendeeRow({attendee, detail, children, action}: AttendeeRowProps) {
+export function AttendeeRow({attendee, detail, children, action, onPress}: AttendeeRowProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasPicture = width / fontScale >= MIN_WIDTH_WITH_PICTURE;
+  const TextContainer = onPress ? Touchable : View;
   const {personCount, members, positionNote = '', status, checkedInAt} = attendee;
   const name = attendee.teamName ?? attendee.attendeeName;
   const appearance = {
@@ -48,9 +56,9 @@ export function AttendeeRow({attendee, detail, children, action}: AttendeeRowPro
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row items-center gap-3">
-        {appearance.picture}
-        <View accessible className="flex-1 items-start">
-          <AppText variant="label" numberOfLines={2}>
+        {hasPicture && appearance.picture}
+        <TextContainer accessible onPress={onPress} className="flex-1 items-start">
+          <AppText variant="label" numberOfLines={3}>
             {name}
           </AppText>
           {positionNote !== '' && (
@@ -72,7 +80,7 @@ export function AttendeeRow({attendee, detail, children, action}: AttendeeRowPro
             {appearance.label}
           </AppText>
           {children}
-        </View>
+        </TextContainer>
         {action}
       </View>
       {members.length > 0 && <MemberBadges members={members} flags={attendee} />}

@@ -254,3 +254,12 @@ describe('a team scanned offline', () => {
     expect(await screen.findByText('Teams in: 1 of 1 · Others: 0 of 2')).toBeOnTheScreen();
   });
 });
+
+it('says when check-in opens', async () => {
+  const session = buildRosterSession({checkInOpensAt: '2027-01-11T09:10:00Z'});
+  fakeApi.onGet('/staff/sessions/session-1/roster').reply(200, buildStaffRoster({session}));
+
+  await renderApp('Scanner', {sessionId: 'session-1'}, {user: STAFF_USER});
+
+  expect(await screen.findByText('Check-in opens: Today, 12:10 PM')).toBeOnTheScreen();
+});

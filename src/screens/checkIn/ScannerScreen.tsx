@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListScreen} from '../../components/layout/ListScreen';
-import {RecordPlaceholder} from '../../components/layout/RecordPlaceholder';
 import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {useCurrentTime} from '../../hooks/time/useCurrentTime';
@@ -11,6 +10,7 @@ import type {RootStackScreenProps} from '../../navigation/types';
 import {ThemeProvider} from '../../theme/ThemeProvider';
 import {findCurrentSession, isScannable} from '../../utils/checkInWindow';
 import {MINUTE_MS} from '../../utils/kuwaitTime';
+import {ScannerPlaceholder} from './components/ScannerPlaceholder';
 import {SessionScanner} from './components/SessionScanner';
 
 export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner'>) {
@@ -36,10 +36,10 @@ export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner
       );
     }
     if (!data || (isFetching && !isOffline)) {
-      return <RecordPlaceholder title={t('checkIn.scan')} error={error} onRetry={refetch} />;
+      return <ScannerPlaceholder error={error} onRetry={refetch} />;
     }
     return (
-      <ListScreen title={t('checkIn.scan')} savedAt={dataUpdatedAt}>
+      <ListScreen title={t('checkIn.scanner.title')} savedAt={dataUpdatedAt}>
         <EmptyState
           illustration="ticket"
           title={t('checkIn.scanner.emptyTitle')}

@@ -6,6 +6,7 @@ import {fakeApi, receiveLiveMessage} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
 import {
   buildRosterEntry,
+  buildStaffBooking,
   buildStaffRoster,
   buildTeamEntry,
   STAFF_USER,
@@ -114,4 +115,13 @@ it.each([
   });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('opens the booking of a guest', async () => {
+  await renderRoster();
+  fakeApi.onGet('/staff/bookings/booking-1').reply(200, buildStaffBooking());
+
+  await userEvent.press(screen.getByRole('button', {name: /^Noura/}));
+
+  expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/controls/IconButton';
-import {Banner} from '../../components/feedback/Banner';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
@@ -12,11 +11,11 @@ import {useStaffRoster} from '../../hooks/checkIn/useStaffRoster';
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {useDownload} from '../../hooks/downloads/useDownload';
 import {useCurrentTime} from '../../hooks/time/useCurrentTime';
-import {formatRelativeDateTime} from '../../i18n/formatters';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {createRosterExportLink} from '../../services/generated/downloads';
 import {removeConflictSession} from '../../store/scanQueueStore';
-import {isCheckInOpen, isScannable} from '../../utils/checkInWindow';
+import {isCheckInOpen} from '../../utils/checkInWindow';
+import {CheckInOpeningBanner} from './components/CheckInOpeningBanner';
 import {ConflictList} from './components/ConflictList';
 import {RosterEntryRow} from './components/RosterEntryRow';
 import {RosterWaitlist} from './components/RosterWaitlist';
@@ -78,15 +77,7 @@ export function StaffRosterScreen({navigation, route}: RootStackScreenProps<'Sta
           savedAt={query.dataUpdatedAt}
           message={isOpen ? t('checkIn.roster.offline') : undefined}
         />
-        {session && !isOpen && isScannable(session, currentTime) && (
-          <Banner
-            tone="info"
-            icon="clock"
-            message={t('checkIn.roster.opensAt', {
-              time: formatRelativeDateTime(session.checkInOpensAt, currentTime),
-            })}
-          />
-        )}
+        {session && <CheckInOpeningBanner session={session} />}
         {conflicts.length > 0 && <ConflictList conflicts={conflicts} />}
       </RosterList>
       <ConfirmSheet {...reversal.sheetProps} />

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
@@ -19,6 +20,7 @@ interface RosterEntryRowProps {
 
 export function RosterEntryRow({entry, sessionId, isCheckInOpen, onUndo}: RosterEntryRowProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isQueued = useIsQueued(entry.bookingId);
   const actionByAttendance = {
     // The list recycles rows, and the key keeps a pending request with its own booking.
@@ -35,7 +37,8 @@ export function RosterEntryRow({entry, sessionId, isCheckInOpen, onUndo}: Roster
     <AttendeeRow
       attendee={entry}
       detail={isolateDirection(formatTicketCode(entry.ticketCode))}
-      action={actionByAttendance[getAttendance(entry)]}>
+      action={actionByAttendance[getAttendance(entry)]}
+      onPress={() => navigation.navigate('StaffBooking', {bookingId: entry.bookingId})}>
       {isQueued && <Badge tone="warning" icon="offline" label={t('checkIn.sync.queued')} />}
     </AttendeeRow>
   );

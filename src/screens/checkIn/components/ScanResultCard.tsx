@@ -1,11 +1,14 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
 import {Button} from '../../../components/controls/Button';
 import {AppText, type AppTextProps} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
 import {Icon} from '../../../components/primitives/Icon';
+import {type IconName} from '../../../components/primitives/icons';
 import {MemberBadges} from '../../../components/roster/MemberBadges';
 import type {TicketCheck} from '../../../hooks/checkIn/ticketCheck';
 import {formatRelativeDateTime} from '../../../i18n/formatters';
@@ -18,6 +21,22 @@ import {getScanSignal} from '../scanSignals';
 /** A line of the card. It renders nothing without `children`. */
 function ResultLine(textProps: AppTextProps) {
   return textProps.children ? <AppText color="onFill" align="center" {...textProps} /> : null;
+}
+
+/** Pops when it mounts, which distinguishes consecutive results of one colour. */
+function ResultIcon({name}: {name: IconName}) {
+  const scale = useSharedValue(0.4);
+  const animatedStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+
+  useEffect(() => {
+    scale.set(withSpring(1, {duration: 300, dampingRatio: 0.6}));
+  }, [scale]);
+
+  return (
+    <Animated.View style={animatedStyle}>
+      <Icon name={name} size={48} color="onFill" isFilled />
+    </Animated.View>
+  );
 }
 
 interface ScanResultCardProps {
@@ -51,7 +70,7 @@ export function ScanResultCard({
           className="mb-3 grow-0"
           contentContainerClassName="items-center gap-1.5"
           alwaysBounceVertical={false}>
-          <Icon name={icon} size={48} color="onFill" isFilled />
+          <ResultIcon key={result.id} name={icon} />
           <ResultLine role="heading" variant="title">
             {heading}
           </ResultLine>
@@ -60,7 +79,7 @@ export function ScanResultCard({
             {party}
           </ResultLine>
           <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
-            {booking && <AudienceBadge audience={booking.audience} />}
+            {booking && <AudienceBadge audience={booking.audience} isSmall />}
             {result.isOffline && <Badge icon="offline" label={offlineLabel} />}
           </View>
           {isValidTeam && (

@@ -15,6 +15,7 @@ import {useTopInset} from '../../../hooks/layout/useTopInset';
 import {getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {StaffRoster} from '../../../services/generated/models';
 import {useScanQueueStore} from '../../../store/scanQueueStore';
+import {CheckInOpeningBanner} from './CheckInOpeningBanner';
 
 /** The count, the sync state and the conflicts. Each opens the roster, which has the details. */
 function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
@@ -32,9 +33,9 @@ function StatusPills({roster: {session, conflicts}}: {roster: StaffRoster}) {
       <Touchable
         hitSlop={6}
         onPress={() => navigation.navigate('StaffRoster', {sessionId: session.id}, {pop: true})}
-        className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-surface px-3">
+        className="min-h-8 shrink flex-row items-center gap-1.5 rounded-full bg-surface px-3">
         <Icon name={icon} size={14} color={icon === 'warning' ? 'danger' : 'text'} isFilled />
-        <AppText variant="caption" weight="SemiBold">
+        <AppText variant="caption" weight="SemiBold" className="shrink">
           {label}
         </AppText>
       </Touchable>
@@ -100,6 +101,7 @@ export function ScannerHeader({
         </View>
       </View>
       <StatusPills roster={roster} />
+      <CheckInOpeningBanner session={roster.session} />
     </View>
   );
 }

@@ -5,7 +5,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/controls/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ActionBar} from '../../../components/layout/ActionBar';
-import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
 import {Screen} from '../../../components/layout/Screen';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useDeviceServices} from '../../../device/DeviceServicesContext';
@@ -16,6 +15,7 @@ import {useCamera} from '../hooks/useCamera';
 import {useScanner} from '../hooks/useScanner';
 import {CodeEntrySheet} from './CodeEntrySheet';
 import {ScannerHeader} from './ScannerHeader';
+import {ScannerPlaceholder} from './ScannerPlaceholder';
 import {ScanResultCard} from './ScanResultCard';
 import {SessionSheet} from './SessionSheet';
 import {Viewfinder} from './Viewfinder';
@@ -44,7 +44,7 @@ export function SessionScanner({sessionId, sessions, onSessionChange}: SessionSc
   const {result, isChecking} = scanner;
 
   if (!roster) {
-    return <RecordPlaceholder title={t('checkIn.scan')} error={error} onRetry={refetch} />;
+    return <ScannerPlaceholder error={error} onRetry={refetch} />;
   }
   return (
     <Screen>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -13,24 +14,31 @@ const CORNER_PATHS = [
   'M247 188V214A33 33 0 0 1 214 247H188',
   'M62 247H36A33 33 0 0 1 3 214V188',
 ];
+const MIN_FRAME_HEIGHT = 96;
 
-/** A frame in the colour of `outcome`. It shrinks to the height that the result leaves free. */
+/** A frame in the colour of `outcome`. It shrinks, and then hides, to leave room for the result. */
 export function Viewfinder({outcome, isChecking}: {outcome?: ScanOutcome; isChecking: boolean}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const [hasRoom, setHasRoom] = useState(true);
 
   return (
     <View className="grow items-center justify-center gap-6 py-4">
-      <View aria-hidden className="max-h-[250px] w-full grow items-center justify-center">
-        <Svg viewBox="0 0 250 250" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Path
-            d={CORNER_PATHS.join('')}
-            fill="none"
-            stroke={colors[outcome ? getScanSignal(outcome).color : 'white']}
-            strokeWidth={6}
-            strokeLinecap="round"
-          />
-        </Svg>
+      <View
+        aria-hidden
+        onLayout={event => setHasRoom(event.nativeEvent.layout.height >= MIN_FRAME_HEIGHT)}
+        className="max-h-[250px] w-full grow items-center justify-center">
+        {hasRoom && (
+          <Svg viewBox="0 0 250 250" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+            <Path
+              d={CORNER_PATHS.join('')}
+              fill="none"
+              stroke={colors[outcome ? getScanSignal(outcome).color : 'white']}
+              strokeWidth={6}
+              strokeLinecap="round"
+            />
+          </Svg>
+        )}
         {isChecking && <ActivityIndicator size="large" color={colors.white} />}
       </View>
       {!outcome && (

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '../../../components/controls/Button';
+import {IconButton} from '../../../components/controls/IconButton';
 import {SegmentedControl} from '../../../components/controls/SegmentedControl';
 import {Screen} from '../../../components/layout/Screen';
 import {TabHeader} from '../../../components/layout/TabHeader';
@@ -28,8 +28,9 @@ export function CatalogScreen() {
       <TabHeader
         title={t('staff.catalog.title')}
         action={
-          <Button
-            size="small"
+          <IconButton
+            icon="add"
+            isPrimary
             label={t(`staff.catalog.${section}.new`)}
             onPress={() => navigation.navigate(EDITOR_ROUTE_BY_SECTION[section])}
           />

@@ -1,16 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {OfflineBanner} from '../../../components/feedback/OfflineBanner';
-import {ActionBar} from '../../../components/layout/ActionBar';
 import {RecordPlaceholder} from '../../../components/layout/RecordPlaceholder';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {RootStackScreenProps} from '../../../navigation/types';
 import {deleteActivity, useGetStaffActivity} from '../../../services/generated/staff';
 import {DeleteButton} from '../components/DeleteButton';
+import {ActivityActionBar} from './components/ActivityActionBar';
 import {ActivitySessionList} from './components/ActivitySessionList';
 import {ActivitySummaryCard} from './components/ActivitySummaryCard';
-import {PublishButton, UnpublishButton} from './components/PublicationButtons';
 
 export function StaffActivityScreen({route}: RootStackScreenProps<'StaffActivity'>) {
   const {t} = useTranslation();
@@ -33,14 +31,7 @@ export function StaffActivityScreen({route}: RootStackScreenProps<'StaffActivity
         header={<ActivitySummaryCard activity={activity} />}
         refetchHeader={refetch}
       />
-      <ActionBar>
-        <OfflineBanner message={t('staff.offline')} />
-        {activity.published ? (
-          <UnpublishButton activityId={activityId} />
-        ) : (
-          <PublishButton activityId={activityId} />
-        )}
-      </ActionBar>
+      <ActivityActionBar activity={activity} />
     </Screen>
   );
 }

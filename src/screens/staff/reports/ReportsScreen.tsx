@@ -51,7 +51,18 @@ function ReportCards({report, period}: {report: SalesReport; period: ReportPerio
   }
   return (
     <>
-      <SalesTotalsCard totals={totals} />
+      <SalesTotalsCard totals={totals}>
+        {hasSales && (
+          <Button
+            label={t('reports.exportPayments')}
+            icon="download"
+            size="small"
+            isBusy={isPending}
+            isDisabled={isOffline}
+            onPress={startDownload}
+          />
+        )}
+      </SalesTotalsCard>
       {report.pendingRefundFils > 0 && (
         <Banner
           tone="warning"
@@ -63,16 +74,6 @@ function ReportCards({report, period}: {report: SalesReport; period: ReportPerio
       <AttendanceRates attendance={attendance} />
       {hasSales && <SalesBreakdown report={report} />}
       {topActivities.length > 0 && <TopActivitiesCard activities={topActivities} />}
-      {hasSales && (
-        <Button
-          label={t('reports.exportPayments')}
-          icon="download"
-          variant="outline"
-          isBusy={isPending}
-          isDisabled={isOffline}
-          onPress={startDownload}
-        />
-      )}
     </>
   );
 }
@@ -114,7 +115,7 @@ export function ReportsScreen() {
         action={
           <Button
             label={t('reports.audit.title')}
-            icon="document"
+            variant="outline"
             size="small"
             onPress={() => navigation.navigate('AuditLog')}
           />

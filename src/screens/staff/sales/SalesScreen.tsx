@@ -8,6 +8,7 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {useSearchQuery} from '../../../hooks/lists/useSearchQuery';
+import {NoMatchesState} from '../components/NoMatchesState';
 import {StaffBookingList} from './components/StaffBookingList';
 import {StaffPaymentList} from './components/StaffPaymentList';
 
@@ -20,12 +21,7 @@ export function SalesScreen() {
   const search = useSearchQuery(searchText);
 
   const emptyState = search ? (
-    <EmptyState
-      illustration="search"
-      title={t('staff.filters.emptyTitle')}
-      message={t('staffSales.noMatches')}
-      action={{label: t('staff.filters.clear'), onPress: () => setSearchText('')}}
-    />
+    <NoMatchesState message={t('staffSales.noMatches')} onClear={() => setSearchText('')} />
   ) : (
     <EmptyState
       illustration="ticket"

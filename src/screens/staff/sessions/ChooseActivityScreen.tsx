@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {IconButton} from '../../../components/controls/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {RootStackScreenProps} from '../../../navigation/types';
@@ -11,7 +12,16 @@ export function ChooseActivityScreen({navigation, route}: RootStackScreenProps<'
 
   return (
     <Screen>
-      <ScreenHeader title={t('staff.session.chooseActivity')} />
+      <ScreenHeader
+        title={t('staff.session.chooseActivity')}
+        action={
+          <IconButton
+            icon="add"
+            label={t('staff.catalog.activities.new')}
+            onPress={() => navigation.replace('ActivityEditor')}
+          />
+        }
+      />
       <ActivityList
         onSelect={activityId =>
           navigation.replace('NewSession', {activityId, day: route.params.day})

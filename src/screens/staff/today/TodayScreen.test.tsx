@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {fakeApi, receiveLiveMessage} from '../../../testing/fakeNetwork';
+import {pressButton} from '../../../testing/interactions';
 import {renderApp} from '../../../testing/renderApp';
 import {
   buildDaySchedule,
@@ -70,4 +71,33 @@ it('loads the next page at the end of the list', async () => {
   await renderApp('StaffTabs', undefined, {user: STAFF_USER});
 
   expect(await screen.findByText('3 of 8 booked')).toBeOnTheScreen();
+});
+
+it('opens a session from the schedule when its request fails', async () => {
+  fakeApi.onGet('/staff/sessions/session-1').networkError();
+  await renderToday();
+
+  await pressButton(/0 of 8 booked/);
+
+  expect(await screen.findByRole('button', {name: 'Roster'})).toBeOnTheScreen();
+});
+
+it('reaches Publish from the session of a draft', async () => {
+  const activity = buildStaffActivity({published: false});
+  fakeApi.onGet('/staff/activities/activity-1').reply(200, activity);
+  await renderToday([buildStaffSession({activity})]);
+
+  await pressButton(/0 of 8 booked/);
+  await pressButton(/90\smin/);
+
+  expect(await screen.findByRole('button', {name: 'Publish'})).toBeOnTheScreen();
+});
+
+it('can start a new session with a new activity', async () => {
+  await renderToday();
+
+  await pressButton('New session');
+  await pressButton('New activity');
+
+  expect(await screen.findByLabelText('Title in English')).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ export function UsersScreen() {
           </TouchableCard>
         )}
         skeleton={<RowsSkeleton />}
-        emptyState={<NoMatchesState onClear={clearFilters} />}
+        emptyState={<NoMatchesState message={t('staff.users.noMatches')} onClear={clearFilters} />}
       />
       {selection && <RoleSheet key={selection.sheetKey} {...sheet.props} user={selection.user} />}
     </Screen>

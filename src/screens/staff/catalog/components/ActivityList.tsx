@@ -31,6 +31,7 @@ export function ActivityList({onSelect}: {onSelect: (activityId: string) => void
   });
   useRefetchOnFocus(query.refetch);
   const isFiltered = search !== '' || published !== undefined;
+  const isCatalogEmpty = !isFiltered && query.data?.length === 0;
 
   function clearFilters() {
     setSearchText('');
@@ -40,19 +41,23 @@ export function ActivityList({onSelect}: {onSelect: (activityId: string) => void
   return (
     <>
       <View className="gap-3 px-gutter pb-3">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('staff.catalog.activities.search')}
-        />
-        <FilterChips
-          options={[
-            {value: true, label: t('staff.filters.published')},
-            {value: false, label: t('staff.filters.drafts')},
-          ]}
-          value={published}
-          onChange={setPublished}
-        />
+        {!isCatalogEmpty && (
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('staff.catalog.activities.search')}
+            />
+            <FilterChips
+              options={[
+                {value: true, label: t('staff.filters.published')},
+                {value: false, label: t('staff.filters.drafts')},
+              ]}
+              value={published}
+              onChange={setPublished}
+            />
+          </>
+        )}
         <OfflineBanner savedAt={query.dataUpdatedAt} />
       </View>
       <QueryList

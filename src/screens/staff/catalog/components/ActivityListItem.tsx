@@ -30,9 +30,9 @@ export function ActivityListItem({
         activity={activity}
         details={[scheduleText]}
         trailing={<Icon name="forward" size={16} color="outline" />}>
-        <View className="flex-row items-center gap-2 pt-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
           <PublicationBadge isPublished={activity.published} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+          <AppText variant="caption" color="textSecondary" className="shrink">
             {getLocalizedText(activity.area, 'name')}
           </AppText>
         </View>

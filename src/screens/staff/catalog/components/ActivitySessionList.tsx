@@ -1,10 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {DateTile} from '../../../../components/activity/DateTile';
-import {Button} from '../../../../components/controls/Button';
 import {SegmentedControl} from '../../../../components/controls/SegmentedControl';
 import {RowsSkeleton} from '../../../../components/feedback/Skeleton';
 import {Card} from '../../../../components/layout/Card';
@@ -65,7 +63,6 @@ interface ActivitySessionListProps {
 
 export function ActivitySessionList({activityId, header, refetchHeader}: ActivitySessionListProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const ended = period === 'past';
   const query = usePagedQuery({
@@ -82,18 +79,7 @@ export function ActivitySessionList({activityId, header, refetchHeader}: Activit
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {header}
-          <SectionHeader
-            title={t('staff.today.sessions')}
-            action={
-              <Button
-                size="small"
-                variant="outline"
-                icon="calendarAdd"
-                label={t('staff.session.add')}
-                onPress={() => navigation.navigate('NewSession', {activityId})}
-              />
-            }
-          />
+          <SectionHeader title={t('staff.today.sessions')} />
           <SegmentedControl
             role="tab"
             label={t('staff.today.sessions')}

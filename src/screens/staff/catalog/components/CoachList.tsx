@@ -41,11 +41,13 @@ export function CoachList() {
   return (
     <>
       <View className="gap-3 px-gutter pb-3">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('staff.catalog.coaches.search')}
-        />
+        {coaches?.length !== 0 && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('staff.catalog.coaches.search')}
+          />
+        )}
         <OfflineBanner savedAt={dataUpdatedAt} />
       </View>
       <QueryList

@@ -4,11 +4,12 @@ import {View} from 'react-native';
 
 import {Card, TouchableCard} from '../../../../components/layout/Card';
 import {AppText} from '../../../../components/primitives/AppText';
+import {Icon} from '../../../../components/primitives/Icon';
 import type {IconName} from '../../../../components/primitives/icons';
 import {IconTile} from '../../../../components/primitives/IconTile';
 import {
   formatDateTime,
-  formatDateTimeWithYear,
+  formatTime,
   getLocalizedText,
   joinDetails,
 } from '../../../../i18n/formatters';
@@ -43,8 +44,8 @@ function EntryContent({entry}: {entry: AuditEntryResponse}) {
     entry.paymentReference && isolateDirection(entry.paymentReference),
   ]);
   const context = [itemName, itemDetails].filter(Boolean).join('\n');
-  const footnote = joinDetails([
-    formatDateTimeWithYear(createdAt),
+  const byline = joinDetails([
+    formatTime(createdAt),
     // The sentence of a refund does not name its actor.
     action === 'refund_changed' && actorName && t('reports.audit.byActor', {actor: actorName}),
   ]);
@@ -52,16 +53,16 @@ function EntryContent({entry}: {entry: AuditEntryResponse}) {
   return (
     <>
       <IconTile {...APPEARANCE_BY_ACTION[action]} size={40} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-0.5">
+        <AppText variant="caption" weight="SemiBold" color="accent">
+          {byline}
+        </AppText>
         <AppText weight="Medium">{formatAuditSentence(entry)}</AppText>
         {context !== '' && (
-          <AppText variant="caption" color="accent">
+          <AppText variant="caption" color="textSecondary">
             {context}
           </AppText>
         )}
-        <AppText variant="caption" color="textSecondary">
-          {footnote}
-        </AppText>
       </View>
     </>
   );
@@ -89,6 +90,9 @@ export function AuditEntryCard({entry}: {entry: AuditEntryResponse}) {
   ) : (
     <TouchableCard className="flex-row gap-3 p-4" onPress={() => linkTo(path)}>
       <EntryContent entry={entry} />
+      <View className="self-center">
+        <Icon name="forward" size={16} color="outline" />
+      </View>
     </TouchableCard>
   );
 }

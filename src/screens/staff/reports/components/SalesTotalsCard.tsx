@@ -1,3 +1,4 @@
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -34,7 +35,8 @@ function Amount({label, fils, variant}: AmountProps) {
   );
 }
 
-export function SalesTotalsCard({totals}: {totals: SalesTotals}) {
+/** `children` follow the amounts. */
+export function SalesTotalsCard({totals, children}: {totals: SalesTotals; children: ReactNode}) {
   const {t} = useTranslation();
 
   return (
@@ -55,6 +57,7 @@ export function SalesTotalsCard({totals}: {totals: SalesTotals}) {
           </AppText>
         </View>
       </View>
+      {children}
     </GradientCard>
   );
 }

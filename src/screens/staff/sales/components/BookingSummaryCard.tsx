@@ -16,6 +16,7 @@ import {
 import type {StaffBooking} from '../../../../services/generated/models';
 import {formatTicketCode} from '../../../../utils/ticketCode';
 import {CancelBookingRow} from './CancelBookingRow';
+import {SaleHeading} from './SaleHeading';
 import {StaffBookingBadge} from './StaffBookingBadge';
 
 export function BookingSummaryCard({booking}: {booking: StaffBooking}) {
@@ -33,12 +34,12 @@ export function BookingSummaryCard({booking}: {booking: StaffBooking}) {
   return (
     <Card className="px-4 pb-1 pt-4">
       <View className="gap-2 pb-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <AppText variant="subheading" className="shrink">
-            {getLocalizedText(session.activity, 'title')}
-          </AppText>
-          <StaffBookingBadge booking={booking} />
-        </View>
+        <SaleHeading
+          icon="ticket"
+          tone="brand"
+          title={getLocalizedText(session.activity, 'title')}
+          badge={<StaffBookingBadge booking={booking} />}
+        />
         {cancellationReason && (
           <AppText color="textSecondary">
             {t(`staffSales.cancellationReasons.${cancellationReason}`)}

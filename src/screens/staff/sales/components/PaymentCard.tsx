@@ -10,6 +10,7 @@ import {AppText} from '../../../../components/primitives/AppText';
 import {formatDateTime} from '../../../../i18n/formatters';
 import type {RefundResponse, StaffPayment} from '../../../../services/generated/models';
 import {PaymentActions} from './PaymentActions';
+import {SaleHeading} from './SaleHeading';
 import {StaffPaymentBadge} from './StaffPaymentBadge';
 
 function RefundRows({refund}: {refund: RefundResponse}) {
@@ -37,12 +38,12 @@ export function PaymentCard({payment}: {payment: StaffPayment}) {
 
   return (
     <Card role="group" aria-label={payment.reference} className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="subheading" numberOfLines={2} className="shrink">
-          {getPaymentTitle(payment)}
-        </AppText>
-        <StaffPaymentBadge payment={payment} />
-      </View>
+      <SaleHeading
+        icon="card"
+        tone="accent"
+        title={getPaymentTitle(payment)}
+        badge={<StaffPaymentBadge payment={payment} />}
+      />
       {attentionReason && (
         <Banner
           tone="warning"

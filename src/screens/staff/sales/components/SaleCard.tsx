@@ -31,7 +31,11 @@ export function SaleCard({customer, title, details, badge, amountFils, onPress}:
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-2 pt-2">
           {badge}
-          <AppText variant="label">{formatMoney(amountFils)}</AppText>
+          {amountFils > 0 && (
+            <AppText variant="label" color="accent">
+              {formatMoney(amountFils)}
+            </AppText>
+          )}
         </View>
       </View>
     </TouchableCard>

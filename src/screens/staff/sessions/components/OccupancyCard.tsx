@@ -23,7 +23,7 @@ export function OccupancyCard({session}: {session: StaffSession}) {
     <GradientCard
       startTone="accent"
       endTone="brand"
-      className="flex-row items-center justify-between gap-3 p-4">
+      className="flex-row flex-wrap items-center justify-between gap-3 p-4">
       <Statistic label={t('staff.session.booked')} value={session.booked} />
       <Statistic label={t('staff.session.held')} value={session.heldCount} />
       <Statistic label={t('staff.session.left')} value={session.spotsLeft} />

@@ -19,9 +19,11 @@ export function SessionCard({session, children}: {session: StaffSession; childre
       className="flex-row items-center gap-3 p-3">
       <View className="flex-1">{children}</View>
       {session.status === 'cancelled' ? (
-        <Icon name="closeCircle" size={30} color="danger" isFilled />
+        <Icon name="closeCircle" size={34} color="danger" isFilled />
       ) : (
-        <OccupancyRing session={session} size={30} />
+        <OccupancyRing session={session} size={34}>
+          <Icon name="user" size={14} color="outline" isFilled />
+        </OccupancyRing>
       )}
     </TouchableCard>
   );

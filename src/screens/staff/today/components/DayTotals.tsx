@@ -9,7 +9,10 @@ export function DayTotals({schedule}: {schedule: DaySchedule}) {
   const {t} = useTranslation();
 
   return (
-    <GradientCard startTone="accent" endTone="brand" className="flex-row justify-between gap-3 p-4">
+    <GradientCard
+      startTone="accent"
+      endTone="brand"
+      className="flex-row flex-wrap justify-between gap-2 p-4">
       <Statistic label={t('staff.today.sessions')} value={schedule.sessionCount} />
       <Statistic label={t('staff.today.placesSold')} value={schedule.placesSold} />
       <Statistic label={t('staff.today.sales')} value={formatDinars(schedule.salesFils)} />

@@ -31,7 +31,6 @@ export function SalesShortcuts({attentionCount}: {attentionCount: number}) {
         <AppText color="textSecondary" className="flex-1">
           {t('staffSales.find')}
         </AppText>
-        <Icon name="forward" size={16} color="outline" />
       </Touchable>
     </>
   );

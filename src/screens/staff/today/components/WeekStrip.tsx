@@ -13,6 +13,9 @@ import {formatDate, getCalendarNames} from '../../../../i18n/formatters';
 import {getKuwaitParts, shiftDay} from '../../../../utils/kuwaitTime';
 import {DAYS_PER_WEEK, listWeekDays} from '../../../../utils/kuwaitWeek';
 
+// Seven names share the screen's width.
+const MAX_WEEKDAY_FONT_SCALE = 1.1;
+
 interface DayButtonProps {
   day: string;
   isSelected: boolean;
@@ -31,7 +34,7 @@ function DayButton({day, isSelected, isToday, onPress}: DayButtonProps) {
       hitSlop={2}
       onPress={onPress}
       className={clsx(
-        'min-h-14 shrink grow items-center justify-center rounded-[18px] border',
+        'min-h-14 shrink grow items-center justify-center rounded-[18px] border py-1',
         isSelected ? 'bg-action' : 'bg-surface',
         isToday || isSelected ? 'border-action' : 'border-surface',
       )}>
@@ -41,6 +44,7 @@ function DayButton({day, isSelected, isToday, onPress}: DayButtonProps) {
         className="min-w-[30px]"
         color={isSelected ? 'onAction' : 'textSecondary'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
         adjustsFontSizeToFit>
         {getCalendarNames('narrowWeekdays')[weekdayIndex]}
       </AppText>

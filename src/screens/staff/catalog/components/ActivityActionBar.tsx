@@ -1,22 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Button} from '../../../../components/controls/Button';
+import {Button, type ButtonProps} from '../../../../components/controls/Button';
 import {Banner} from '../../../../components/feedback/Banner';
 import {ErrorBanner} from '../../../../components/feedback/ErrorBanner';
+import {OfflineBanner} from '../../../../components/feedback/OfflineBanner';
 import {showToast} from '../../../../components/feedback/toast';
+import {ActionBar} from '../../../../components/layout/ActionBar';
 import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../../../components/sheets/useSheet';
 import {useIsOffline} from '../../../../hooks/connectivity/useIsOffline';
 import {getErrorMessage} from '../../../../i18n/errorMessages';
-import type {StaffActivity} from '../../../../services/generated/models';
+import {type StaffActivity} from '../../../../services/generated/models';
 import {
   getGetStaffActivityQueryKey,
   usePublishActivity,
   useUnpublishActivity,
 } from '../../../../services/generated/staff';
-
 /** Returns the mutation options that store and announce an activity's new publication state. */
 function usePublicationOptions() {
   const {t} = useTranslation();
@@ -31,7 +33,29 @@ function usePublicationOptions() {
   return {mutation: {onSuccess}};
 }
 
-export function PublishButton({activityId}: {activityId: string}) {
+function AddSessionButton({
+  activityId,
+  variant,
+}: {
+  activityId: string;
+  variant: ButtonProps['variant'];
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  return (
+    <Button
+      variant={variant}
+      label={t('staff.session.add')}
+      isDisabled={isOffline}
+      onPress={() => navigation.navigate('NewSession', {activityId})}
+      className="grow"
+    />
+  );
+}
+
+function DraftActions({activityId}: {activityId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -54,30 +78,36 @@ export function PublishButton({activityId}: {activityId: string}) {
       ) : (
         <ErrorBanner error={error} />
       )}
-      <Button
-        label={t('staff.publish.action')}
-        isBusy={isPending}
-        isDisabled={isOffline}
-        onPress={() => mutate({activityId})}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <AddSessionButton activityId={activityId} variant="outline" />
+        <Button
+          label={t('staff.publish.action')}
+          isBusy={isPending}
+          isDisabled={isOffline}
+          onPress={() => mutate({activityId})}
+          className="grow"
+        />
+      </View>
     </>
   );
 }
 
-export function UnpublishButton({activityId}: {activityId: string}) {
+function PublishedActions({activityId}: {activityId: string}) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const sheet = useSheet();
   const {mutate, isPending, error} = useUnpublishActivity(usePublicationOptions());
 
   return (
-    <>
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="outline"
         label={t('staff.unpublish.action')}
         isDisabled={isOffline}
         onPress={sheet.open}
+        className="grow"
       />
+      <AddSessionButton activityId={activityId} variant="primary" />
       <ConfirmSheet
         {...sheet.props}
         title={t('staff.unpublish.title')}
@@ -87,6 +117,22 @@ export function UnpublishButton({activityId}: {activityId: string}) {
         isBusy={isPending}
         error={error}
       />
-    </>
+    </View>
+  );
+}
+
+/** Its main button publishes a draft, and adds a session to a published activity. */
+export function ActivityActionBar({activity}: {activity: StaffActivity}) {
+  const {t} = useTranslation();
+
+  return (
+    <ActionBar>
+      <OfflineBanner message={t('staff.offline')} />
+      {activity.published ? (
+        <PublishedActions activityId={activity.id} />
+      ) : (
+        <DraftActions activityId={activity.id} />
+      )}
+    </ActionBar>
   );
 }
