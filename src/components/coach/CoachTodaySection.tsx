@@ -9,6 +9,7 @@ import type {RosterSession} from '../../services/generated/models';
 import {useListCoachSessions} from '../../services/generated/rosters';
 import {GradientCard} from '../layout/GradientCard';
 import {SectionHeader} from '../layout/SectionHeader';
+import {Icon} from '../primitives/Icon';
 import {Touchable} from '../primitives/Touchable';
 import {RosterSummary} from '../roster/RosterSummary';
 
@@ -19,7 +20,10 @@ function CoachSessionCard({session}: {session: RosterSession}) {
   return (
     <Touchable onPress={() => navigation.navigate('CoachRoster', {sessionId: session.id})}>
       <GradientCard startTone="accent" endTone="brand" className="p-3">
-        <RosterSummary session={session} />
+        <RosterSummary
+          session={session}
+          trailing={<Icon name="forward" size={16} color="outline" />}
+        />
       </GradientCard>
     </Touchable>
   );

@@ -18,11 +18,22 @@ export function formatStartAndArea(
   return joinDetails([startText, getLocalizedText(activity.area, 'name')]);
 }
 
-/** A session and its check-in progress, for use inside a card. `children` follow the count. */
-export function RosterSummary({session, children}: {session: RosterSession; children?: ReactNode}) {
+interface RosterSummaryProps {
+  session: RosterSession;
+  /** Shown under the count. */
+  children?: ReactNode;
+  /** Shown at the end of the row. */
+  trailing?: ReactNode;
+}
+
+/** A session and its check-in progress, for use inside a card. */
+export function RosterSummary({session, children, trailing}: RosterSummaryProps) {
   return (
     <View className="gap-2.5">
-      <ActivityRow activity={session.activity} details={[formatStartAndArea(session)]}>
+      <ActivityRow
+        activity={session.activity}
+        details={[formatStartAndArea(session)]}
+        trailing={trailing}>
         <CheckInCount counts={session} />
         {children}
       </ActivityRow>

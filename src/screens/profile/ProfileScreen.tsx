@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {CoachAccountSection} from '../../components/coach/CoachAccountSection';
 import {CoachTodaySection} from '../../components/coach/CoachTodaySection';
 import {MenuCard, MenuRow} from '../../components/layout/MenuRow';
 import {useAccount} from '../../hooks/auth/useAccount';
@@ -14,6 +15,7 @@ export function ProfileScreen() {
   return (
     <ProfileLayout>
       <CoachTodaySection />
+      <CoachAccountSection />
       {account?.role === 'staff' && (
         <MenuCard>
           <MenuRow
