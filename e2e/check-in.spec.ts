@@ -6,6 +6,7 @@ import {
   showCodeToCamera,
   uploadScan,
 } from './support/checkIn';
+import {pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {disconnectNetwork, openApp, reconnectNetwork, waitUntilCached} from './support/phone';
 import {advanceClock, createSession, createStaffUser} from './support/server';
@@ -83,6 +84,33 @@ test('an offline scan survives a restart and syncs once', async ({apiUrl, page})
   expect(await Promise.all(uploads)).toMatchObject([
     {results: [{outcome: 'checked_in'}], sessions: [{checkedInCount: 2}]},
   ]);
+});
+
+test('a roster check-in whose response is lost syncs without a conflict', async ({page}) => {
+  await openApp(page, `/staff/sessions/${session.id}/roster`, staffToken);
+  await page.route('**/staff/scans', route => route.fetch(), {times: 1});
+
+  await pressButton(page, 'Check in Noura');
+
+  await expect(page.getByText('Offline check-ins synced')).toBeVisible();
+});
+
+test('a roster check-in is audited', async ({page}) => {
+  await openApp(page, `/staff/sessions/${session.id}/roster`, staffToken);
+  await pressButton(page, 'Check in Noura');
+  await expect(page.getByText(/^Checked in at/)).toBeVisible();
+
+  await openApp(page, '/staff/audit-log');
+
+  await expect(page.getByText('Mishari checked Noura in without a scan.')).toBeVisible();
+});
+
+test('a coach opens their own public profile', async ({page}) => {
+  await openApp(page, '/profile', coach.token);
+
+  await pressButton(page, /Your coach profile/);
+
+  await expect(page).toHaveURL(`/coaches/${coach.coachId}`);
 });
 
 test('staff enter a code when the camera permission is denied', async ({page}) => {

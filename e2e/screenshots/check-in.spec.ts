@@ -5,6 +5,7 @@ import {
   showCodeToCamera,
   uploadScan,
 } from '../support/checkIn';
+import {pressButton} from '../support/controls';
 import {expect, test} from '../support/fixtures';
 import {disconnectNetwork, openApp} from '../support/phone';
 import {advanceClockToNoon, createSession, createStaffUser} from '../support/server';
@@ -23,6 +24,13 @@ test('scanner without sessions', async ({page, saveScreenshot, t}) => {
   await openApp(page, '/staff/scan', staffToken);
   await expect(page.getByText(t('checkIn.scanner.emptyTitle'))).toBeVisible();
   await saveScreenshot('check-in/scanner-empty');
+});
+
+test('scanner before check-in opens', async ({api, page, saveScreenshot, t}) => {
+  await createSession(api, {startsInMinutes: 180});
+  await openApp(page, '/staff/scan', staffToken);
+  await expect(page.getByText(t('checkIn.scanner.hint'))).toBeVisible();
+  await saveScreenshot('check-in/scanner-early');
 });
 
 test.describe('with an open session', () => {
@@ -95,12 +103,15 @@ test.describe('with an open session', () => {
     await disconnectNetwork(page, apiUrl);
     await page.reload();
     await expect(page.getByText(t('checkIn.roster.offline'))).toBeVisible();
-    await page
-      .getByRole('button', {name: t('checkIn.roster.checkIn')})
-      .first()
-      .click();
+    await pressButton(page, t('checkIn.roster.checkInGuest', {name: 'Noura'}));
     await expect(page.getByText(t('checkIn.sync.queued'), {exact: true})).toBeVisible();
     await saveScreenshot('check-in/roster-offline');
+  });
+
+  test('coach profile', async ({page, saveScreenshot, t}) => {
+    await openApp(page, '/profile', coach.token);
+    await expect(page.getByText(t('checkIn.coach.profile'))).toBeVisible();
+    await saveScreenshot('check-in/coach-profile');
   });
 
   test('coach roster', async ({page, saveScreenshot}) => {

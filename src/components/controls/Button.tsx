@@ -16,6 +16,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** Replaces `label` for a screen reader. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: 'large' | 'small';
@@ -28,6 +30,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'large',
@@ -41,7 +44,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -9,7 +9,7 @@ import {AppText} from '../primitives/AppText';
 import {Avatar} from '../primitives/Avatar';
 import {IconTile} from '../primitives/IconTile';
 import {Touchable} from '../primitives/Touchable';
-import {getAttendance} from './attendance';
+import {getAttendance, getAttendeeName} from './attendance';
 import {MemberBadges, type TeamFlags} from './MemberBadges';
 
 const AVATAR_SIZE = 44;
@@ -34,7 +34,7 @@ export function AttendeeRow({attendee, detail, children, action, onPress}: Atten
   const hasPicture = width / fontScale >= MIN_WIDTH_WITH_PICTURE;
   const TextContainer = onPress ? Touchable : View;
   const {personCount, members, positionNote = '', status, checkedInAt} = attendee;
-  const name = attendee.teamName ?? attendee.attendeeName;
+  const name = getAttendeeName(attendee);
   const appearance = {
     expected: {
       picture: <Avatar name={name} size={AVATAR_SIZE} tone="accent" />,

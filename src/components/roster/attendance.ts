@@ -9,3 +9,8 @@ export function getAttendance(attendee: Attendee): Attendance {
   }
   return attendee.status === 'checked_in' ? 'checkedIn' : 'expected';
 }
+
+/** Returns the name of the team, or else of the person who booked. */
+export function getAttendeeName(attendee: Pick<Attendee, 'attendeeName' | 'teamName'>): string {
+  return attendee.teamName ?? attendee.attendeeName;
+}

@@ -31,14 +31,13 @@ async function submitLiveScan(queryClient: QueryClient, scan: ScanInput) {
   }
 }
 
-/** Checks in `ticket`, a QR payload or a ticket code, on the server or else on the phone. */
+/** Checks in `input.ticket`, a QR payload or a ticket code, on the server or else on the phone. */
 export async function checkTicket(
   queryClient: QueryClient,
-  sessionId: string,
-  ticket: string,
+  input: Pick<ScanInput, 'sessionId' | 'ticket' | 'isManual'>,
 ): Promise<TicketCheck> {
   const scannedAt = new Date(getServerTime()).toISOString();
-  const scan = {id: generateUuid(), sessionId, ticket, scannedAt, admittedOffline: false};
+  const scan = {...input, id: generateUuid(), scannedAt, admittedOffline: false};
   const {queue} = useScanQueueStore.getState();
   // Evaluated first: a roster that arrives during the request may already contain this scan.
   const rosters = getCachedRosters(queryClient).map(roster => applyQueuedScans(roster, queue));

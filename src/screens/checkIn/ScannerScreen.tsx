@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListScreen} from '../../components/layout/ListScreen';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useTodaySessions} from '../../hooks/checkIn/useTodaySessions';
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {useCurrentTime} from '../../hooks/time/useCurrentTime';
@@ -40,15 +41,17 @@ export function ScannerScreen({navigation, route}: RootStackScreenProps<'Scanner
     }
     return (
       <ListScreen title={t('checkIn.scanner.title')} savedAt={dataUpdatedAt}>
-        <EmptyState
-          illustration="ticket"
-          title={t('checkIn.scanner.emptyTitle')}
-          message={t('checkIn.scanner.emptyMessage')}
-          action={{
-            label: t('checkIn.scanner.openSchedule'),
-            onPress: () => navigation.popTo('StaffTabs', {screen: 'Today'}),
-          }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            illustration="ticket"
+            title={t('checkIn.scanner.emptyTitle')}
+            message={t('checkIn.scanner.emptyMessage')}
+            action={{
+              label: t('checkIn.scanner.openSchedule'),
+              onPress: () => navigation.popTo('StaffTabs', {screen: 'Today'}),
+            }}
+          />
+        </ScreenScrollView>
       </ListScreen>
     );
   }

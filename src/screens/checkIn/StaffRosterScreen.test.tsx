@@ -27,6 +27,14 @@ async function renderRoster(overrides = {}) {
   await screen.findByText('Noura');
 }
 
+function stubScanOutcome(outcome) {
+  const roster = buildStaffRoster({entries: [CHECKED_IN_ENTRY]});
+  const booking = {...CHECKED_IN_ENTRY, id: 'booking-1', session: roster.session};
+  const results = [{outcome, checkedInAt: CURRENT_TIME, booking}];
+  fakeApi.onPost('/staff/scans').reply(200, {results, sessions: []});
+  fakeApi.onGet(ROSTER_URL).reply(200, roster);
+}
+
 it.each(['احمد', 'abcd-٢٣'])('finds a guest by %s', async searchText => {
   await renderRoster({entries: [CHECKED_IN_ENTRY, OTHER_ENTRY]});
 
@@ -46,18 +54,37 @@ it('filters out the guests who have arrived', async () => {
 
 it('checks a guest in', async () => {
   await renderRoster();
-  fakeApi.onAny(CHECK_IN_URL).reply(200, buildStaffRoster({entries: [CHECKED_IN_ENTRY]}));
+  stubScanOutcome('checked_in');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Check in'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Check in Noura'}));
 
   expect(await screen.findByText(/^Checked in at 12:00/)).toBeOnTheScreen();
+});
+
+it('says that another phone has already checked a guest in', async () => {
+  await renderRoster();
+  stubScanOutcome('already_checked_in');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Check in Noura'}));
+
+  expect(await screen.findByText('Already checked in at 12:00')).toBeOnTheScreen();
+});
+
+it('queues a check-in after a 2 s timeout', async () => {
+  await renderRoster();
+  fakeApi.onPost('/staff/scans').timeout();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Check in Noura'}));
+
+  expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
+  expect(fakeApi.history.post.find(({url}) => url === '/staff/scans').timeout).toBe(2000);
 });
 
 it('queues a check-in while offline', async () => {
   await renderRoster();
   await act(() => onlineManager.setOnline(false));
 
-  await userEvent.press(screen.getByRole('button', {name: 'Check in'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Check in Noura'}));
 
   expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
 });
@@ -66,7 +93,7 @@ it('undoes a check-in after a confirmation', async () => {
   await renderRoster({entries: [CHECKED_IN_ENTRY]});
   fakeApi.onDelete(CHECK_IN_URL).reply(200, buildStaffRoster());
 
-  await userEvent.press(screen.getByRole('button', {name: 'Undo'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Undo Noura’s check-in'}));
   await userEvent.press(screen.getByRole('button', {name: 'Undo check-in'}));
 
   expect(await screen.findByText('Check-in undone')).toBeOnTheScreen();
@@ -78,7 +105,7 @@ it('shows a check-in from another phone', async () => {
 
   await receiveLiveMessage({type: 'roster', sessions: [{id: 'session-1'}]});
 
-  expect(await screen.findByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Undo Noura’s check-in'})).toBeOnTheScreen();
 });
 
 it('lists a duplicate scan as a conflict', async () => {

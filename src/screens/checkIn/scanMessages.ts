@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 import {showToast} from '../../components/feedback/toast';
+import {getAttendeeName} from '../../components/roster/attendance';
 import type {TicketCheck} from '../../hooks/checkIn/ticketCheck';
 import {getErrorMessage} from '../../i18n/errorMessages';
 import {formatRelativeDateTime, getLocalizedText, joinDetails} from '../../i18n/formatters';
@@ -20,10 +21,10 @@ interface CheckDescription {
 }
 
 /** "Noura · 2 people" */
-export function formatParty({attendeeName, teamName, personCount}: ScannedBooking): string {
+export function formatParty(booking: ScannedBooking): string {
   return joinDetails([
-    isolateDirection(teamName ?? attendeeName),
-    t('units.people', {count: personCount}),
+    isolateDirection(getAttendeeName(booking)),
+    t('units.people', {count: booking.personCount}),
   ]);
 }
 

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import i18next from 'i18next';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import * as z from 'zod';
 
 import {Button} from '../../../components/controls/Button';
@@ -11,6 +11,7 @@ import {Sheet, type SheetControlProps} from '../../../components/sheets/Sheet';
 import {normalizeTicketCode} from '../../../utils/ticketCode';
 
 const TICKET_CODE_LENGTH = 8;
+const LATIN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 const codeSchema = z.object({
   code: z
@@ -45,6 +46,7 @@ export function CodeEntrySheet({isBusy, onSubmit, ...sheetProps}: CodeEntrySheet
         hint={t('checkIn.code.hint')}
         icon="ticket"
         direction="ltr"
+        keyboardType={LATIN_KEYBOARD_TYPE}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

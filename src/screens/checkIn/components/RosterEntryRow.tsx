@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/controls/Button';
 import {Badge} from '../../../components/primitives/Badge';
-import {getAttendance} from '../../../components/roster/attendance';
+import {getAttendance, getAttendeeName} from '../../../components/roster/attendance';
 import {AttendeeRow} from '../../../components/roster/AttendeeRow';
 import type {RosterEntry} from '../../../services/generated/models';
 import {isolateDirection} from '../../../utils/text';
@@ -28,7 +28,13 @@ export function RosterEntryRow({entry, sessionId, isCheckInOpen, onUndo}: Roster
       <CheckInButton key={entry.bookingId} entry={entry} sessionId={sessionId} />
     ),
     checkedIn: (
-      <Button size="small" variant="muted" label={t('checkIn.undo.action')} onPress={onUndo} />
+      <Button
+        size="small"
+        variant="muted"
+        label={t('checkIn.undo.action')}
+        accessibilityLabel={t('checkIn.undo.actionForGuest', {name: getAttendeeName(entry)})}
+        onPress={onUndo}
+      />
     ),
     cancelled: null,
   };

@@ -5,6 +5,7 @@ import {ErrorState} from '../../../components/feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {type ApiError} from '../../../services/apiError';
 /** The scanner while its sessions or its roster are loading, or after they failed to load. */
 export function ScannerPlaceholder({
@@ -19,16 +20,18 @@ export function ScannerPlaceholder({
   return (
     <Screen>
       <ScreenHeader title={t('checkIn.scanner.title')} />
-      {error ? (
-        <ErrorState error={error} onRetry={onRetry} />
-      ) : (
-        <View className="flex-1 justify-center pb-20">
-          <Skeleton className="items-center gap-6">
-            <SkeletonBlock className="h-[250px] w-[250px] rounded-[36px]" />
-            <SkeletonBlock className="h-9 w-52 rounded-full" />
-          </Skeleton>
-        </View>
-      )}
+      <ScreenScrollView>
+        {error ? (
+          <ErrorState error={error} onRetry={onRetry} />
+        ) : (
+          <View className="flex-1 justify-center pb-20">
+            <Skeleton className="items-center gap-6">
+              <SkeletonBlock className="h-[250px] w-[250px] rounded-[36px]" />
+              <SkeletonBlock className="h-9 w-52 rounded-full" />
+            </Skeleton>
+          </View>
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {type ComponentProps, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getAttendeeName} from '../../../components/roster/attendance';
 import type {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {cacheRoster} from '../../../hooks/checkIn/rosterCache';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
@@ -30,7 +31,7 @@ export function useCheckInReversal(): CheckInReversal {
 
   return {
     openConfirmation(entry) {
-      setEntry({bookingId: entry.bookingId, name: entry.teamName ?? entry.attendeeName});
+      setEntry({bookingId: entry.bookingId, name: getAttendeeName(entry)});
       action.openConfirmation();
     },
     sheetProps: {

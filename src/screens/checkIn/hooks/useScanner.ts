@@ -44,7 +44,7 @@ export function useScanner(sessionId: string, isPaused: boolean): ScannerState {
     isInFlight.current = true;
     setIsChecking(true);
     setResult(undefined);
-    void checkTicket(queryClient, sessionId, ticket)
+    void checkTicket(queryClient, {sessionId, ticket})
       .then(presentResult, showCheckInFailure)
       .finally(() => {
         isInFlight.current = false;
