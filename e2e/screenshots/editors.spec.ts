@@ -6,10 +6,10 @@ import {closeSheet, openSheet} from '../support/sheets';
 
 test.use({demoData: true});
 
-function scrollToHeading(page, name) {
+function scrollToSection(page, name) {
   return page
     .getByRole('heading', {name, exact: true})
-    .evaluate(heading => heading.scrollIntoView());
+    .evaluate(heading => heading.parentElement.parentElement.scrollIntoView());
 }
 
 test('new activity', async ({api, page, saveScreenshot, t}) => {
@@ -51,7 +51,7 @@ test('existing activity', async ({api, apiUrl, page, saveScreenshot, t}) => {
     .getByLabel(t('catalogEditor.labelIn.en', {label: t('catalogEditor.activity.title')}))
     .fill('Padel by the sea at dusk'.padEnd(120, ' and under the lights'));
   for (const section of ['about', 'details', 'whoCanJoin', 'where']) {
-    await scrollToHeading(page, t(`catalogEditor.activity.${section}`));
+    await scrollToSection(page, t(`catalogEditor.activity.${section}`));
     await saveScreenshot(`editors/activity-${section}`);
   }
 
@@ -78,6 +78,6 @@ test('coach', async ({api, page, saveScreenshot, t}) => {
   await openApp(page, `/staff/coach-editor?coachId=${coach.id}`);
   await expect(page.getByText(t('catalogEditor.coach.changePhoto'))).toBeVisible();
   await saveScreenshot('editors/coach');
-  await scrollToHeading(page, t('catalogEditor.coach.specialties'));
+  await scrollToSection(page, t('catalogEditor.coach.specialties'));
   await saveScreenshot('editors/coach-specialties');
 });

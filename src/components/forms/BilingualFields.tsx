@@ -54,7 +54,6 @@ export function BilingualFields({name, label, isMultiline = false}: BilingualFie
           label={t(`catalogEditor.labelIn.${language}`, {label})}
           isLabelHidden
           leading={<LanguageTag language={language} text={tag} />}
-          placeholder={t(`languages.${language}`)}
           direction={direction}
           multiline={isMultiline}
           style={{fontFamily: getFontFamily(language, 'Regular')}}

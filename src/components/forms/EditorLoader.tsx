@@ -9,10 +9,11 @@ import {showToast} from '../feedback/toast';
 import {Card} from '../layout/Card';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
+import {ScreenScrollView} from '../layout/ScreenScrollView';
 
 function FormSkeleton() {
   return (
-    <Skeleton className="gap-4 px-gutter">
+    <Skeleton className="gap-4">
       {Array.from({length: 2}, (_, index) => (
         <Card key={index} className="gap-4 p-4">
           <View className="flex-row items-center gap-3">
@@ -61,7 +62,13 @@ export function EditorLoader<Data>({title, query, renderEditor}: EditorLoaderPro
   return (
     <Screen>
       <ScreenHeader title={title} />
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <FormSkeleton />}
+      <ScreenScrollView>
+        {query.error ? (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        ) : (
+          <FormSkeleton />
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -7,11 +7,11 @@ import {Icon} from '../primitives/Icon';
 
 export function FieldError({message}: {message: string}) {
   return (
-    <View role="alert" aria-live="polite" accessible className="flex-row gap-1.5">
+    <View className="flex-row gap-1.5">
       <View className="pt-0.5">
         <Icon name="warning" size={18} color="danger" isFilled />
       </View>
-      <AppText color="danger" weight="Medium" className="flex-1">
+      <AppText role="alert" aria-live="polite" color="danger" weight="Medium" className="flex-1">
         {message}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ interface FormSectionProps {
 /** A card of related fields under their heading. */
 export function FormSection({title, icon, tone, children}: FormSectionProps) {
   return (
-    <Card className="gap-4 overflow-hidden p-4">
+    <Card className="gap-4 p-4">
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
         <AppText role="heading" variant="heading" className="flex-1">

@@ -41,6 +41,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       <OutlinedInput
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message ?? hint}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={event => {

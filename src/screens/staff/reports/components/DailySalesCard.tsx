@@ -68,7 +68,7 @@ export function DailySalesCard({days}: {days: DaySales[]}) {
       </View>
       <DayAxis days={days} />
       {selectedDay && (
-        <View aria-live="polite" className="gap-1.5 rounded-input bg-background p-3">
+        <View className="gap-1.5 rounded-input bg-background p-3">
           <View className="flex-row items-center gap-2">
             <IconButton
               icon="back"
@@ -76,7 +76,7 @@ export function DailySalesCard({days}: {days: DaySales[]}) {
               isDisabled={selectedIndex === 0}
               onPress={() => setSelectedIndex(selectedIndex - 1)}
             />
-            <AppText variant="label" align="center" className="flex-1">
+            <AppText aria-live="polite" variant="label" align="center" className="flex-1">
               {formatDate(selectedDay.day)}
             </AppText>
             <IconButton

@@ -34,14 +34,14 @@ export function CheckInCard({session, renderSummary}: CheckInCardProps) {
           message={t('checkIn.conflicts.count', {count: conflictCount})}
         />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           size="small"
           variant="muted"
           icon="people"
           label={t('checkIn.roster.open')}
           onPress={() => navigation.navigate('StaffRoster', {sessionId: session.id})}
-          className="flex-1"
+          className="min-w-[40%] grow"
         />
         {isOpen && (
           <Button
@@ -49,7 +49,7 @@ export function CheckInCard({session, renderSummary}: CheckInCardProps) {
             icon="scan"
             label={t('checkIn.scan')}
             onPress={() => navigation.navigate('Scanner', {sessionId: session.id})}
-            className="flex-1"
+            className="min-w-[40%] grow"
           />
         )}
       </View>

@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Chip} from '../../../../components/controls/Chip';
 import {Banner} from '../../../../components/feedback/Banner';
@@ -8,7 +9,6 @@ import {FormField} from '../../../../components/forms/FormField';
 import {FormSection} from '../../../../components/forms/FormSection';
 import {FormTextField} from '../../../../components/forms/FormTextField';
 import {PickerButton} from '../../../../components/forms/PickerButton';
-import {HorizontalRow} from '../../../../components/layout/HorizontalRow';
 import {TimeSheet} from '../../../../components/sheets/TimeSheet';
 import {useSheet} from '../../../../components/sheets/useSheet';
 import {formatDuration, formatTime} from '../../../../i18n/formatters';
@@ -55,7 +55,10 @@ export function TimeFields({form, hasSales = false}: {form: SessionForm; hasSale
           inputMode="numeric"
         />
       </FieldRow>
-      <HorizontalRow>
+      <View
+        role="radiogroup"
+        aria-label={t('staff.session.commonDurations')}
+        className="flex-row flex-wrap gap-2">
         {COMMON_DURATIONS_MIN.map(durationMin => (
           <Chip
             key={durationMin}
@@ -69,7 +72,7 @@ export function TimeFields({form, hasSales = false}: {form: SessionForm; hasSale
             }
           />
         ))}
-      </HorizontalRow>
+      </View>
     </FormSection>
   );
 }
