@@ -22,6 +22,14 @@ async function signOut(page: Page) {
   await expect(page.getByRole('tablist')).toBeHidden();
 }
 
+async function chooseStartTime(page: Page, parts: [hour: string, minute: string, period: string]) {
+  await pressButton(page, /^Start time:/);
+  for (const name of parts) {
+    await page.getByRole('radio', {name, exact: true}).click();
+  }
+  await pressButton(page, 'Done');
+}
+
 async function addCoach(page: Page) {
   await pressButton(page, 'New coach');
   await fillField(page, 'Name in English', 'Fahad');
@@ -64,6 +72,7 @@ test('a weekly repeat creates the sessions of its preview', async ({api, page}) 
   await pressButton(page, 'Next week');
   await pressButton(page, 'New session');
   await pressButton(page, /Padel social night/);
+  await chooseStartTime(page, ['6', '00', 'PM']);
   await fillField(page, 'Capacity', '12');
   await fillField(page, 'Price', '4.5');
 
