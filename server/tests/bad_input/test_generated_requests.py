@@ -1,17 +1,14 @@
 """Schemathesis generates requests that follow, and that violate, each operation's schema."""
 
 import json
-import os
 from operator import attrgetter
 
 import hypothesis
 import pytest
 import schemathesis
 
+from tests.bad_input.fuzz_settings import EXAMPLE_COUNT, SEED
 from tests.bad_input.operations import OPENAPI_PATH, OPERATIONS
-
-SEED = int(os.environ.get("FUZZ_SEED", "1"))
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5"))
 
 
 @pytest.fixture(scope="module")

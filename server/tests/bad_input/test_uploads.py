@@ -1,10 +1,11 @@
 """Corrupts valid uploads at seeded random offsets."""
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
+from tests.bad_input.fuzz_settings import EXAMPLE_COUNT, SEED
 from tests.support.images import encode_image, post_image
 
 # Pillow warns about each corrupt EXIF tag that it skips.
@@ -14,9 +15,9 @@ MAX_OFFSET = 2000
 BYTE_EDITS = st.lists(
     st.tuples(st.integers(0, MAX_OFFSET), st.binary(min_size=1, max_size=4)), min_size=1, max_size=4
 )
-SEEDED_SETTINGS = settings(
-    max_examples=100,
-    derandomize=True,
+FUZZ_SETTINGS = settings(
+    max_examples=20 * EXAMPLE_COUNT,
+    database=None,
     deadline=None,
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
@@ -40,7 +41,8 @@ def overwrite_bytes(content, edits):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
-@SEEDED_SETTINGS
+@seed(SEED)
+@FUZZ_SETTINGS
 @given(edits=BYTE_EDITS)
 async def test_corrupt_image_is_stored_or_refused(staff_client, image_format, edits):
     content = overwrite_bytes(encode_image_with_metadata(image_format), edits)
@@ -50,7 +52,8 @@ async def test_corrupt_image_is_stored_or_refused(staff_client, image_format, ed
     assert response.status_code in (201, 413, 422)
 
 
-@SEEDED_SETTINGS
+@seed(SEED)
+@FUZZ_SETTINGS
 @given(edits=BYTE_EDITS)
 async def test_corrupt_multipart_body_is_stored_or_refused(staff_client, edits):
     request = staff_client.build_request(
