@@ -6,9 +6,9 @@ import pytest
 from dev.demo.content import build_demo_id
 from dev.demo.logins import DALAL, NOURA, YOUSEF
 from dev.demo.seed import seed_demo_data
+from tests.support.dumps import dump_rows
 from tests.support.requests import read_json
 from yamaa.core.kuwait_time import get_kuwait_date
-from yamaa.models import Base
 from yamaa.models.catalog import ActivitySession
 from yamaa.models.users import User
 
@@ -16,15 +16,6 @@ from yamaa.models.users import User
 @pytest.fixture(autouse=True)
 async def demo_data(context):
     await seed_demo_data(context)
-
-
-async def dump_rows(context):
-    async with context.create_db_session() as db_session:
-        return {
-            repr(tuple(row))
-            for table in Base.metadata.sorted_tables
-            for row in await db_session.execute(table.select())
-        }
 
 
 async def test_second_seeding_changes_nothing(context):
