@@ -105,7 +105,6 @@ STAFF_ROUTES = [
     "GET /staff/rosters",
     "GET /staff/sessions/{session_id}/roster",
     "POST /staff/scans",
-    "POST /staff/bookings/{booking_id}/check-in",
     "DELETE /staff/bookings/{booking_id}/check-in",
     "GET /staff/packages",
     "POST /staff/packages",

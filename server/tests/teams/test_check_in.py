@@ -20,7 +20,7 @@ async def test_first_and_second_scan_list_members(staff_client, team_booking):
 
 
 async def test_roster_counts_checked_in_team(staff_client, tournament, team_booking):
-    await staff_client.post(f"/staff/bookings/{team_booking['id']}/check-in")
+    await submit_scan(staff_client, build_scan(team_booking))
 
     roster = await fetch_roster(staff_client, tournament)
 

@@ -1,25 +1,17 @@
 """The check-in rules. test-data/scan-cases.json tests them and the app's offline copy."""
 
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from yamaa.audit.log import CheckInReversal, ManualCheckIn, record_action
+from yamaa.audit.log import CheckInReversal, record_action
 from yamaa.bookings import attendance
 from yamaa.bookings.lifecycle import lock_booking
-from yamaa.check_ins.errors import CheckInClosedError, CheckInNotOpenError, TicketNotValidError
-from yamaa.core.errors import ApiError
 from yamaa.models.bookings import BOOKED_STATUSES, Booking, BookingStatus
 from yamaa.models.scans import Scan, ScanOutcome
 from yamaa.models.users import User
-
-ERROR_CLASS_BY_OUTCOME: dict[ScanOutcome, type[ApiError]] = {
-    ScanOutcome.CANCELLED: TicketNotValidError,
-    ScanOutcome.TOO_EARLY: CheckInNotOpenError,
-    ScanOutcome.ENDED: CheckInClosedError,
-}
 
 
 def evaluate_scan(scan: Scan) -> ScanOutcome:
@@ -67,25 +59,6 @@ async def apply_scan(db_session: AsyncSession, scan: Scan, *, admitted_offline: 
             await attendance.mark_checked_in(db_session, booking, scan.scanned_at)
         scan.checked_in_at = booking.checked_in_at
     db_session.add(scan)
-
-
-async def check_in_from_roster(
-    db_session: AsyncSession, actor: User, booking_id: UUID, current_time: datetime
-) -> Booking:
-    booking = await lock_booking(db_session, booking_id)
-    scan = Scan(
-        id=uuid4(),
-        session_id=booking.session_id,
-        booking=booking,
-        actor_id=actor.id,
-        scanned_at=current_time,
-    )
-    await apply_scan(db_session, scan, admitted_offline=False)
-    if error_class := ERROR_CLASS_BY_OUTCOME.get(scan.outcome):
-        raise error_class(f"check-in of booking {booking.id} has the outcome {scan.outcome}")
-    if scan.outcome is ScanOutcome.CHECKED_IN:
-        record_action(db_session, actor, ManualCheckIn(booking_id=booking.id), current_time)
-    return booking
 
 
 async def undo_check_in(

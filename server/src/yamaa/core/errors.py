@@ -60,10 +60,6 @@ class ErrorCode(StrEnum):
     GENDER_LOCKED = auto()
     CONTACT_TAKEN = auto()
     REFUND_CHANGED = auto()
-    # Check-in
-    CHECK_IN_NOT_OPEN = auto()
-    CHECK_IN_CLOSED = auto()
-    TICKET_NOT_VALID = auto()
     # Packages
     PACKAGE_NOT_ON_SALE = auto()
     PACKAGE_CHANGED = auto()
