@@ -40,7 +40,7 @@ export function CoachStrip() {
             <AppText variant="label" align="center" numberOfLines={1} className="mt-2">
               {getLocalizedText(coach, 'name')}
             </AppText>
-            <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
               {formatSpecialties(coach)}
             </AppText>
           </TouchableCard>
