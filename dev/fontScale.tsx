@@ -1,5 +1,6 @@
 /** Simulates the phone's text size setting, which react-native-web ignores. */
-import type {ReactElement, ReactNode} from 'react';
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
 import {Dimensions, StyleSheet, Text, TextInput, type TextProps} from 'react-native';
 
 const FONT_SCALE_KEY = 'dev.fontScale';
@@ -29,9 +30,8 @@ function scaleTextProps(props: TextProps): TextProps {
   return {...props, style: [props.style, scaledStyle]};
 }
 
-/** NativeWind's JSX runtime gives each core element one shared `forwardRef` wrapper as its type. */
-function scaleElementType(element: ReactElement) {
-  const component = element.type as unknown as ForwardRefComponent;
+function scaleForwardRef(forwardRef: unknown) {
+  const component = forwardRef as ForwardRefComponent;
   const {render} = component;
   component.render = (props, ref) => render(scaleTextProps(props), ref);
 }
@@ -40,8 +40,10 @@ export function installFontScale(): void {
   if (fontScale === 1) {
     return;
   }
-  scaleElementType(<Text />);
-  scaleElementType(<TextInput />);
+  // NativeWind's JSX runtime gives each core element one shared `forwardRef` wrapper as its type.
+  scaleForwardRef((<Text />).type);
+  scaleForwardRef((<TextInput />).type);
+  scaleForwardRef(BottomSheetTextInput.type);
 
   const getDimensions = Dimensions.get;
   Dimensions.get = name => Object.assign(getDimensions(name), {fontScale});

@@ -4,12 +4,14 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const {render} = require('@testing-library/react-native');
+const {cssInterop} = require('nativewind');
+const {View} = require('react-native');
 const {cssToReactNativeRuntime} = require('react-native-css-interop/dist/css-to-rn');
 const {injectData} = require('react-native-css-interop/dist/runtime/native/styles');
 const ts = require('typescript');
 
 // Under Jest, NativeWind does not register React Native's components by itself.
-require('react-native-css-interop/dist/runtime/components');
+cssInterop(View, {className: 'style'});
 
 const {Button} = require('../src/components/controls/Button');
 const {ThemeProvider} = require('../src/theme/ThemeProvider');

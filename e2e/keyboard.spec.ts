@@ -14,6 +14,15 @@ function getEdge(locator: Locator, edge: 'top' | 'bottom') {
 test.use({viewport: VIEWPORT});
 test.beforeEach(({page}) => simulateKeyboard(page));
 
+test('the main button rises above a keyboard that opens with the screen', async ({page, t}) => {
+  await openApp(page);
+
+  await page.getByRole('button', {name: t('auth.phone.continue')}).click();
+
+  const button = page.getByRole('button', {name: t('auth.signIn.submit')});
+  await expect.poll(() => getEdge(button, 'bottom')).toBeLessThan(KEYBOARD_TOP);
+});
+
 test('the main button stays above the keyboard on the next screen', async ({page, t}) => {
   await openApp(page);
   await page.getByRole('button', {name: t('auth.phone.continue')}).click();

@@ -94,3 +94,15 @@ for (const [area, paths] of Object.entries(PATHS_BY_AREA)) {
     });
   }
 }
+
+test('render error', async ({api, apiUrl, page, saveScreenshot, t}) => {
+  // This error is expected, so it must not reach the check for uncaught errors.
+  await page.addInitScript(() => addEventListener('error', event => event.preventDefault()));
+  await page.route(`${apiUrl}/progress`, route =>
+    route.fulfill({json: {}, headers: {'Access-Control-Allow-Origin': '*'}}),
+  );
+  await openApp(page, '/progress', (await createStaffUser(api)).token);
+
+  await expect(page.getByText(t('failures.render'))).toBeVisible();
+  await saveScreenshot('states/render-error');
+});

@@ -12,6 +12,7 @@ import type {IconName} from '../components/primitives/icons';
 import {useSafeBottomInset} from '../hooks/layout/useBottomInset';
 import {shadows} from '../theme/shadows';
 import {useTheme} from '../theme/ThemeProvider';
+import {MAX_BAR_FONT_SCALE} from '../theme/typography';
 
 const TIMING = {duration: 300};
 const SELECTED_FLEX_GROW = 3;
@@ -39,6 +40,8 @@ function TabButton({label, icon, isSelected, onPress}: TabButtonProps) {
         role="tab"
         aria-label={label}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
         hitSlop={4}
         onPress={onPress}
         className="flex-1 flex-row items-center justify-center gap-1.5 overflow-hidden px-1 active:opacity-70">
@@ -48,7 +51,7 @@ function TabButton({label, icon, isSelected, onPress}: TabButtonProps) {
             variant="label"
             color="onAction"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="shrink">
             {label}
           </AppText>

@@ -22,6 +22,15 @@ const TYPE_SCALE = {
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text that must stay on one line of a fixed width, such as a tab's label. */
+export const MAX_BAR_FONT_SCALE = 1.1;
+// A long word in a larger size is wider than a small phone.
+const MAX_SCALED_FONT_SIZE = 36;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  const [fontSize] = TYPE_SCALE[variant].en;
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize);
+}
 
 /** Each weight is a font file of its own, so `fontWeight` is never set. */
 export function getFontFamily(language: Language, weight: FontWeight): string {

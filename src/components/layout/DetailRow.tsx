@@ -9,14 +9,14 @@ interface DetailRowProps {
   valueColor?: ColorName;
 }
 
-/** One line of a receipt or a summary. */
+/** One line of a receipt or a summary. A value that does not fit moves to its own line. */
 export function DetailRow({label, value, valueColor}: DetailRowProps) {
   return (
-    <View accessible className="flex-row justify-between gap-4">
-      <AppText color="textSecondary" className="max-w-[60%]">
+    <View accessible className="flex-row flex-wrap gap-x-4">
+      <AppText color="textSecondary" className="shrink">
         {label}
       </AppText>
-      <AppText weight="Medium" color={valueColor} align="end" className="shrink" selectable>
+      <AppText weight="Medium" color={valueColor} align="end" className="shrink grow" selectable>
         {value}
       </AppText>
     </View>

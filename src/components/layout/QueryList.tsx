@@ -91,4 +91,4 @@ export function QueryList<Item>({
   );
 }
 
-const styles = StyleSheet.create({content: {paddingHorizontal: 20}});
+const styles = StyleSheet.create({content: {flexGrow: 1, paddingHorizontal: 20}});

@@ -3,6 +3,7 @@ import {ErrorState} from '../feedback/ErrorState';
 import {Skeleton, SkeletonDetailsCard, SkeletonRowCard} from '../feedback/Skeleton';
 import {Screen} from './Screen';
 import {ScreenHeader} from './ScreenHeader';
+import {ScreenScrollView} from './ScreenScrollView';
 
 interface RecordPlaceholderProps {
   title: string;
@@ -16,7 +17,9 @@ export function RecordPlaceholder({title, error, onRetry}: RecordPlaceholderProp
     <Screen>
       <ScreenHeader title={title} />
       {error ? (
-        <ErrorState error={error} onRetry={onRetry} />
+        <ScreenScrollView>
+          <ErrorState error={error} onRetry={onRetry} />
+        </ScreenScrollView>
       ) : (
         <Skeleton className="gap-4 px-gutter">
           <SkeletonRowCard />

@@ -11,8 +11,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({title, titleRef, action}: SectionHeaderProps) {
   return (
-    <View className="flex-row items-center gap-3">
-      <AppText ref={titleRef} role="heading" variant="heading" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <AppText ref={titleRef} role="heading" variant="heading" className="shrink grow">
         {title}
       </AppText>
       {action}

@@ -7,8 +7,8 @@ import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/ThemeProvider';
 import {
   type FontWeight,
+  getMaxFontScale,
   getTextStyle,
-  MAX_FONT_SCALE,
   type TextVariant,
 } from '../../theme/typography';
 import {LiveText} from './LiveText';
@@ -37,7 +37,7 @@ export function AppText({
 
   return (
     <Component
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(language, variant, weight),
         {color: colors[color], textAlign: align},

@@ -15,7 +15,7 @@ import {TextButton} from '../controls/TextButton';
 import {EmptyState} from '../feedback/EmptyState';
 import {ErrorState} from '../feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
-import {Sheet, type SheetControlProps} from './Sheet';
+import {Sheet, type SheetControlProps, type SheetProps} from './Sheet';
 
 function getSearchableFields(area: AreaResponse) {
   return [
@@ -49,11 +49,9 @@ interface AreaOptionsProps {
   onPressArea: (areaId: string) => void;
 }
 
-function AreaOptions({role, selectedIds, onPressArea}: AreaOptionsProps) {
+function AreaOptions({role, selectedIds, onPressArea, query}: AreaOptionsProps & {query: string}) {
   const {t} = useTranslation();
   const {data: areas, error, refetch} = useAreas();
-  const [searchText, setSearchText] = useState('');
-  const query = useSearchQuery(searchText);
   const searchAreas = useMemo(() => createTextSearch(areas ?? [], getSearchableFields), [areas]);
   const matchingAreas = useMemo(
     () => (query ? searchAreas(query) : (areas ?? [])),
@@ -65,12 +63,6 @@ function AreaOptions({role, selectedIds, onPressArea}: AreaOptionsProps) {
   }
   return (
     <>
-      <SearchField
-        isOnSurface
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('home.areas.searchPlaceholder')}
-      />
       {matchingAreas.length === 0 && (
         <EmptyState
           illustration="search"
@@ -95,6 +87,32 @@ function AreaOptions({role, selectedIds, onPressArea}: AreaOptionsProps) {
   );
 }
 
+type AreaSearchSheetProps = AreaOptionsProps & Omit<SheetProps, 'children'>;
+
+function AreaSearchSheet({role, selectedIds, onPressArea, ...sheetProps}: AreaSearchSheetProps) {
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useSearchQuery(searchText);
+  if (!sheetProps.isOpen && searchText !== '') {
+    setSearchText('');
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      searchField={
+        <SearchField
+          isOnSurface
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('home.areas.searchPlaceholder')}
+        />
+      }>
+      <AreaOptions role={role} selectedIds={selectedIds} onPressArea={onPressArea} query={query} />
+    </Sheet>
+  );
+}
+
 interface AreaSheetProps<Value> extends SheetControlProps {
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -110,9 +128,13 @@ export function AreaSheet({value, onChange, ...sheetProps}: AreaSheetProps<strin
   }
 
   return (
-    <Sheet {...sheetProps} isTall title={t('home.areas.chooseOne')}>
-      <AreaOptions role="radio" selectedIds={value ? [value] : []} onPressArea={selectArea} />
-    </Sheet>
+    <AreaSearchSheet
+      {...sheetProps}
+      title={t('home.areas.chooseOne')}
+      role="radio"
+      selectedIds={value ? [value] : []}
+      onPressArea={selectArea}
+    />
   );
 }
 
@@ -121,9 +143,8 @@ export function MultiAreaSheet({value = [], onChange, ...sheetProps}: AreaSheetP
   const {t} = useTranslation();
 
   return (
-    <Sheet
+    <AreaSearchSheet
       {...sheetProps}
-      isTall
       title={t('home.areas.chooseSeveral')}
       headerAction={
         value.length > 0 && (
@@ -133,12 +154,10 @@ export function MultiAreaSheet({value = [], onChange, ...sheetProps}: AreaSheetP
           />
         )
       }
-      footer={<Button label={t('common.done')} onPress={sheetProps.onClose} />}>
-      <AreaOptions
-        role="checkbox"
-        selectedIds={value}
-        onPressArea={areaId => onChange(toggleItem(value, areaId))}
-      />
-    </Sheet>
+      footer={<Button label={t('common.done')} onPress={sheetProps.onClose} />}
+      role="checkbox"
+      selectedIds={value}
+      onPressArea={areaId => onChange(toggleItem(value, areaId))}
+    />
   );
 }

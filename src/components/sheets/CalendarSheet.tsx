@@ -7,6 +7,7 @@ import {Calendar, type DateData, LocaleConfig} from 'react-native-calendars';
 import {getLanguage} from '../../i18n';
 import {formatDate, getCalendarNames} from '../../i18n/formatters';
 import {getServerTime} from '../../services/serverClock';
+import {MAX_BAR_FONT_SCALE} from '../../theme/typography';
 import {getKuwaitDay, getKuwaitParts} from '../../utils/kuwaitTime';
 import {SATURDAY_INDEX} from '../../utils/kuwaitWeek';
 import {IconButton} from '../controls/IconButton';
@@ -65,10 +66,11 @@ function MonthHeader({month, addMonth}: MonthHeaderProps) {
         {[...weekdays.slice(SATURDAY_INDEX), ...weekdays.slice(0, SATURDAY_INDEX)].map(weekday => (
           <AppText
             key={weekday}
-            variant="caption"
+            variant="axis"
             color="textSecondary"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="flex-1">
             {weekday}
           </AppText>

@@ -57,13 +57,13 @@ export interface SheetControlProps {
   onClose: () => void;
 }
 
-interface SheetProps extends SheetControlProps {
+export interface SheetProps extends SheetControlProps {
   title: string;
   headerAction?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** Gives the sheet a fixed height, for content whose length changes, such as search results. */
-  isTall?: boolean;
+  /** Stays visible with the title. The sheet gets a fixed height, because its results change. */
+  searchField?: ReactNode;
   children: ReactNode;
 }
 
@@ -73,7 +73,7 @@ export function Sheet({
   title,
   headerAction,
   footer,
-  isTall = false,
+  searchField,
   children,
 }: SheetProps) {
   const {sheetId, modalRef, handleDismiss} = useSheetPresentation(isOpen, onClose);
@@ -81,6 +81,8 @@ export function Sheet({
   const topInset = useTopInset();
   const bottomInset = useSafeBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isTall = searchField !== undefined;
+  const header = <SectionHeader title={title} titleRef={titleRef} action={headerAction} />;
 
   function focusTitle(snapIndex: number) {
     if (snapIndex === 0 && titleRef.current) {
@@ -116,13 +118,19 @@ export function Sheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}>
+          {isTall && (
+            <View className="gap-4 px-gutter pb-3 pt-1">
+              {header}
+              {searchField}
+            </View>
+          )}
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}>
             <View
               className="gap-4 px-gutter pt-1"
               style={{paddingBottom: footer ? footerHeight + 8 : bottomInset}}>
-              <SectionHeader title={title} titleRef={titleRef} action={headerAction} />
+              {!isTall && header}
               {children}
             </View>
           </BottomSheetScrollView>

@@ -1,16 +1,17 @@
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 /** Returns the height of the screen that the keyboard covers, or 0 while it is closed. */
 export function useKeyboardHeight(): number {
   const bottomInset = useSafeAreaInsets().bottom;
-  // A keyboard that stays open during navigation sends the new screen no event.
-  const [reportedHeight, setReportedHeight] = useState(() =>
-    Keyboard.isVisible() ? Keyboard.metrics()?.height : undefined,
-  );
+  const [reportedHeight, setReportedHeight] = useState<number>();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    // A keyboard that stays open during navigation sends the new screen no event.
+    if (Keyboard.isVisible()) {
+      setReportedHeight(Keyboard.metrics()?.height);
+    }
     // Android has no `Will` events.
     const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
     const subscriptions = [

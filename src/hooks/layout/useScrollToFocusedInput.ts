@@ -13,7 +13,7 @@ const HINT_HEIGHT = 48;
 export function useScrollToFocusedInput(
   scrollRef: RefObject<ScrollViewInstance | null>,
 ): Pick<ScrollViewProps, 'onLayout' | 'onScroll'> {
-  const viewport = useRef({offset: 0, height: 0});
+  const viewport = useRef({offset: 0, height: Infinity});
 
   function scrollToInput(_left: number, top: number, _width: number, inputHeight: number) {
     const {offset, height} = viewport.current;
