@@ -27,7 +27,9 @@ function emulateBackButton() {
 export function patchReactNativeWeb() {
   Object.assign(document.documentElement, directionAttributes);
   Object.assign(I18nManager, {isRTL, getConstants: () => ({isRTL})});
-  Object.assign(TextInput.State, {currentlyFocusedInput: () => document.activeElement});
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('#phone :is(input, textarea):focus'),
+  });
   emulateBackButton();
 }
 
