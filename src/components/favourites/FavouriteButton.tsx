@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import Animated, {
@@ -9,9 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import {useSignInRequirement} from '../../hooks/auth/useSignInRequirement';
 import {useFavourite} from '../../hooks/favourites/useFavourite';
 import type {FavouriteTargetType} from '../../services/generated/models';
-import {useIsSignedIn} from '../../store/authStore';
 import {Icon} from '../primitives/Icon';
 import {Touchable} from '../primitives/Touchable';
 
@@ -24,17 +23,12 @@ interface FavouriteButtonProps {
 
 export function FavouriteButton({targetType, targetId, className}: FavouriteButtonProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
+  const runSignedIn = useSignInRequirement();
   const {isFavourite, setIsFavourite} = useFavourite(targetType, targetId);
   const scale = useSharedValue(1);
   const popStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
 
   function toggleFavourite() {
-    if (!isSignedIn) {
-      navigation.navigate('SignIn', {channel: 'phone'});
-      return;
-    }
     scale.set(withSequence(withTiming(1.35, {duration: 110}), withSpring(1)));
     setIsFavourite(!isFavourite);
   }
@@ -44,7 +38,7 @@ export function FavouriteButton({targetType, targetId, className}: FavouriteButt
       role="checkbox"
       aria-checked={isFavourite}
       aria-label={t('favourites.toggle')}
-      onPress={toggleFavourite}
+      onPress={() => runSignedIn(toggleFavourite)}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full border border-border bg-surface',
         className,

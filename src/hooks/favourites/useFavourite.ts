@@ -19,6 +19,16 @@ interface Favourite {
   setIsFavourite: (isFavourite: boolean) => void;
 }
 
+interface FavouriteChange {
+  targetType: FavouriteTargetType;
+  targetId: string;
+  isFavourite: boolean;
+}
+
+function saveChange({targetType, targetId, isFavourite}: FavouriteChange) {
+  return isFavourite ? addFavourite(targetType, targetId) : removeFavourite(targetType, targetId);
+}
+
 /** While a change is pending, `isFavourite` is the requested value; a failure reverts it. */
 export function useFavourite(targetType: FavouriteTargetType, targetId: string): Favourite {
   const queryClient = useQueryClient();
@@ -34,17 +44,20 @@ export function useFavourite(targetType: FavouriteTargetType, targetId: string):
   });
   const pendingValues = useMutationState({
     filters: {mutationKey, status: 'pending'},
-    select: mutation => mutation.state.variables === true,
+    select: mutation => (mutation.state.variables as FavouriteChange).isFavourite,
   });
   const {mutate} = useMutation({
     mutationKey,
     // Mutations of one scope run in order, so the last press decides the stored value.
     scope: {id: targetId},
-    mutationFn: (isFavourite: boolean) =>
-      isFavourite ? addFavourite(targetType, targetId) : removeFavourite(targetType, targetId),
+    mutationFn: saveChange,
     onSuccess: () => invalidatePaths(queryClient, ['/favourites']),
     onError: error => showToast('danger', getErrorMessage(error)),
   });
 
-  return {isFavourite: pendingValues.at(-1) ?? isSaved, setIsFavourite: mutate};
+  return {
+    isFavourite: pendingValues.at(-1) ?? isSaved,
+    // The target is bound here, because a list can recycle the caller while a guest signs in.
+    setIsFavourite: isFavourite => mutate({targetType, targetId, isFavourite}),
+  };
 }

@@ -13,7 +13,7 @@ it('asks a guest to sign in before buying', async () => {
 
   await userEvent.press(await screen.findByRole('button', {name: 'Buy'}));
 
-  expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });
 
 it('shows an active package from a later page', async () => {

@@ -12,6 +12,7 @@ import {Screen} from '../../components/layout/Screen';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {PackageCard} from '../../components/packages/PackageCard';
+import {useSignInRequirement} from '../../hooks/auth/useSignInRequirement';
 import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {usePagedQuery} from '../../hooks/lists/usePagedQuery';
 import {useRefetchOnFocus} from '../../hooks/lists/useRefetchOnFocus';
@@ -42,6 +43,7 @@ export function PackagesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const runSignedIn = useSignInRequirement();
   const queryClient = useQueryClient();
   const query = usePagedQuery({
     queryKey: getListPackagesQueryKey(),
@@ -69,7 +71,9 @@ export function PackagesScreen() {
                 size="small"
                 className="min-w-24"
                 isDisabled={isOffline}
-                onPress={() => navigation.navigate('PackageCheckout', {packageId: item.id})}
+                onPress={() =>
+                  runSignedIn(() => navigation.navigate('PackageCheckout', {packageId: item.id}))
+                }
               />
             }
           />

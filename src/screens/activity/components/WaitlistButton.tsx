@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 
 import {TextButton} from '../../../components/controls/TextButton';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useSignInRequirement} from '../../../hooks/auth/useSignInRequirement';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import type {SessionOption} from '../../../services/generated/models';
-import {useIsSignedIn} from '../../../store/authStore';
 import {JoinWaitlistSheet} from './JoinWaitlistSheet';
 
 /** Joins the waitlist of `session`, or shows the user's position in it. */
 export function WaitlistButton({session}: {session: SessionOption}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
+  const runSignedIn = useSignInRequirement();
   const isOffline = useIsOffline();
   const sheet = useSheet();
   const {waitlistEntry} = session;
@@ -30,9 +30,7 @@ export function WaitlistButton({session}: {session: SessionOption}) {
           color="info"
           label={t('waitlist.join.action')}
           isDisabled={isOffline}
-          onPress={
-            isSignedIn ? sheet.open : () => navigation.navigate('SignIn', {channel: 'phone'})
-          }
+          onPress={() => runSignedIn(sheet.open)}
         />
       )}
       <JoinWaitlistSheet session={session} {...sheet.props} />

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {useSignInRequirement} from '../../../hooks/auth/useSignInRequirement';
 import {useIsOffline} from '../../../hooks/connectivity/useIsOffline';
 import type {ActivityDetail, SessionOption} from '../../../services/generated/models';
-import {useIsSignedIn} from '../../../store/authStore';
 import type {TournamentRole} from '../../../utils/tournament';
 
 interface BookingStart {
@@ -14,13 +14,11 @@ interface BookingStart {
 
 export function useBookingStart(activity: ActivityDetail, session: SessionOption): BookingStart {
   const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
+  const runSignedIn = useSignInRequirement();
   const isOffline = useIsOffline();
 
-  function startBooking(role?: TournamentRole) {
-    if (!isSignedIn) {
-      navigation.navigate('SignIn', {channel: 'phone'});
-    } else if (session.tournament) {
+  function openFirstStep(role?: TournamentRole) {
+    if (session.tournament) {
       navigation.navigate('Registration', {activityId: activity.id, sessionId: session.id, role});
     } else {
       const qty = session.waitlistEntry?.offerExpiresAt ? session.waitlistEntry.qty : undefined;
@@ -30,6 +28,6 @@ export function useBookingStart(activity: ActivityDetail, session: SessionOption
 
   return {
     isBlocked: session.restriction !== null || isOffline || !activity.published,
-    startBooking,
+    startBooking: role => runSignedIn(() => openFirstStep(role)),
   };
 }
