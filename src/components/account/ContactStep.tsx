@@ -4,8 +4,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {type SentCode, useCodeRequest} from '../../hooks/auth/useCodeRequest';
+import {useIsOffline} from '../../hooks/connectivity/useIsOffline';
 import {getErrorMessage} from '../../i18n/errorMessages';
 import type {ContactChannel} from '../../services/generated/models';
+import {ErrorBanner} from '../feedback/ErrorBanner';
 import {AuthLayout} from './AuthLayout';
 import {ContactField, contactSchema} from './ContactField';
 
@@ -21,6 +23,7 @@ interface ContactStepProps {
 /** A screen that asks for a phone or an e-mail and sends a one-time code to it. */
 export function ContactStep({channel, title, description, onCodeSent, children}: ContactStepProps) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const codeRequest = useCodeRequest();
   const form = useForm({resolver: zodResolver(contactSchema), defaultValues: {destination: ''}});
 
@@ -29,7 +32,11 @@ export function ContactStep({channel, title, description, onCodeSent, children}:
       {channel, destination},
       {
         onSuccess: sentCode => onCodeSent(sentCode),
-        onError: error => form.setError('destination', {message: getErrorMessage(error)}),
+        onError(error) {
+          if (error.refusal) {
+            form.setError('destination', {message: getErrorMessage(error)});
+          }
+        },
       },
     ),
   );
@@ -44,6 +51,7 @@ export function ContactStep({channel, title, description, onCodeSent, children}:
         onPress: submitForm,
       }}>
       <ContactField channel={channel} control={form.control} onSubmit={submitForm} />
+      {!isOffline && !codeRequest.error?.refusal && <ErrorBanner error={codeRequest.error} />}
       {children}
     </AuthLayout>
   );

@@ -55,6 +55,16 @@ it('says how long to wait when codes are rate limited', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Try again in 25 min/);
 });
 
+it('reports a server failure without marking the number as wrong', async () => {
+  fakeApi.onPost('/auth/code').reply(500);
+  await renderApp('SignIn', {channel: 'phone'}, {user: null});
+
+  await requestCode('55123456');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/problem on our side/);
+  expect(screen.getByText('A Kuwaiti number needs no country code.')).toBeOnTheScreen();
+});
+
 it('reuses the sent code when the same number is submitted again within a minute', async () => {
   await renderApp('SignIn', {channel: 'phone'}, {user: null});
   await requestCode('55123456');
