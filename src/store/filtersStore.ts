@@ -23,6 +23,11 @@ export function updateFilters(changes: ActivityFilters): void {
   useFiltersStore.setState(({filters}) => ({filters: {...filters, ...changes}}));
 }
 
+/** Replaces the search and every filter with `category`, or with nothing if it is undefined. */
+export function filterByCategory(category: ActivityFilters['category']): void {
+  useFiltersStore.setState({searchText: '', filters: {category}});
+}
+
 export function clearSearchAndFilters(): void {
   useFiltersStore.setState(useFiltersStore.getInitialState());
 }

@@ -9,8 +9,14 @@ import {cacheBookings, discardUnlistedTeams} from './bookingCache';
 // The server's maximum, so that one request caches the next 100 tickets.
 const UPCOMING_PAGE_SIZE = 100;
 
-/** Lists the user's bookings in `tab`, and caches each one for offline use. */
-export function useBookingList(tab: BookingTab): PagedQuery<BookingResponse> {
+/**
+ * Lists the user's bookings in `tab`, and caches each one for offline use. With `isCacheOnly`, it
+ * returns what other callers have fetched and sends no request.
+ */
+export function useBookingList(
+  tab: BookingTab,
+  {isCacheOnly = false}: {isCacheOnly?: boolean} = {},
+): PagedQuery<BookingResponse> {
   const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
   const limit = tab === 'upcoming' ? UPCOMING_PAGE_SIZE : undefined;
@@ -26,6 +32,6 @@ export function useBookingList(tab: BookingTab): PagedQuery<BookingResponse> {
       return page;
     },
     isPersisted: true,
-    isEnabled: isSignedIn,
+    isEnabled: isSignedIn && !isCacheOnly,
   });
 }

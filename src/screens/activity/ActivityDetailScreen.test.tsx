@@ -3,8 +3,9 @@ import {act, screen, userEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import type {ActivityDetail} from '../../services/generated/models';
-import {buildActivity, buildRefusal, buildSession} from '../../testing/builders';
+import {buildActivity, buildBooking, buildRefusal, buildSession} from '../../testing/builders';
 import {fakeApi, receiveLiveMessage} from '../../testing/fakeNetwork';
+import {buildHold} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
 
 const ROUTE_PARAMS = {activityId: 'activity-1'};
@@ -156,4 +157,17 @@ it('shares the title and the public link', async () => {
   await userEvent.press(await screen.findByRole('button', {name: 'Share'}));
 
   expect(shareText).toHaveBeenCalledWith(`Padel social night\n${shareUrl}`);
+});
+
+it.each([
+  ['ticket', buildBooking(), 'Show this at the door. It works offline.'],
+  ['hold', buildHold(), 'Your ticket will appear here as soon as you pay.'],
+])('leads to the user’s %s for the session', async (_, booking, expectedText) => {
+  fakeApi.onGet('/bookings').reply(200, {items: [booking], nextCursor: null});
+  fakeApi.onGet('/bookings/booking-1').reply(200, booking);
+  await renderActivityDetail();
+
+  await userEvent.press(await screen.findByRole('button', {name: 'View'}));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {recordServerTime} from '../../services/serverClock';
-import {buildBooking} from '../../testing/builders';
+import {buildActivity, buildBooking, buildRefusal} from '../../testing/builders';
 import {fakeApi} from '../../testing/fakeNetwork';
+import {pressButton} from '../../testing/interactions';
 import {buildHold} from '../../testing/paymentBuilders';
 import {renderApp} from '../../testing/renderApp';
 
@@ -29,4 +30,25 @@ it('shows a check-in that happens while the ticket is open', async () => {
   fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking({status: 'checked_in'}));
 
   expect(await screen.findByText('Checked in')).toBeOnTheScreen();
+});
+
+it('leads from a ticket to its activity', async () => {
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+  fakeApi.onGet('/activities/activity-1').reply(200, buildActivity());
+  await renderApp('Ticket', {bookingId: 'booking-1'});
+
+  await pressButton('About this activity');
+
+  expect(await screen.findByRole('heading', {name: 'Good to know'})).toBeOnTheScreen();
+});
+
+it('returns to the ticket from an activity that was removed', async () => {
+  fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+  fakeApi.onGet('/activities/activity-1').reply(404, buildRefusal('not_found'));
+  await renderApp('Ticket', {bookingId: 'booking-1'});
+  await pressButton('About this activity');
+
+  await pressButton('Go back');
+
+  expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
 });

@@ -45,6 +45,10 @@ function TicketContent({booking}: {booking: BookingResponse}) {
     `bookings.explanations.${state === 'confirmed' && hasEnded ? 'ended' : state}`,
   );
 
+  function openActivity() {
+    navigation.navigate('ActivityDetail', {activityId: activity.id, sessionId: session.id});
+  }
+
   if (state === 'pending_payment') {
     return (
       <>
@@ -74,15 +78,25 @@ function TicketContent({booking}: {booking: BookingResponse}) {
         <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
       )}
       {team && isUsable && <IncompleteTeamBanner team={team} />}
-      {team && (
+      {(team || isUsable) && (
         <MenuCard>
-          <MenuRow
-            icon="people"
-            tone="brand"
-            label={t('tournaments.team.title')}
-            value={t('tournaments.memberCount', {count: team.members.length})}
-            onPress={() => navigation.navigate('Team', {bookingId: booking.id})}
-          />
+          {team && (
+            <MenuRow
+              icon="people"
+              tone="brand"
+              label={t('tournaments.team.title')}
+              value={t('tournaments.memberCount', {count: team.members.length})}
+              onPress={() => navigation.navigate('Team', {bookingId: booking.id})}
+            />
+          )}
+          {isUsable && (
+            <MenuRow
+              icon="info"
+              tone="accent"
+              label={t('bookings.ticket.aboutActivity')}
+              onPress={openActivity}
+            />
+          )}
         </MenuCard>
       )}
       {isUsable && (
@@ -92,12 +106,7 @@ function TicketContent({booking}: {booking: BookingResponse}) {
         </View>
       )}
       {!isUsable && !restriction && (
-        <Button
-          label={t('bookings.bookAgain')}
-          onPress={() =>
-            navigation.navigate('ActivityDetail', {activityId: activity.id, sessionId: session.id})
-          }
-        />
+        <Button label={t('bookings.bookAgain')} onPress={openActivity} />
       )}
       {state === 'confirmed' && isUsable && isBooker && (
         <CancellationSection booking={booking} currentTime={currentTime} />

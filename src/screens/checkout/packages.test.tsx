@@ -111,3 +111,11 @@ it('replaces Retry once the purchase has ended', async () => {
 
   expect(await screen.findByRole('button', {name: 'Go to Packages'})).toBeOnTheScreen();
 });
+
+it('leads from a bought package to the activities that it covers', async () => {
+  await renderPackagePayment({status: 'captured'}, 'active');
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Browse activities'}));
+
+  expect(await screen.findByRole('radio', {name: 'Sports'})).toBeChecked();
+});

@@ -13,8 +13,9 @@ import {OfferBanner} from '../../../components/waitlist/OfferBanner';
 import {useLiveAvailability} from '../../../hooks/live/useLiveAvailability';
 import {formatDate, joinDetails} from '../../../i18n/formatters';
 import type {ActivityDetail, SessionOption} from '../../../services/generated/models';
-import {useFiltersStore} from '../../../store/filtersStore';
+import {filterByCategory} from '../../../store/filtersStore';
 import {useBookingStart} from '../hooks/useBookingStart';
+import {OwnBookingBanner} from './OwnBookingBanner';
 
 export function BookingBar({
   activity,
@@ -40,7 +41,7 @@ export function BookingBar({
   }
 
   function showSimilarActivities() {
-    useFiltersStore.setState({searchText: '', filters: {category: activity.category}});
+    filterByCategory(activity.category);
     navigation.navigate('Tabs', {screen: 'Discover'}, {pop: true});
   }
 
@@ -54,6 +55,7 @@ export function BookingBar({
       {waitlistEntry && waitlistEntry.offerExpiresAt !== null && (
         <OfferBanner qty={waitlistEntry.qty} offerExpiresAt={waitlistEntry.offerExpiresAt} />
       )}
+      <OwnBookingBanner sessionId={session.id} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1 items-start">
           {restriction ? (
