@@ -57,6 +57,22 @@ test('an abandoned payment can be completed from My bookings', async ({page}) =>
   await expect(page.getByRole('heading', {name: 'You’re booked!'})).toBeVisible();
 });
 
+test('Back from the ticket of a hold paid there leaves the ticket', async ({page}) => {
+  const bookingResponse = page.waitForResponse(response => response.status() === 201);
+  await payAtCheckout(page, 'Card', 'declined');
+  await expect(page.getByRole('heading', {name: 'Payment failed'})).toBeVisible();
+  await openApp(page, `/tickets/${(await (await bookingResponse).json()).id}`);
+  await page.getByRole('button', {name: 'Pay KWD 5.000'}).click();
+  await page.getByRole('button', {name: 'Continue to payment'}).click();
+  await completeGatewayPage(page);
+  await page.getByRole('button', {name: 'Show ticket'}).click();
+  await expect(getTicketQrCode(page)).toBeVisible();
+
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(page).toHaveURL('/discover');
+});
+
 test('a ticket that was never opened works offline after a restart', async ({apiUrl, page}) => {
   const bookingResponse = page.waitForResponse(response => response.status() === 201);
   await payAtCheckout(page);

@@ -45,7 +45,7 @@ export function NextStepButton({order}: {order: Order}) {
       <Button
         label={t('bookings.showTicket')}
         icon="qrCode"
-        onPress={() => navigation.replace('Ticket', {bookingId: booking.id})}
+        onPress={() => navigation.popTo('Ticket', {bookingId: booking.id})}
       />
     );
   }
