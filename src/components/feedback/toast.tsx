@@ -1,4 +1,5 @@
 import {AccessibilityInfo, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {useTopInset} from '../../hooks/layout/useTopInset';
@@ -7,16 +8,18 @@ import {AppText} from '../primitives/AppText';
 import {IconTile} from '../primitives/IconTile';
 
 const ICON_BY_TONE = {success: 'checkCircle', warning: 'timer', danger: 'warning'} as const;
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 type ToastTone = keyof typeof ICON_BY_TONE;
 
+/** Lets presses through, because it covers the header's buttons. */
 function ToastCard({tone, message}: {tone: ToastTone; message?: string}) {
   return (
     <View
       style={shadows.floating}
-      className="mx-gutter flex-row items-center gap-3 rounded-card border border-border bg-surface-raised py-2.5 pe-5 ps-2.5">
-      <IconTile icon={ICON_BY_TONE[tone]} tone={tone} />
-      <AppText weight="Medium" className="shrink">
+      className="pointer-events-none mx-gutter flex-row items-center gap-2.5 rounded-card bg-action py-2 pe-5 ps-2">
+      <IconTile icon={ICON_BY_TONE[tone]} tone={tone} size={32} />
+      <AppText weight="Medium" color="onAction" className="shrink">
         {message}
       </AppText>
     </View>
@@ -30,7 +33,10 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useTopInset()} />;
+  const topOffset = useTopInset();
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+
+  return <Toast config={toastConfig} topOffset={topOffset} animationConfig={animationConfig} />;
 }
 
 export function showToast(tone: ToastTone, message: string) {
