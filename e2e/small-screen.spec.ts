@@ -13,13 +13,14 @@ for (const viewport of [
     test.use({viewport});
     test.beforeEach(({page}) => emulateSafeArea(page));
 
-    test('a ticket with a long title and notices shows its whole QR code', async ({
+    test('a ticket with long names and notices shows its whole QR code', async ({
       api,
       apiUrl,
       page,
     }) => {
       const {id: userId, token} = await createUser(api);
-      const session = await createTournament(api, {activity: {titleEn: 'Winter cup '.repeat(10)}});
+      const activity = {titleEn: 'Winter cup '.repeat(10), venueNameEn: 'Seaside Hall'.repeat(10)};
+      const session = await createTournament(api, {activity});
       const {id, team} = await createTeam(api, userId, session.id);
       const headers = buildHeaders(token);
       await readJson(api.delete(`/bookings/${id}/team/members/${team.members[1].id}`, {headers}));

@@ -70,9 +70,13 @@ export function CodeStep({
       <TextButton
         label={t(`auth.${channel}.change`)}
         onPress={onChangeDestination}
-        className="-mt-2 mb-2 self-start"
+        className="-mt-3 mb-2 self-start"
       />
-      <CodeInput code={code} onChange={changeCode} isInvalid={verification.isError} />
+      <CodeInput
+        code={code}
+        onChange={changeCode}
+        isInvalid={Boolean(verification.error?.refusal)}
+      />
       {verification.error && <FieldError message={getErrorMessage(verification.error)} />}
       <ResendCode sentCode={sentCode} onResent={handleResent} />
     </AuthLayout>

@@ -26,7 +26,7 @@ export function ActivityRow({activity, details, children, trailing}: ActivityRow
           {getLocalizedText(activity, 'title')}
         </AppText>
         {details.map(detail => (
-          <AppText key={detail} variant="caption" color="textSecondary">
+          <AppText key={detail} variant="caption" color="textSecondary" numberOfLines={2}>
             {detail}
           </AppText>
         ))}

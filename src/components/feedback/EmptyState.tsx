@@ -27,7 +27,10 @@ export function EmptyState({illustration, title, message, action}: EmptyStatePro
 
   return (
     <View
-      className={clsx('grow items-center justify-center gap-2 px-gutter', !isCompact && 'py-8')}>
+      className={clsx(
+        'w-full max-w-80 grow items-center justify-center gap-2 self-center px-3',
+        isCompact ? 'py-3' : 'py-8',
+      )}>
       <View
         aria-hidden
         className={clsx('items-center justify-center', isCompact ? 'h-24 w-52' : 'h-44 w-60')}
@@ -40,7 +43,7 @@ export function EmptyState({illustration, title, message, action}: EmptyStatePro
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
-      {action && <Button {...action} className={clsx('min-w-40', isCompact ? 'mt-1' : 'mt-4')} />}
+      {action && <Button {...action} className={clsx('min-w-40', isCompact ? 'mt-2' : 'mt-4')} />}
     </View>
   );
 }

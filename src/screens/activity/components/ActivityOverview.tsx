@@ -11,6 +11,9 @@ import {Badge} from '../../../components/primitives/Badge';
 import {formatDuration, getLocalizedText} from '../../../i18n/formatters';
 import type {ActivityDetail} from '../../../services/generated/models';
 
+// A longer title would fill the screen at the size of the `title` variant.
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 interface ActivityOverviewProps {
   activity: ActivityDetail;
   durationMin: number | undefined;
@@ -19,6 +22,7 @@ interface ActivityOverviewProps {
 export function ActivityOverview({activity, durationMin}: ActivityOverviewProps) {
   const {t} = useTranslation();
   const {audience, category, ageMin, area} = activity;
+  const title = getLocalizedText(activity, 'title');
 
   return (
     <View className="gap-2">
@@ -30,8 +34,8 @@ export function ActivityOverview({activity, durationMin}: ActivityOverviewProps)
         <Badge label={t(`categories.${category}`)} tone={APPEARANCE_BY_CATEGORY[category].tone} />
         {ageMin !== null && <Badge label={t('activity.ageMin', {ageMin})} />}
       </View>
-      <AppText role="heading" variant="title">
-        {getLocalizedText(activity, 'title')}
+      <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+        {title}
       </AppText>
       <View className="-mt-1 flex-row flex-wrap gap-x-4">
         <IconLabel icon="location" label={getLocalizedText(area, 'name')} />

@@ -13,8 +13,8 @@ import {Badge} from '../../../components/primitives/Badge';
 import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
 import {applyOpacity} from '../../../theme/colors';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useGalleryHeight} from '../hooks/useGalleryHeight';
 
-const GALLERY_HEIGHT = 300;
 const PARALLAX_FACTOR = 0.5;
 
 function GalleryImage({activity, index}: {activity: CoveredActivity; index: number}) {
@@ -36,6 +36,7 @@ interface GalleryProps {
 export function Gallery({activity, scrollOffset}: GalleryProps) {
   const {t} = useTranslation();
   const {width, onLayout} = useMeasuredWidth();
+  const height = useGalleryHeight();
   const [visibleIndex, setVisibleIndex] = useState(0);
   const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
   const parallaxStyle = useAnimatedStyle(() => ({
@@ -44,12 +45,12 @@ export function Gallery({activity, scrollOffset}: GalleryProps) {
   const imageCount = activity.images.length;
 
   return (
-    <Animated.View onLayout={onLayout} style={[{height: GALLERY_HEIGHT}, parallaxStyle]}>
+    <Animated.View onLayout={onLayout} style={[{height}, parallaxStyle]}>
       {imageCount > 1 && width > 0 ? (
         <>
           <Carousel
             data={activity.images}
-            style={{width, height: GALLERY_HEIGHT}}
+            style={{width, height}}
             // A vertical drag scrolls the screen.
             onConfigurePanGesture={gesture => gesture.activeOffsetX([-10, 10])}
             onSnapToItem={setVisibleIndex}

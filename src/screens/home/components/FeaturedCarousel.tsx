@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
+import {type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {
   Carousel,
@@ -15,9 +15,12 @@ import {getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {ActivityListing} from '../../../services/generated/models';
 import {applyOpacity} from '../../../theme/colors';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {MAX_FONT_SCALE} from '../../../theme/typography';
 import {FeaturedCard} from './FeaturedCard';
 
 const SLIDE_HEIGHT = 208;
+// The part of a slide that grows with the font scale.
+const SLIDE_TEXT_HEIGHT = 120;
 const SNAP_MOMENTUM_SECONDS = 0.2;
 const DOT_SHAPE = {width: 7, height: 7, borderRadius: 4};
 const ACTIVE_DOT_SHAPE = {...DOT_SHAPE, width: 16};
@@ -32,6 +35,8 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {width, onLayout} = useMeasuredWidth();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const height = SLIDE_HEIGHT + SLIDE_TEXT_HEIGHT * (fontScale - 1);
   const carouselRef = useRef<CarouselRef>(null);
   const progress = useSharedValue(0);
   const [activeIndex, setActiveIndex] = useState(0);
@@ -52,7 +57,7 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
       aria-label={t('home.featured')}
       onLayout={onLayout}
       className={clsx('-mx-gutter gap-2.5', hasSeveralSlides && '-mb-2')}>
-      <View style={styles.slides}>
+      <View style={{height}}>
         {width > 0 && (
           <Carousel
             ref={carouselRef}
@@ -66,7 +71,7 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
             progress={progress}
             onSnapToItem={setActiveIndex}
             onConfigurePanGesture={configurePanGesture}
-            style={[styles.slides, {width}]}
+            style={{width, height}}
             renderItem={({item, relativeProgress}) => (
               <View className="flex-1 px-gutter">
                 <FeaturedCard listing={item} slideOffset={relativeProgress} />
@@ -102,7 +107,4 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
   );
 }
 
-const styles = StyleSheet.create({
-  slides: {height: SLIDE_HEIGHT},
-  dots: {alignSelf: 'center'},
-});
+const styles = StyleSheet.create({dots: {alignSelf: 'center'}});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {IconButton} from '../../../components/controls/IconButton';
 import {AppText} from '../../../components/primitives/AppText';
@@ -28,7 +28,8 @@ export function Greeting() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {width, onLayout} = useMeasuredWidth();
-  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_LOGO;
+  const {fontScale} = useWindowDimensions();
+  const isNarrow = width > 0 && width < MIN_WIDTH_FOR_LOGO * fontScale;
   const {data: user} = useAccount();
   const {hour} = getKuwaitParts(useCurrentTime(MINUTE_MS));
   const greeting = t(`home.greeting.${getDayPeriod(hour)}`);
@@ -41,7 +42,7 @@ export function Greeting() {
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {firstName ? t('home.greeting.withName', {greeting, firstName}) : greeting}
         </AppText>
-        <AppText role="heading" variant="subheading" numberOfLines={1}>
+        <AppText role="heading" variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
           {t('home.title')}
         </AppText>
       </View>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -19,7 +20,7 @@ export function Highlights({featured, weekend}: HighlightsProps) {
   const {t} = useTranslation();
 
   return (
-    <View className="gap-4 pb-3">
+    <View className={clsx('gap-4 pb-3', featured.length === 0 && 'pt-2')}>
       {featured.length > 0 && (
         // The key resets the active slide, which a shorter list might not contain.
         <FeaturedCarousel key={featured.length} listings={featured} />

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {APPEARANCE_BY_ROLE} from '../../../components/activity/roles';
 import {AppText} from '../../../components/primitives/AppText';
@@ -10,6 +10,9 @@ import {formatPrice} from '../../../i18n/formatters';
 import type {RoleOffer, TournamentOffer} from '../../../services/generated/models';
 import {TOURNAMENT_ROLES, type TournamentRole} from '../../../utils/tournament';
 
+// At a font scale of 1. A narrower window cannot fit three fees side by side.
+const MIN_WIDTH_FOR_COLUMNS = 310;
+
 interface RolePickerProps {
   tournament: TournamentOffer;
   value: TournamentRole;
@@ -18,6 +21,8 @@ interface RolePickerProps {
 
 export function RolePicker({tournament, value, onChange}: RolePickerProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width < MIN_WIDTH_FOR_COLUMNS * fontScale;
 
   function getCaption({isOpen, spotsLeft, feeFils}: RoleOffer) {
     if (!isOpen) {
@@ -27,7 +32,10 @@ export function RolePicker({tournament, value, onChange}: RolePickerProps) {
   }
 
   return (
-    <View role="radiogroup" aria-label={t('tournaments.takePart')} className="flex-row gap-2">
+    <View
+      role="radiogroup"
+      aria-label={t('tournaments.takePart')}
+      className={clsx('gap-2', !isStacked && 'flex-row')}>
       {TOURNAMENT_ROLES.map(role => (
         <Touchable
           key={role}
@@ -35,10 +43,11 @@ export function RolePicker({tournament, value, onChange}: RolePickerProps) {
           aria-checked={role === value}
           onPress={() => onChange(role)}
           className={clsx(
-            'min-h-24 flex-1 items-center justify-center gap-0.5 rounded-[20px]',
+            'items-center rounded-[20px]',
+            isStacked ? 'flex-row gap-3 px-4 py-2.5' : 'min-h-24 flex-1 justify-center gap-0.5',
             role === value
-              ? 'border-2 border-brand bg-brand-tint p-px'
-              : 'border border-border bg-surface p-0.5',
+              ? 'border-2 border-brand bg-brand-tint'
+              : 'm-px border border-border bg-surface',
           )}>
           <Icon
             name={APPEARANCE_BY_ROLE[role].icon}
@@ -46,7 +55,11 @@ export function RolePicker({tournament, value, onChange}: RolePickerProps) {
             color={role === value ? 'brand' : 'outline'}
             isFilled
           />
-          <AppText variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className={clsx(isStacked && 'flex-1')}>
             {t(`tournaments.roles.${role}`)}
           </AppText>
           <AppText
