@@ -33,7 +33,10 @@ export function PackageCard({item, action}: PackageCardProps) {
             {getLocalizedText(item, 'name')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {joinDetails([benefit, t('units.days', {count: item.validDays})])}
+            {joinDetails([
+              benefit,
+              t('packages.validity', {duration: t('units.days', {count: item.validDays})}),
+            ])}
           </AppText>
         </View>
       </View>

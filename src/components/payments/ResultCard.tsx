@@ -18,7 +18,7 @@ export interface ResultCardProps {
   title: string;
   message: string;
   /** Shown under `message`, where a short screen needs no scrolling to see it. */
-  status?: ReactNode;
+  summary?: ReactNode;
   /** Shown under a divider, such as a Receipt. */
   details: ReactNode;
 }
@@ -42,7 +42,7 @@ function ResultIcon({tone, icon}: Pick<ResultCardProps, 'tone' | 'icon'>) {
   );
 }
 
-export function ResultCard({tone, icon, title, message, status, details}: ResultCardProps) {
+export function ResultCard({tone, icon, title, message, summary, details}: ResultCardProps) {
   const {colors} = useTheme();
   const glow = buildRadialGradient('ellipse 60% 100% at 50% 0%', colors[`${tone}Fill`], 0.24);
 
@@ -58,7 +58,7 @@ export function ResultCard({tone, icon, title, message, status, details}: Result
             {message}
           </AppText>
         </View>
-        {status}
+        {summary}
         <Divider />
         {details}
       </Card>

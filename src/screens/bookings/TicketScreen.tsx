@@ -73,9 +73,15 @@ function TicketContent({booking}: {booking: BookingResponse}) {
           {restriction ? t('tournaments.team.restricted') : explanation}
         </AppText>
       </TicketCard>
-      {/* Under the card, which has their badges, so that the QR code stays on the screen. */}
+      {/* These notices follow the card, which has their badges, so the QR code stays in view. */}
       {booking.hasSessionChanged && isUsable && (
         <Banner tone="warning" icon="calendar" message={t('bookings.changed.message')} />
+      )}
+      {isUsable && (
+        <View className="flex-row flex-wrap gap-2">
+          <AddToCalendarButton bookingId={booking.id} />
+          <OpenInMapsButton activity={activity} variant="outline" className="grow" />
+        </View>
       )}
       {team && isUsable && <IncompleteTeamBanner team={team} />}
       {(team || isUsable) && (
@@ -98,12 +104,6 @@ function TicketContent({booking}: {booking: BookingResponse}) {
             />
           )}
         </MenuCard>
-      )}
-      {isUsable && (
-        <View className="flex-row flex-wrap gap-2">
-          <AddToCalendarButton bookingId={booking.id} />
-          <OpenInMapsButton activity={activity} variant="outline" className="grow" />
-        </View>
       )}
       {!isUsable && !restriction && (
         <Button label={t('bookings.bookAgain')} onPress={openActivity} />

@@ -41,7 +41,6 @@ export function HoldCard({booking, currentTime}: BookingCardProps) {
         />
         <Button
           label={t('checkout.pay', {amount: formatMoney(booking.amountFils)})}
-          variant="outline"
           size="small"
           className="flex-1"
           isDisabled={isOffline}

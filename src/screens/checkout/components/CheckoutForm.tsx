@@ -21,6 +21,9 @@ function LineItems({quote}: {quote: QuoteResponse}) {
   const {t} = useTranslation();
   const {appliedPackage, qty, unitPriceFils} = quote;
 
+  if (unitPriceFils === 0) {
+    return <DetailRow label={t('checkout.price')} value={t('common.free')} valueColor="success" />;
+  }
   return (
     <>
       <DetailRow

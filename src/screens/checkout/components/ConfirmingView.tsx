@@ -61,10 +61,18 @@ export function ConfirmingView({payment, order, onReopenPage}: ConfirmingViewPro
           ? t('checkout.confirming.slow', {context: order.kind})
           : t('checkout.confirming.message')
       }
+      summary={
+        <>
+          <OfflineBanner message={t('checkout.confirming.offline')} />
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            size="large"
+            color={colors.accentFill}
+          />
+        </>
+      }
       details={<Receipt payment={payment} />}
-      actions={isSlow && actions}>
-      <OfflineBanner message={t('checkout.confirming.offline')} />
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accentFill} />
-    </ResultLayout>
+      actions={isSlow && actions}
+    />
   );
 }

@@ -96,15 +96,14 @@ export function FailureView({payment, order}: PaymentAttempt) {
   const {t} = useTranslation();
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   const isPayable = isOrderPayable(order, currentTime);
-  const reason = t(`checkout.failure.reasons.${payment.failureReason ?? 'declined'}`);
 
   return (
     <ResultLayout
       tone="danger"
       icon="closeCircle"
       title={t('checkout.failure.title')}
-      message={isPayable ? `${reason}\n${t('checkout.failure.hint')}` : reason}
-      status={<OrderStatus order={order} />}
+      message={t(`checkout.failure.reasons.${payment.failureReason ?? 'declined'}`)}
+      summary={<OrderStatus order={order} />}
       details={<Receipt payment={payment} />}
       actions={
         isPayable ? (

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {formatBookingLabel} from '../../../components/activity/bookingLabel';
-import {Card} from '../../../components/layout/Card';
 import {OwnershipCard} from '../../../components/packages/OwnershipCard';
 import {Receipt} from '../../../components/payments/Receipt';
 import type {PaymentAttempt} from '../../../hooks/payments/usePaymentAttempt';
@@ -56,15 +55,15 @@ export function SuccessView({payment, order}: PaymentAttempt) {
       icon="checkCircle"
       title={t('checkout.success.title', {context: order.kind})}
       message={t('checkout.success.paid', {context: order.kind})}
-      details={<Receipt payment={payment} />}
-      actions={<NextStepButton order={order} />}>
-      {order.kind === 'booking' ? (
-        <Card className="p-3">
+      summary={
+        order.kind === 'booking' ? (
           <BookedSessionRow booking={order.booking} />
-        </Card>
-      ) : (
-        <OwnershipCard ownership={order.ownership} />
-      )}
-    </ResultLayout>
+        ) : (
+          <OwnershipCard ownership={order.ownership} />
+        )
+      }
+      details={<Receipt payment={payment} />}
+      actions={<NextStepButton order={order} />}
+    />
   );
 }

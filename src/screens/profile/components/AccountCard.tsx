@@ -18,8 +18,8 @@ export function AccountCard() {
   const contact = account.phone ? formatPhone(account.phone) : account.email;
 
   return (
-    <GradientCard startTone="brand" endTone="accent" className="flex-row items-center gap-4 p-4">
-      <Avatar name={account.name} size={64} tone="accent" />
+    <GradientCard startTone="accent" endTone="brand" className="flex-row items-center gap-4 p-4">
+      <Avatar name={account.name} size={64} tone="brand" />
       <View className="flex-1">
         <AppText variant="heading" numberOfLines={2}>
           {account.name}

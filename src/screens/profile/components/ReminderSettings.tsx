@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {showToast} from '../../../components/feedback/toast';
 import {MenuCard, MenuRow} from '../../../components/layout/MenuRow';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useAccount} from '../../../hooks/auth/useAccount';
@@ -60,15 +61,18 @@ export function ReminderSettings() {
   const {status, openSettings} = useNotificationPermissions();
 
   return (
-    <MenuCard>
-      <LeadTimeRow />
-      <MenuRow
-        icon="bell"
-        tone="brand"
-        label={t('notifications.title')}
-        value={status && t(`profile.notifications.${status}`)}
-        onPress={openSettings}
-      />
-    </MenuCard>
+    <>
+      <SectionHeader title={t('profile.reminders')} />
+      <MenuCard>
+        <LeadTimeRow />
+        <MenuRow
+          icon="bell"
+          tone="brand"
+          label={t('notifications.title')}
+          value={status && t(`profile.notifications.${status}`)}
+          onPress={openSettings}
+        />
+      </MenuCard>
+    </>
   );
 }
