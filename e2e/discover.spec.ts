@@ -31,6 +31,17 @@ test('a card shows the booking of another user live', async ({api, page}) => {
   await expect(card).toContainText('6 spots left');
 });
 
+test('Android’s Back clears a search', async ({api, page}) => {
+  await createSession(api);
+  await openApp(page, '/discover');
+  await page.getByPlaceholder('Padel, art, Salmiya').fill('kite surfing');
+  await expect(page.getByText('No activities match your filters')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('heading', {name: 'All activities'})).toBeVisible();
+});
+
 test('search finds saved cards after an offline restart', async ({api, apiUrl, page}) => {
   const session = await createSession(api, {activity: GAMES, startsInMinutes: 10 * 24 * 60});
   await createSession(api);

@@ -16,6 +16,7 @@ import {FiltersSheet} from './components/FiltersSheet';
 import {Highlights} from './components/Highlights';
 import {HomeHeader} from './components/HomeHeader';
 import {useActivitySearch} from './hooks/useActivitySearch';
+import {useFilterClearingOnBack} from './hooks/useFilterClearingOnBack';
 import {useHomeListings} from './hooks/useHomeListings';
 
 function renderCard({item}: {item: ActivityListing}) {
@@ -29,6 +30,7 @@ export function HomeScreen() {
   const {isFiltered, featured, weekend, list} = useHomeListings(filters, search);
   const filtersSheet = useSheet();
   const hasListings = Boolean(list.data?.length);
+  useFilterClearingOnBack({isEnabled: isFiltered && !filtersSheet.props.isOpen});
 
   return (
     <Screen glow="none">
