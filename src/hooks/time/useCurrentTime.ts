@@ -1,3 +1,4 @@
+import {focusManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
 import {getServerTime} from '../../services/serverClock';
@@ -7,8 +8,14 @@ export function useCurrentTime(intervalMs: number): number {
   const [currentTime, setCurrentTime] = useState(getServerTime);
 
   useEffect(() => {
-    const timer = setInterval(() => setCurrentTime(getServerTime()), intervalMs);
-    return () => clearInterval(timer);
+    const updateTime = () => setCurrentTime(getServerTime());
+    const timer = setInterval(updateTime, intervalMs);
+    // Timers stop while the app is in the background.
+    const unsubscribe = focusManager.subscribe(updateTime);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [intervalMs]);
 
   return currentTime;
