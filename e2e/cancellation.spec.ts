@@ -48,7 +48,7 @@ test('cancelling restores the credits in Packages', async ({api, page}) => {
   await page.getByRole('button', {name: 'Show ticket'}).click();
 
   await page.getByRole('button', {name: 'Cancel booking'}).click();
-  await expect(page.getByRole('dialog')).toContainText(/To Sports 5-pack\s*2 credits/);
+  await expect(page.getByRole('dialog')).toContainText(/To Sports 5-pack\s*2\scredits/);
   await page.getByRole('button', {name: 'Yes, cancel it'}).click();
   await page.getByRole('button', {name: 'Back', exact: true}).click();
   await page.getByRole('tab', {name: 'Packages'}).click();

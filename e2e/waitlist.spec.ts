@@ -17,7 +17,7 @@ test('a user joins the waitlist of a full session', async ({api, page}) => {
   await pressButton(page, 'No. 2 in line');
 
   await expect(page.getByRole('heading', {name: 'My bookings'})).toBeVisible();
-  await expect(page.getByRole('button', {name: /Padel social night.*2 places/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /Padel social night.*2\splaces/})).toBeVisible();
 });
 
 test('a cancellation shows an offer in My bookings', async ({api, page}) => {
@@ -93,6 +93,6 @@ test('the staff roster shows who joins the waitlist', async ({api, page}) => {
   await createWaitingUser(api, session.id, 'Hessa');
 
   await expect(page.getByRole('list', {name: 'Waitlist'})).toContainText(
-    /Hessa\s*No. 1 in line\s· 2 places/,
+    /Hessa\s*No. 1 in line\s· 2\splaces/,
   );
 });

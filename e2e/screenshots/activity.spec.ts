@@ -1,6 +1,16 @@
+import {randomUUID} from 'node:crypto';
+
 import {expect, test} from '../support/fixtures';
 import {failRequests, openApp, stallRequests} from '../support/phone';
-import {createSession, DEMO_PHONES, findListing, getToken} from '../support/server';
+import {
+  createBooking,
+  createHold,
+  createSession,
+  createUser,
+  DEMO_PHONES,
+  findListing,
+  getToken,
+} from '../support/server';
 
 test.describe('with demo data', () => {
   test.use({demoData: true});
@@ -40,6 +50,27 @@ test('full activity with a long title and no pin', async ({api, page, saveScreen
     .getByText(t('maps.approximate'))
     .evaluate(element => element.scrollIntoView({block: 'center'}));
   await saveScreenshot('activity/approximate-location');
+});
+
+test('activity with a hold and with a ticket', async ({api, page, saveScreenshot, t}) => {
+  const {token} = await createUser(api);
+  const session = await createSession(api);
+  await createHold(api, token, session.id);
+  await openApp(page, `/activities/${session.activityId}`, token);
+  await expect(page.getByText(t('activity.ownBooking.view'), {exact: true})).toBeVisible();
+  await saveScreenshot('activity/held');
+
+  await createBooking(api, token, session.id);
+  await page.reload();
+  await expect(page.getByText(t('activity.ownBooking.booked'))).toBeVisible();
+  await saveScreenshot('activity/booked');
+});
+
+test('missing activity', async ({page, saveScreenshot, t}) => {
+  await openApp(page, `/activities/${randomUUID()}`);
+
+  await expect(page.getByText(t('errorTitles.notFound'))).toBeVisible();
+  await saveScreenshot('activity/not-found');
 });
 
 test('activity loading and error', async ({api, apiUrl, page, saveScreenshot, t}) => {

@@ -51,6 +51,7 @@ function ActivityCardContent({listing}: {listing: ActivityListing}) {
       <FavouriteButton
         targetType="activity"
         targetId={activity.id}
+        targetName={getLocalizedText(activity, 'title')}
         className="absolute end-4 top-4"
       />
     </View>

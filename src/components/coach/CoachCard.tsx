@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
+import {getLocalizedText} from '../../i18n/formatters';
 import type {CoachSummary} from '../../services/generated/models';
 import {FavouriteButton} from '../favourites/FavouriteButton';
 import {TouchableCard} from '../layout/Card';
@@ -16,7 +17,12 @@ export function CoachCard({coach}: {coach: CoachSummary}) {
         className="py-3 pe-16 ps-3">
         <CoachRow coach={coach} />
       </TouchableCard>
-      <FavouriteButton targetType="coach" targetId={coach.id} className="absolute end-3" />
+      <FavouriteButton
+        targetType="coach"
+        targetId={coach.id}
+        targetName={getLocalizedText(coach, 'name')}
+        className="absolute end-3"
+      />
     </View>
   );
 }

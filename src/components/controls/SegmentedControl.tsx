@@ -5,6 +5,9 @@ import {shadows} from '../../theme/shadows';
 import {AppText} from '../primitives/AppText';
 import {Touchable} from '../primitives/Touchable';
 
+// Larger labels break inside a word.
+const MAX_LABEL_SCALE = 1.2;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -49,7 +52,11 @@ export function SegmentedControl<Value extends string | number>({
               'min-h-10 shrink grow justify-center rounded-full px-2',
               isSelected ? 'bg-surface-raised' : 'bg-surface-muted',
             )}>
-            <AppText weight="Medium" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <AppText
+              weight="Medium"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {option.label}
             </AppText>
           </Touchable>

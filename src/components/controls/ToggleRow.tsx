@@ -38,7 +38,10 @@ export function ToggleRow({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      className={clsx('min-h-11 flex-row items-center gap-3', isDisabled && 'opacity-40')}>
+      className={clsx(
+        'min-h-11 flex-row items-center gap-3 active:opacity-70',
+        isDisabled && 'opacity-40',
+      )}>
       {leading}
       <View className="flex-1">
         <AppText variant="label">{label}</AppText>

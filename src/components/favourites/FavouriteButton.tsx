@@ -17,11 +17,18 @@ import {Touchable} from '../primitives/Touchable';
 interface FavouriteButtonProps {
   targetType: FavouriteTargetType;
   targetId: string;
+  /** Read by a screen reader. */
+  targetName: string;
   /** Positions the button over a card, as its sibling. */
   className?: string;
 }
 
-export function FavouriteButton({targetType, targetId, className}: FavouriteButtonProps) {
+export function FavouriteButton({
+  targetType,
+  targetId,
+  targetName,
+  className,
+}: FavouriteButtonProps) {
   const {t} = useTranslation();
   const runSignedIn = useSignInRequirement();
   const {isFavourite, setIsFavourite} = useFavourite(targetType, targetId);
@@ -37,7 +44,7 @@ export function FavouriteButton({targetType, targetId, className}: FavouriteButt
     <Touchable
       role="checkbox"
       aria-checked={isFavourite}
-      aria-label={t('favourites.toggle')}
+      aria-label={t('favourites.toggle', {name: targetName})}
       onPress={() => runSignedIn(toggleFavourite)}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full border border-border bg-surface',

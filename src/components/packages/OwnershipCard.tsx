@@ -17,7 +17,7 @@ function Benefit({value, label}: {value: string; label: string}) {
   return (
     <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
       <AppText variant="display">{value}</AppText>
-      <AppText>{label}</AppText>
+      <AppText className="shrink">{label}</AppText>
     </View>
   );
 }

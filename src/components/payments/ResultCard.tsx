@@ -2,6 +2,7 @@ import {type ReactNode, useEffect} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 
+import {useAnnouncement} from '../../hooks/accessibility/useAnnouncement';
 import {type Tone} from '../../theme/colors';
 import {buildRadialGradient} from '../../theme/gradients';
 import {useTheme} from '../../theme/ThemeProvider';
@@ -45,6 +46,7 @@ function ResultIcon({tone, icon}: Pick<ResultCardProps, 'tone' | 'icon'>) {
 export function ResultCard({tone, icon, title, message, summary, details}: ResultCardProps) {
   const {colors} = useTheme();
   const glow = buildRadialGradient('ellipse 60% 100% at 50% 0%', colors[`${tone}Fill`], 0.24);
+  useAnnouncement(`${title}\n${message}`);
 
   return (
     <View className="pt-9">

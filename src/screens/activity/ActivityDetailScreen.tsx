@@ -1,6 +1,7 @@
 import {ErrorState} from '../../components/feedback/ErrorState';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useRefetchOnFocus} from '../../hooks/lists/useRefetchOnFocus';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetActivity} from '../../services/generated/catalog';
@@ -27,7 +28,9 @@ export function ActivityDetailScreen({route}: RootStackScreenProps<'ActivityDeta
     return (
       <Screen>
         <ScreenHeader />
-        <ErrorState error={error} onRetry={refetch} />
+        <ScreenScrollView>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScreenScrollView>
       </Screen>
     );
   }

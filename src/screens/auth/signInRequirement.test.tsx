@@ -49,7 +49,9 @@ it('opens the waitlist sheet after sign-in', async () => {
 
 it('saves a favourite after sign-in', async () => {
   await renderActivity();
-  await userEvent.press(await screen.findByRole('checkbox', {name: 'Favourite'}));
+  await userEvent.press(
+    await screen.findByRole('checkbox', {name: 'Favourite: Padel social night'}),
+  );
 
   await signIn();
 

@@ -1,4 +1,5 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {buildBooking, CURRENT_TIME} from '../../testing/builders';
 import {fakeApi, getRequestBodies} from '../../testing/fakeNetwork';
@@ -34,6 +35,17 @@ it('finds a capture by polling when the page never returns', async () => {
   fakeApi.onGet('/bookings/booking-1').reply(200, buildBooking());
 
   expect(await screen.findByRole('button', {name: 'Show ticket'})).toBeOnTheScreen();
+});
+
+it('announces the result to a screen reader', async () => {
+  await renderPayment(buildPayment({status: 'failed', failureReason: 'voided'}));
+
+  await screen.findByText('Payment failed');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    expect.stringMatching(/^Payment failed\sThe bank didn’t confirm/),
+    {queue: true},
+  );
 });
 
 it('asks for the notification permission after a booking', async () => {

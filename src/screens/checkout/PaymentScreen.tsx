@@ -5,6 +5,7 @@ import {ErrorState} from '../../components/feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {type PaymentAttempt, usePaymentAttempt} from '../../hooks/payments/usePaymentAttempt';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {clearPendingPayment, usePendingPaymentStore} from '../../store/pendingPaymentStore';
@@ -46,7 +47,9 @@ export function PaymentScreen({route}: RootStackScreenProps<'Payment'>) {
     <Screen glow="none">
       <ScreenHeader title={t('checkout.page.title')} />
       {error ? (
-        <ErrorState error={error} onRetry={refetch} />
+        <ScreenScrollView>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScreenScrollView>
       ) : (
         <Skeleton className="gap-4 px-gutter pt-9">
           <SkeletonBlock className="h-72 rounded-card" />

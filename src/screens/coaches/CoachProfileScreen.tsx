@@ -6,6 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useRefreshControl} from '../../hooks/lists/useRefreshControl';
+import {getLocalizedText} from '../../i18n/formatters';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetCoach} from '../../services/generated/catalog';
 import {CoachIntroduction} from './components/CoachIntroduction';
@@ -41,7 +42,17 @@ export function CoachProfileScreen({route}: RootStackScreenProps<'CoachProfile'>
 
   return (
     <Screen glow="brand">
-      <ScreenHeader action={coach && <FavouriteButton targetType="coach" targetId={coach.id} />} />
+      <ScreenHeader
+        action={
+          coach && (
+            <FavouriteButton
+              targetType="coach"
+              targetId={coach.id}
+              targetName={getLocalizedText(coach, 'name')}
+            />
+          )
+        }
+      />
       <ScreenScrollView refreshControl={refreshControl}>{renderContent()}</ScreenScrollView>
     </Screen>
   );

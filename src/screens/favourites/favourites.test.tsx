@@ -9,7 +9,9 @@ const FAVOURITE_PATH = '/favourites/activity/activity-1';
 async function pressFavouriteButton(options = {}) {
   fakeApi.onGet('/activities/activity-1').reply(200, buildActivity());
   await renderApp('ActivityDetail', {activityId: 'activity-1'}, options);
-  await userEvent.press(await screen.findByRole('checkbox', {name: 'Favourite'}));
+  await userEvent.press(
+    await screen.findByRole('checkbox', {name: 'Favourite: Padel social night'}),
+  );
 }
 
 it('fills the heart before the server responds', async () => {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useAccount} from '../../hooks/auth/useAccount';
 import type {RootStackScreenProps} from '../../navigation/types';
 import {useGetActivity} from '../../services/generated/catalog';
@@ -23,15 +24,17 @@ export function RegistrationScreen({navigation, route}: RootStackScreenProps<'Re
     const session = activityQuery.data.sessions.find(({id}) => id === sessionId);
     if (!session?.tournament) {
       return (
-        <EmptyState
-          illustration="trophy"
-          title={t('tournaments.registrationClosed')}
-          message={t('tournaments.registration.unavailable')}
-          action={{
-            label: t('common.browse'),
-            onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
-          }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            illustration="trophy"
+            title={t('tournaments.registrationClosed')}
+            message={t('tournaments.registration.unavailable')}
+            action={{
+              label: t('common.browse'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
+            }}
+          />
+        </ScreenScrollView>
       );
     }
     return (

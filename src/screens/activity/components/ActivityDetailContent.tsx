@@ -51,7 +51,11 @@ export function ActivityDetailContent({
           activity.published && (
             <>
               {!isGalleryHidden && <ShareButton activity={activity} />}
-              <FavouriteButton targetType="activity" targetId={activity.id} />
+              <FavouriteButton
+                targetType="activity"
+                targetId={activity.id}
+                targetName={getLocalizedText(activity, 'title')}
+              />
             </>
           )
         }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {
@@ -6,9 +6,10 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
 } from 'react-native-reanimated';
-import {Carousel} from 'react-native-reanimated-carousel';
+import {Carousel, type CarouselRef} from 'react-native-reanimated-carousel';
 
 import {ActivityCover, type CoveredActivity} from '../../../components/activity/ActivityCover';
+import {CarouselPosition} from '../../../components/controls/CarouselPosition';
 import {Badge} from '../../../components/primitives/Badge';
 import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
 import {applyOpacity} from '../../../theme/colors';
@@ -37,18 +38,21 @@ export function Gallery({activity, scrollOffset}: GalleryProps) {
   const {t} = useTranslation();
   const {width, onLayout} = useMeasuredWidth();
   const height = useGalleryHeight();
+  const carouselRef = useRef<CarouselRef>(null);
   const [visibleIndex, setVisibleIndex] = useState(0);
   const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{translateY: Math.max(scrollOffset.get(), 0) * parallaxFactor}],
   }));
   const imageCount = activity.images.length;
+  const positionText = t('activity.imagePosition', {position: visibleIndex + 1, imageCount});
 
   return (
     <Animated.View onLayout={onLayout} style={[{height}, parallaxStyle]}>
       {imageCount > 1 && width > 0 ? (
         <>
           <Carousel
+            ref={carouselRef}
             data={activity.images}
             style={{width, height}}
             // A vertical drag scrolls the screen.
@@ -57,7 +61,14 @@ export function Gallery({activity, scrollOffset}: GalleryProps) {
             renderItem={({index}) => <GalleryImage activity={activity} index={index} />}
           />
           <View className="absolute bottom-10 end-gutter">
-            <Badge label={t('activity.imagePosition', {position: visibleIndex + 1, imageCount})} />
+            <CarouselPosition
+              carouselRef={carouselRef}
+              label={t('activity.photos')}
+              activeIndex={visibleIndex}
+              slideCount={imageCount}
+              valueText={positionText}>
+              <Badge label={positionText} />
+            </CarouselPosition>
           </View>
         </>
       ) : (

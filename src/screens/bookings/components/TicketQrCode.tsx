@@ -28,7 +28,14 @@ export function TicketQrCode({ticket}: {ticket: Ticket}) {
           backgroundColor={colors.white}
         />
       </View>
-      <AppText variant="heading" language="en" align="center" selectable style={styles.code}>
+      <AppText
+        // Spaces make a screen reader spell the code.
+        aria-label={[...ticket.code].join(' ')}
+        variant="heading"
+        language="en"
+        align="center"
+        selectable
+        style={styles.code}>
         {formatTicketCode(ticket.code)}
       </AppText>
     </View>

@@ -7,6 +7,7 @@ import {Divider} from '../../../components/layout/Card';
 import {IconLabel} from '../../../components/layout/IconLabel';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {HoldBadge} from '../../../components/payments/HoldBadge';
 import {useDeviceServices} from '../../../device/DeviceServicesContext';
 import {useHoldSecondsLeft} from '../../../hooks/bookings/useHoldSecondsLeft';
@@ -41,12 +42,14 @@ export function GatewayView({payment, order, pageUrl, onReturn}: GatewayViewProp
       <Divider />
       <View className="flex-1" style={{paddingBottom}}>
         {hasLoadError ? (
-          <EmptyState
-            illustration="warning"
-            title={t('checkout.page.errorTitle')}
-            message={t('checkout.page.errorMessage')}
-            action={{label: t('checkout.page.reload'), onPress: () => setHasLoadError(false)}}
-          />
+          <ScreenScrollView>
+            <EmptyState
+              illustration="warning"
+              title={t('checkout.page.errorTitle')}
+              message={t('checkout.page.errorMessage')}
+              action={{label: t('checkout.page.reload'), onPress: () => setHasLoadError(false)}}
+            />
+          </ScreenScrollView>
         ) : (
           <PaymentPage
             pageUrl={pageUrl}

@@ -31,8 +31,10 @@ export function HoldCountdownCard({booking}: {booking: BookingResponse}) {
       ) : (
         <IconTile icon="timer" tone="warning" size={56} />
       )}
-      <View aria-live="polite" className="flex-1 gap-0.5">
-        <AppText variant="label">{t(`checkout.hold.${stage}.title`)}</AppText>
+      <View className="flex-1 gap-0.5">
+        <AppText aria-live="polite" variant="label">
+          {t(`checkout.hold.${stage}.title`)}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {t(`checkout.hold.${stage}.message`, {time: formatTime(booking.holdExpiresAt)})}
         </AppText>

@@ -5,12 +5,17 @@ import {
   SkeletonDetailsCard,
   SkeletonRowCard,
 } from '../../../components/feedback/Skeleton';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import type {ApiError} from '../../../services/apiError';
 
 /** The body of a checkout whose first quote is loading or has failed. */
 export function QuotePlaceholder({error, onRetry}: {error: ApiError | null; onRetry: () => void}) {
   if (error) {
-    return <ErrorState error={error} onRetry={onRetry} />;
+    return (
+      <ScreenScrollView>
+        <ErrorState error={error} onRetry={onRetry} />
+      </ScreenScrollView>
+    );
   }
   return (
     <Skeleton className="gap-4 px-gutter">

@@ -19,7 +19,7 @@ export function SessionRow({activity, session, bookingLabel}: SessionRowProps) {
     <ActivityRow activity={activity} details={[formatDateTime(session.startsAt)]}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <AudienceBadge audience={activity.audience} isSmall />
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={2} className="shrink">
           {joinDetails([getLocalizedText(activity.area, 'name'), bookingLabel])}
         </AppText>
       </View>

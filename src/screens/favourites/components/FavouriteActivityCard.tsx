@@ -7,6 +7,7 @@ import {ActivityRow} from '../../../components/activity/ActivityRow';
 import {AudienceBadge} from '../../../components/activity/AudienceBadge';
 import {FavouriteButton} from '../../../components/favourites/FavouriteButton';
 import {TouchableCard} from '../../../components/layout/Card';
+import {getLocalizedText} from '../../../i18n/formatters';
 import type {FavouriteActivity} from '../../../services/generated/models';
 
 export function FavouriteActivityCard({activity, session}: FavouriteActivity) {
@@ -25,7 +26,12 @@ export function FavouriteActivityCard({activity, session}: FavouriteActivity) {
           <AudienceBadge audience={activity.audience} isSmall />
         </ActivityRow>
       </TouchableCard>
-      <FavouriteButton targetType="activity" targetId={activity.id} className="absolute end-3" />
+      <FavouriteButton
+        targetType="activity"
+        targetId={activity.id}
+        targetName={getLocalizedText(activity, 'title')}
+        className="absolute end-3"
+      />
     </View>
   );
 }

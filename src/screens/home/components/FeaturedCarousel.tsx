@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {
   Carousel,
@@ -10,6 +10,7 @@ import {
   Pagination,
 } from 'react-native-reanimated-carousel';
 
+import {CarouselPosition} from '../../../components/controls/CarouselPosition';
 import {useMeasuredWidth} from '../../../hooks/layout/useMeasuredWidth';
 import {getLocalizedText, joinDetails} from '../../../i18n/formatters';
 import type {ActivityListing} from '../../../services/generated/models';
@@ -24,7 +25,6 @@ const SLIDE_TEXT_HEIGHT = 120;
 const SNAP_MOMENTUM_SECONDS = 0.2;
 const DOT_SHAPE = {width: 7, height: 7, borderRadius: 4};
 const ACTIVE_DOT_SHAPE = {...DOT_SHAPE, width: 16};
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /** Leaves vertical drags to the list that contains the carousel. */
 function configurePanGesture(gesture: CarouselPanGesture) {
@@ -42,14 +42,6 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
   const [activeIndex, setActiveIndex] = useState(0);
   const activeActivity = listings[activeIndex]?.activity;
   const hasSeveralSlides = listings.length > 1;
-
-  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
-    if (nativeEvent.actionName === 'increment') {
-      carouselRef.current?.next();
-    } else {
-      carouselRef.current?.prev();
-    }
-  }
 
   return (
     <View
@@ -81,19 +73,15 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
         )}
       </View>
       {hasSeveralSlides && (
-        <View
-          accessible
-          role="slider"
-          aria-label={t('home.featured')}
-          aria-valuemin={1}
-          aria-valuemax={listings.length}
-          aria-valuenow={activeIndex + 1}
-          aria-valuetext={joinDetails([
+        <CarouselPosition
+          carouselRef={carouselRef}
+          label={t('home.featured')}
+          activeIndex={activeIndex}
+          slideCount={listings.length}
+          valueText={joinDetails([
             t('home.slidePosition', {position: activeIndex + 1, total: listings.length}),
             activeActivity && getLocalizedText(activeActivity, 'title'),
-          ])}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}>
+          ])}>
           <Pagination
             count={listings.length}
             progress={progress}
@@ -101,7 +89,7 @@ export function FeaturedCarousel({listings}: {listings: ActivityListing[]}) {
             dotStyle={{...DOT_SHAPE, backgroundColor: applyOpacity(colors.outline, 0.4)}}
             activeDotStyle={{...ACTIVE_DOT_SHAPE, backgroundColor: colors.action}}
           />
-        </View>
+        </CarouselPosition>
       )}
     </View>
   );

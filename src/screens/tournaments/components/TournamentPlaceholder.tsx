@@ -1,5 +1,6 @@
 import {ErrorState} from '../../../components/feedback/ErrorState';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import type {ApiError} from '../../../services/apiError';
 
 interface TournamentPlaceholderProps {
@@ -10,7 +11,9 @@ interface TournamentPlaceholderProps {
 /** The body of a registration or a team that is loading or has failed to load. */
 export function TournamentPlaceholder({error, onRetry}: TournamentPlaceholderProps) {
   return error ? (
-    <ErrorState error={error} onRetry={onRetry} />
+    <ScreenScrollView>
+      <ErrorState error={error} onRetry={onRetry} />
+    </ScreenScrollView>
   ) : (
     <Skeleton className="gap-4 px-gutter">
       <SkeletonBlock className="h-16 rounded-input" />
