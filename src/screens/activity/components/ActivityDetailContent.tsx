@@ -4,6 +4,7 @@ import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-r
 
 import {FavouriteButton} from '../../../components/favourites/FavouriteButton';
 import {Screen} from '../../../components/layout/Screen';
+import {useTopInset} from '../../../hooks/layout/useTopInset';
 import {useRefreshControl} from '../../../hooks/lists/useRefreshControl';
 import {getLocalizedText} from '../../../i18n/formatters';
 import type {ActivityDetail} from '../../../services/generated/models';
@@ -32,7 +33,7 @@ export function ActivityDetailContent({
   onRefresh,
 }: ActivityDetailContentProps) {
   const {sessions, coach} = activity;
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, useTopInset());
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const isGalleryHidden = useIsGalleryHidden(scrollOffset);
