@@ -22,5 +22,8 @@ export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
     return t('failures.server');
   }
+  if (error.kind === 'unavailable') {
+    return t('refusals.service_unavailable');
+  }
   return error.refusal ? getRefusalMessage(error.refusal) : t(`failures.${error.kind}`);
 }

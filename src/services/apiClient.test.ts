@@ -36,6 +36,12 @@ it.each([
   expect(onlineManager.isOnline()).toBe(expected);
 });
 
+it('does not report service_unavailable as a refusal', async () => {
+  fakeApi.onGet('/test').reply(503, buildRefusal('service_unavailable'));
+
+  expect(await getRequestError()).toMatchObject({kind: 'unavailable', refusal: undefined});
+});
+
 it('keeps the bearer token out of the error', async () => {
   fakeApi.onGet('/test').reply(500);
 

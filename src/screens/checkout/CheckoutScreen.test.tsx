@@ -68,6 +68,17 @@ it.each(['/bookings', '/payments'])('repeats the key of %s after a timeout', asy
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
+it('repeats the key after the service was unavailable', async () => {
+  fakeApi.onPost('/bookings').reply(503, buildRefusal('service_unavailable'));
+  await renderCheckout();
+  await submitFailingCheckout();
+
+  await submitFailingCheckout();
+
+  const keys = getIdempotencyKeys('/bookings');
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
 it('sends a new key after a refusal', async () => {
   fakeApi.onPost('/bookings').reply(409, buildRefusal('price_changed'));
   await renderCheckout();
