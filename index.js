@@ -6,11 +6,8 @@ import {name as appName} from './app.json';
 import {App} from './src/App';
 import {nativeDeviceServices} from './src/device/native';
 
+// babel.config.js requires an HTTPS address for a release.
 const apiUrl = process.env.API_URL ?? 'http://127.0.0.1:8000';
-
-if (!__DEV__ && !apiUrl.startsWith('https://')) {
-  throw new Error(`API_URL must be an HTTPS address in a release build, not ${apiUrl}`);
-}
 
 function PhoneApp() {
   return <App apiUrl={apiUrl} deviceServices={nativeDeviceServices} />;

@@ -64,11 +64,6 @@ function compileBytecode(bundlePath) {
   }
 }
 
-if (!process.env.API_URL?.startsWith('https://')) {
-  console.error('API_URL must be an HTTPS address: API_URL=https://api.example.com npm run bundle');
-  process.exit(1);
-}
-
 // Each Metro process resets NativeWind's generated styles, so the builds cannot run in parallel.
 for (const platform of Object.keys(BUNDLE_NAMES)) {
   const bundlePath = buildBundle(platform);
