@@ -4,12 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from yamaa.bookings.queries import SELECT_BOOKING_DETAILS
 from yamaa.bookings.responses import build_cancellation_return
 from yamaa.core.errors import NotFoundError
 from yamaa.core.pagination import fetch_newest_first
+from yamaa.core.statements import build_any_condition
 from yamaa.customer_service import search
 from yamaa.customer_service.schemas import (
     PaymentAction,
@@ -32,13 +33,15 @@ from yamaa.payments.attention import (
 from yamaa.payments.queries import SELECT_RECEIPTS
 
 SELECT_STAFF_BOOKINGS = SELECT_BOOKING_DETAILS.options(joinedload(Booking.user))
+# With joins, a search would read these rows for every match instead of one page.
 SELECT_BOOKING_SUMMARIES = select(Booking).options(
-    joinedload(Booking.user),
-    joinedload(Booking.session)
+    selectinload(Booking.user),
+    selectinload(Booking.session)
     .joinedload(ActivitySession.activity)
     .load_only(Activity.title_en, Activity.title_ar, raiseload=True),
 )
 SELECT_STAFF_PAYMENTS = SELECT_RECEIPTS.options(joinedload(Payment.user))
+SELECT_STAFF_PAYMENTS_BY_ID = SELECT_STAFF_PAYMENTS.where(build_any_condition(Payment.id, "ids"))
 
 ACTIONS_BY_ATTENTION_REASON: dict[AttentionReason | None, list[PaymentAction]] = {
     None: [],
@@ -98,13 +101,16 @@ async def get_staff_payment(
 async def list_payments(
     db_session: AsyncSession, query: StaffPaymentQuery, current_time: datetime
 ) -> StaffPaymentPage:
-    statement = SELECT_STAFF_PAYMENTS
+    statement = select(Payment)
     if query.search:
         statement = statement.where(search.build_payment_condition(query.search))
     if query.needs_attention:
         attention = build_attention_subquery(current_time)
         statement = statement.where(Payment.id.in_(select(attention.c.id)))
     payments, next_cursor = await fetch_newest_first(db_session, statement, query)
+    # Loads the relationships for this page only, and not for every match of the search.
+    parameters = {"ids": [payment.id for payment in payments]}
+    await db_session.execute(SELECT_STAFF_PAYMENTS_BY_ID, parameters)
     items = await build_staff_payments(db_session, payments, current_time)
     return StaffPaymentPage(items=items, next_cursor=next_cursor)
 
