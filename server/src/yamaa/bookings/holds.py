@@ -31,6 +31,11 @@ def is_hold_overdue(booking: Booking, current_time: datetime) -> bool:
     return is_hold and booking.hold_expires_at <= current_time
 
 
+def is_hold_payable(booking: Booking, current_time: datetime) -> bool:
+    is_hold = booking.status is BookingStatus.PENDING_PAYMENT
+    return is_hold and not is_hold_overdue(booking, current_time)
+
+
 def build_overdue_condition(current_time: TimeExpression) -> ColumnElement[bool]:
     return IS_HOLD & (Booking.hold_expires_at <= current_time)
 
@@ -96,8 +101,7 @@ def check_unpaid(booking: Booking) -> None:
 
 def check_payable(booking: Booking, current_time: datetime) -> None:
     check_unpaid(booking)
-    is_hold = booking.status is BookingStatus.PENDING_PAYMENT
-    if not is_hold or is_hold_overdue(booking, current_time):
+    if not is_hold_payable(booking, current_time):
         raise HoldEndedError(f"hold of booking {booking.id} has ended")
 
 

@@ -58,7 +58,7 @@ async def settle_capture(
 ) -> None:
     user = await lock_row(db_session, User, payment.user_id)
     item = await lock_item(db_session, payment)
-    if isinstance(item, Booking):
+    if isinstance(item, Booking) and not holds.is_hold_payable(item, current_time):
         # The result must not depend on which holds the worker has already expired.
         await holds.expire_holds_of_locked_session(
             db_session, item.session, current_time, item.package_ownership_id
