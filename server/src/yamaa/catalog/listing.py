@@ -17,7 +17,7 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager, joinedload
+from sqlalchemy.orm import aliased, contains_eager
 
 from yamaa.catalog.schemas import ActivityCountQuery, ActivityFilters, ActivityListQuery, Period
 from yamaa.core.kuwait_time import get_day_end, get_day_start, get_kuwait_date, get_weekend
@@ -73,9 +73,11 @@ OTHER_SESSION_RANKS_FIRST = (OtherSession.activity_id == ActivitySession.activit
 SELECT_SESSIONS_WITH_ACTIVITY = (
     select(ActivitySession)
     .join(ActivitySession.activity)
+    .join(Activity.area)
+    .outerjoin(ActivitySession.tournament)
     .options(
-        contains_eager(ActivitySession.activity).joinedload(Activity.area),
-        joinedload(ActivitySession.tournament),
+        contains_eager(ActivitySession.activity).contains_eager(Activity.area),
+        contains_eager(ActivitySession.tournament),
     )
 )
 SELECT_CARD_COLUMNS = SELECT_SESSIONS_WITH_ACTIVITY.options(
@@ -90,7 +92,7 @@ SELECT_CARD_COLUMNS = SELECT_SESSIONS_WITH_ACTIVITY.options(
         Activity.published,
         raiseload=True,
     )
-    .joinedload(Activity.area)
+    .contains_eager(Activity.area)
     .load_only(Area.name_en, Area.name_ar, raiseload=True)
 )
 

@@ -13,17 +13,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase
 
 # xmin is the transaction that last wrote a row, so any insert, update or delete changes this.
-TABLE_CHECKSUM = func.bit_xor(literal_column("uuid_hash_extended(id, xmin::text::bigint)"))
+TABLE_CHECKSUM = func.md5(literal_column("string_agg(xidsend(xmin), '')"))
 
 
 @dataclass(frozen=True)
 class CachedBody:
-    table_checksums: tuple[int | None, ...]
+    table_checksums: tuple[str | None, ...]
     etag: str
     gzip_content: bytes
 
 
-def select_table_checksum(model: type[DeclarativeBase]) -> ScalarSelect[int | None]:
+def select_table_checksum(model: type[DeclarativeBase]) -> ScalarSelect[str | None]:
     return select(TABLE_CHECKSUM).select_from(model).scalar_subquery()
 
 

@@ -62,10 +62,10 @@ def build_day_condition(day: date, current_time: datetime) -> ColumnElement[bool
     starts_on_day = ActivitySession.starts_at.between(get_day_start(day), get_day_end(day))
     if day != get_kuwait_date(current_time):
         return starts_on_day
-    # The lower bound lets the query use the index on starts_at.
-    earliest_start = current_time - timedelta(minutes=MAX_DURATION_MIN)
-    has_started = ActivitySession.starts_at.between(earliest_start, current_time)
-    return starts_on_day | (has_started & (ActivitySession.ends_at >= current_time))
+    # A range outside the OR bounds the scan of the index on starts_at.
+    earliest_start = get_day_start(day) - timedelta(minutes=MAX_DURATION_MIN)
+    starts_in_range = ActivitySession.starts_at.between(earliest_start, get_day_end(day))
+    return starts_in_range & (starts_on_day | (ActivitySession.ends_at >= current_time))
 
 
 async def get_day_schedule(
