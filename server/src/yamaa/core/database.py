@@ -61,8 +61,8 @@ async def lock_row(db_session: AsyncSession, model: type[ModelT], row_id: UUID) 
     """Lock the row_id row of model until the transaction ends, and return its current values.
 
     The lock is FOR NO KEY UPDATE, which does not conflict with foreign key checks. Locks are
-    taken in one order: user, coach or activity, activity session, waitlist entry, booking,
-    package ownership, payment, refund.
+    taken in one order: user, coach or activity (see yamaa.catalog.activity_locks), activity
+    session, waitlist entry, booking, package ownership, payment, refund.
     """
     assert "isolation_level" not in db_session.sync_session.execution_options, (
         "db_session has no transaction"
