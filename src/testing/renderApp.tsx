@@ -1,5 +1,7 @@
+import './queryTimers';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {onlineManager, timeoutManager} from '@tanstack/react-query';
+import {onlineManager} from '@tanstack/react-query';
 import {render} from '@testing-library/react-native';
 
 import {AppProviders} from '../AppProviders';
@@ -15,14 +17,6 @@ import {useScanQueueStore} from '../store/scanQueueStore';
 import {buildUser, CURRENT_TIME} from './builders';
 import {createFakeDeviceServices} from './fakeDeviceServices';
 import {fakeApi} from './fakeNetwork';
-
-// The garbage collection timers of unused queries must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: timer => clearTimeout(timer),
-  clearInterval: timer => clearInterval(timer),
-});
 
 beforeEach(async () => {
   useFiltersStore.setState(useFiltersStore.getInitialState());
