@@ -3,7 +3,23 @@ const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withNativeWind} = require('nativewind/metro');
 
-const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
+const IGNORED_DIRECTORIES = [
+  'build',
+  // An optional dependency of react-native-calendars, for a component that the app does not use.
+  'node_modules/moment',
+  'screenshots',
+  'server',
+  'test-results',
+];
+
+// Metro's defaults, and NativeWind's JSX runtime, which every element would otherwise require.
+const NON_INLINED_REQUIRES = [
+  'react',
+  'react/jsx-dev-runtime',
+  'react/jsx-runtime',
+  'react-native',
+  'react-native-css-interop/jsx-runtime',
+];
 
 // Metro's progress output calls Promise.withResolvers, which Node 20 does not implement.
 Promise.withResolvers ??= () => {
@@ -22,6 +38,11 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines API_URL, so a cached transform is valid for one value only.
   cacheVersion: `API_URL=${process.env.API_URL}`,
   resolver: {blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern)},
+  transformer: {
+    getTransformOptions: async () => ({
+      transform: {inlineRequires: true, nonInlinedRequires: NON_INLINED_REQUIRES},
+    }),
+  },
 });
 
 module.exports = withNativeWind(config, {

@@ -1,5 +1,5 @@
 /** Word search in English and Arabic that tolerates spelling variants and typos. */
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 import {cleanText, convertToLatinDigits} from './text';
 
