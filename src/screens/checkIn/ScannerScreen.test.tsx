@@ -109,7 +109,7 @@ describe('online', () => {
     await screen.findByText('Checked in');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^Checked in.*Noura.*2 people.*Women only$/),
+      expect.stringMatching(/^Checked in.*Noura.*2\u00a0people.*Women only$/),
     );
   });
 
