@@ -39,6 +39,18 @@ test('saving moves to the first error', async ({api, page}) => {
   await expect(page.getByText('Please choose one.')).toBeInViewport();
 });
 
+test('saving shows the error under the first invalid input', async ({api, page}) => {
+  const {id} = await createSession(api);
+  await openAsStaff(page, api, `/staff/sessions/${id}/edit`);
+  const capacityInput = page.getByRole('textbox', {name: 'Capacity'});
+  await capacityInput.clear();
+  await capacityInput.evaluate(input => input.scrollIntoView({block: 'end'}));
+
+  await page.getByRole('button', {name: 'Save'}).click();
+
+  await expect(page.getByText(/Enter a whole number/)).toBeInViewport({ratio: 1});
+});
+
 test('the last input and Save fit in the height that a keyboard leaves', async ({api, page}) => {
   await page.setViewportSize({width: 360, height: 380});
   await openAsStaff(page, api, '/staff/activity-editor');

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {type ReactNode, type Ref} from 'react';
+import {View, type ViewInstance} from 'react-native';
 
 import {AppText} from '../primitives/AppText';
 import {Icon} from '../primitives/Icon';
@@ -35,9 +35,10 @@ export function Field({
   error,
   className,
   children,
-}: FieldProps & {children: ReactNode}) {
+  ref,
+}: FieldProps & {children: ReactNode; ref?: Ref<ViewInstance>}) {
   return (
-    <View className={clsx('gap-2', className)}>
+    <View ref={ref} collapsable={false} className={clsx('gap-2', className)}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       {children}
       {error !== undefined && <FieldError message={error} />}

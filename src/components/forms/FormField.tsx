@@ -1,4 +1,4 @@
-import {type ReactNode, use, useImperativeHandle, useRef} from 'react';
+import {type ReactNode} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -6,10 +6,9 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import {View, type ViewInstance} from 'react-native';
 
 import {Field, type FieldProps} from './Field';
-import {ScrollToFieldContext} from './FormScrollView';
+import {useFieldFocus} from './useFieldFocus';
 
 interface ControlProps<Value> {
   value: Value;
@@ -32,26 +31,14 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   control,
   name,
   renderControl,
-  className,
   ...fieldProps
 }: FormFieldProps<Values, Name, Output>) {
   const {field, fieldState} = useController({control, name});
-  const scrollToField = use(ScrollToFieldContext);
-  const viewRef = useRef<ViewInstance>(null);
-
-  useImperativeHandle(field.ref, () => ({
-    focus: () => viewRef.current && scrollToField?.(viewRef.current),
-  }));
+  const fieldRef = useFieldFocus(field.ref);
 
   return (
-    <View ref={viewRef} collapsable={false} className={className}>
-      <Field {...fieldProps} error={fieldState.error?.message}>
-        {renderControl({
-          value: field.value,
-          onChange: field.onChange,
-          isInvalid: fieldState.invalid,
-        })}
-      </Field>
-    </View>
+    <Field {...fieldProps} ref={fieldRef} error={fieldState.error?.message}>
+      {renderControl({value: field.value, onChange: field.onChange, isInvalid: fieldState.invalid})}
+    </Field>
   );
 }

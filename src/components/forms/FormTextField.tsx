@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -5,9 +6,11 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import {type TextInputInstance} from 'react-native';
 
 import {Field, type FieldProps} from './Field';
 import {OutlinedInput, type OutlinedInputProps} from './OutlinedInput';
+import {useFieldFocus} from './useFieldFocus';
 
 interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Pick<FieldProps, 'label' | 'isLabelHidden' | 'hint'>, OutlinedInputProps {
@@ -30,16 +33,19 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...inputProps
 }: FormTextFieldProps<Values, Output>) {
   const {field, fieldState} = useController({control, name, rules: {deps}});
+  const inputRef = useRef<TextInputInstance>(null);
+  const fieldRef = useFieldFocus(field.ref, () => inputRef.current?.focus());
 
   return (
     <Field
+      ref={fieldRef}
       label={label}
       isLabelHidden={isLabelHidden}
       hint={hint}
       error={fieldState.error?.message}
       className={className}>
       <OutlinedInput
-        ref={field.ref}
+        ref={inputRef}
         aria-label={label}
         accessibilityHint={fieldState.error?.message ?? hint}
         value={field.value}
