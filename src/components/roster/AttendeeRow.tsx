@@ -71,7 +71,7 @@ export function AttendeeRow({attendee, detail, children, action, onPress}: Atten
               {t('units.people', {count: personCount})}
             </AppText>
             {detail !== undefined && (
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" className="shrink">
                 {detail}
               </AppText>
             )}

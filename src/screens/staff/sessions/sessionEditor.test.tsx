@@ -150,6 +150,15 @@ describe('a tournament with one team', () => {
     ]);
   });
 
+  it('needs no capacity if it is for teams only', async () => {
+    await fireEvent.changeText(screen.getByLabelText('Capacity'), '');
+    await userEvent.press(screen.getByRole('switch', {name: /Solo players/}));
+    await userEvent.press(screen.getByRole('switch', {name: /Supporters/}));
+    await pressSave();
+
+    expect(getRequestBodies('put', SESSION_URL)).toMatchObject([{capacity: 1}]);
+  });
+
   it('asks before it is moved', async () => {
     await fireEvent.changeText(screen.getByLabelText('Duration'), '60');
     await pressSave();

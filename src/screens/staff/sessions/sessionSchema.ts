@@ -4,13 +4,14 @@ import * as z from 'zod';
 
 import {Weekday, type WeeklyRepeat} from '../../../services/generated/models';
 import {buildIntegerSchema, priceSchema} from '../../../utils/validation/numbers';
+import {isForTeamsOnly} from './sessionCounts';
 import {MAX_CAPACITY, tournamentSchema} from './tournamentSchema';
 
 const {t} = i18next;
 
 const MAX_DURATION_MIN = 7 * 24 * 60;
 
-export const sessionSchema = z.object({
+const fieldsSchema = z.object({
   day: z.string(),
   time: z.string(),
   durationMin: buildIntegerSchema(1, MAX_DURATION_MIN),
@@ -25,7 +26,18 @@ export const sessionSchema = z.object({
     }),
 });
 
-export type SessionFormValues = z.input<typeof sessionSchema>;
+export type SessionFormValues = z.input<typeof fieldsSchema>;
+
+/** Gives the minimum capacity to a tournament for teams only, whose capacity field can be empty. */
+function fillUnusedCapacity(values: SessionFormValues): SessionFormValues {
+  const {capacity, tournament} = values;
+  return capacity === '' && tournament && isForTeamsOnly(tournament)
+    ? {...values, capacity: '1'}
+    : values;
+}
+
+export const sessionSchema = z.transform(fillUnusedCapacity).pipe(fieldsSchema);
+
 export type SessionFormOutput = z.output<typeof sessionSchema>;
 export type SessionForm = UseFormReturn<SessionFormValues, unknown, SessionFormOutput>;
 

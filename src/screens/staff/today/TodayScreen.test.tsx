@@ -7,6 +7,7 @@ import {
   buildDaySchedule,
   buildStaffActivity,
   buildStaffSession,
+  buildStaffTournament,
   STAFF_USER,
 } from '../../../testing/staffBuilders';
 
@@ -48,6 +49,16 @@ it('counts the waitlist of a full session', async () => {
   await renderToday([buildStaffSession({booked: 8, spotsLeft: 0, waitlistCount: 3})]);
 
   expect(await screen.findByText('Full · 3 waiting')).toBeOnTheScreen();
+});
+
+it('counts only teams in a tournament for teams only', async () => {
+  const closedRole = {feeFils: 0, isOpen: false, capacity: 8, spotsLeft: 8};
+  const counts = {registeredTeams: 4, confirmedTeams: 4};
+  const tournament = buildStaffTournament({...counts, player: closedRole, supporter: closedRole});
+
+  await renderToday([buildStaffSession({tournament})]);
+
+  expect(await screen.findByText('Full · 4 of 4 teams')).toBeOnTheScreen();
 });
 
 it('refetches the counts after a live update', async () => {

@@ -16,6 +16,7 @@ import {getErrorMessage} from '../../../../i18n/errorMessages';
 import {type StaffActivity} from '../../../../services/generated/models';
 import {
   getGetStaffActivityQueryKey,
+  useListStaffSessions,
   usePublishActivity,
   useUnpublishActivity,
 } from '../../../../services/generated/staff';
@@ -60,6 +61,8 @@ function DraftActions({activityId}: {activityId: string}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const {mutate, reset, isPending, error} = usePublishActivity(usePublicationOptions());
+  const {data: sessionPage} = useListStaffSessions(activityId, {ended: false, limit: 1});
+  const needsSession = sessionPage?.items.length === 0;
 
   function openEditor() {
     reset();
@@ -79,8 +82,9 @@ function DraftActions({activityId}: {activityId: string}) {
         <ErrorBanner error={error} />
       )}
       <View className="flex-row flex-wrap gap-2">
-        <AddSessionButton activityId={activityId} variant="outline" />
+        <AddSessionButton activityId={activityId} variant={needsSession ? 'primary' : 'outline'} />
         <Button
+          variant={needsSession ? 'outline' : 'primary'}
           label={t('staff.publish.action')}
           isBusy={isPending}
           isDisabled={isOffline}
@@ -121,7 +125,7 @@ function PublishedActions({activityId}: {activityId: string}) {
   );
 }
 
-/** Its main button publishes a draft, and adds a session to a published activity. */
+/** Its main button publishes a draft that has a session, and otherwise adds a session. */
 export function ActivityActionBar({activity}: {activity: StaffActivity}) {
   const {t} = useTranslation();
 

@@ -5,16 +5,17 @@ import {getAvailabilityTone} from '../../../../components/activity/SpotsLeft';
 import {ProgressRing} from '../../../../components/primitives/ProgressRing';
 import {joinDetails} from '../../../../i18n/formatters';
 import type {StaffSession} from '../../../../services/generated/models';
-import {countHolds} from '../sessionCounts';
+import {countHolds, usesCapacity} from '../sessionCounts';
 
 const {t} = i18next;
 
 /** Returns the `capacity` and `spotsLeft` of a session, where a team counts as one place. */
-function getAvailability({capacity, spotsLeft, takenCount, tournament}: StaffSession) {
+function getAvailability(session: StaffSession) {
+  const {capacity, spotsLeft, takenCount, tournament} = session;
   if (!tournament) {
     return {capacity, spotsLeft};
   }
-  const totalCapacity = capacity + tournament.maxTeams;
+  const totalCapacity = (usesCapacity(session) ? capacity : 0) + tournament.maxTeams;
   return {
     capacity: totalCapacity,
     spotsLeft: totalCapacity - takenCount - tournament.registeredTeams,
@@ -38,7 +39,8 @@ export function formatOccupancy(session: StaffSession): string {
         confirmedTeams: tournament.confirmedTeams,
         maxTeams: tournament.maxTeams,
       }),
-    !isFullWithWaitlist &&
+    usesCapacity(session) &&
+      !isFullWithWaitlist &&
       t(`staff.${tournament ? 'tournament' : 'session'}.bookedOfCapacity`, {booked, capacity}),
     heldCount > 0 && t('staff.session.heldCount', {heldCount}),
     waitlistCount > 0 && t('waitlist.waitingCount', {waitlistCount}),

@@ -18,6 +18,7 @@ import {
 import {type StaffSession} from '../../../../services/generated/models';
 import {type ColorName} from '../../../../theme/colors';
 import {PublicationBadge} from '../../components/PublicationBadge';
+import {usesCapacity} from '../sessionCounts';
 function Fact({label, value, color}: {label: string; value: string; color?: ColorName}) {
   return (
     <View accessible className="w-1/2">
@@ -59,10 +60,14 @@ export function SessionSummaryCard({session}: {session: StaffSession}) {
       <View className="flex-row flex-wrap gap-y-3 px-1 pb-1">
         <Fact label={t('staff.session.date')} value={formatDate(startsAt)} />
         <Fact label={t('staff.session.time')} value={formatTimeRange(startsAt, endsAt)} />
-        <Fact
-          label={t('staff.session.capacity')}
-          value={t('units.places', {count: session.capacity})}
-        />
+        {usesCapacity(session) ? (
+          <Fact
+            label={t('staff.session.capacity')}
+            value={t('units.places', {count: session.capacity})}
+          />
+        ) : (
+          <Fact label={t('staff.tournament.maxTeams')} value={String(tournament?.maxTeams)} />
+        )}
         {tournament ? (
           <Fact
             label={t('staff.tournament.teamSize')}
