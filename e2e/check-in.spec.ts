@@ -46,7 +46,7 @@ test('the QR code of a rendered ticket scans green, then amber with the time', a
   await showCodeToCamera(page, payload);
 
   await expect(
-    page.getByRole('heading', {name: /^Already checked in at \d\d:\d\d$/}),
+    page.getByRole('heading', {name: /^Already checked in at\s\d\d:\d\d$/}),
   ).toBeVisible();
 });
 

@@ -88,14 +88,14 @@ test('a weekly repeat creates the sessions of its preview', async ({api, page}) 
 test('an uploaded photo becomes the cover', async ({api, page}) => {
   const {activityId} = await createSession(api);
   await openApp(page, `/staff/activities/${activityId}`, (await createStaffUser(api)).token);
-  await pressButton(page, 'Edit details');
+  await pressButton(page, 'Edit activity');
 
   await choosePhotos(page, 'Add photos', ['yoga']);
   await expect(page.getByRole('button', {name: 'Photo 1'})).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', {name: 'Edit details'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Edit activity'})).toBeVisible();
   const {activity} = await findListing(api, 'Padel social night');
   await expect(page.locator(`img[src$="${activity.images[0].cardUrl}"]`).last()).toBeVisible();
 });

@@ -83,12 +83,12 @@ test('a confirmed venue change reaches the booking', async ({api, page}) => {
   const {id} = await createBooking(api, customer.token, session.id);
   await openApp(page, `/staff/activities/${session.activityId}`, staffToken);
 
-  await page.getByRole('button', {name: 'Edit details'}).click();
+  await page.getByRole('button', {name: 'Edit activity'}).click();
   await page.getByRole('textbox', {name: 'Venue name in English'}).fill('Marina courts');
   await page.getByRole('button', {name: 'Save'}).click();
   await page.getByRole('button', {name: 'Change and notify'}).click();
 
-  await expect(page.getByRole('button', {name: 'Edit details'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Edit activity'})).toBeVisible();
   const booking = await readJson(
     api.get(`/bookings/${id}`, {headers: buildHeaders(customer.token)}),
   );

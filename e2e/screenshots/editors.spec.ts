@@ -52,7 +52,7 @@ test('existing activity', async ({api, apiUrl, page, saveScreenshot, t}) => {
     .fill('Padel by the sea at dusk'.padEnd(120, ' and under the lights'));
   for (const section of ['about', 'details', 'whoCanJoin', 'where']) {
     await scrollToSection(page, t(`catalogEditor.activity.${section}`));
-    await saveScreenshot(`editors/activity-${section}`);
+    await saveScreenshot(`editors/activity-${section.toLowerCase()}`);
   }
 
   await openSheet(page, `${t('catalogEditor.activity.coach')}:`);

@@ -6,9 +6,7 @@ import {failRequests, openApp, stallRequests} from '../support/phone';
 import {createStaffUser, DEMO_PHONES, getToken} from '../support/server';
 
 function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', {name})
-    .evaluate(heading => heading.scrollIntoView({block: 'center'}));
+  return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
 }
 
 test.describe('with sales', () => {
@@ -26,7 +24,7 @@ test.describe('with sales', () => {
     await scrollToHeading(page, t('progress.byCategory'));
     await saveScreenshot('reports/breakdown');
 
-    await page.getByRole('button', {name: t('reports.exportPayments')}).scrollIntoViewIfNeeded();
+    await scrollToHeading(page, t('reports.topActivities'));
     await saveScreenshot('reports/top-activities');
 
     const responsePromise = page.waitForResponse('**/staff/audit-entries*');

@@ -2,7 +2,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {type Language} from '../../services/generated/models';
+import type {Language} from '../../services/generated/models';
 import {getFontFamily} from '../../theme/typography';
 import {AppText} from '../primitives/AppText';
 import {Field} from './Field';

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {type ReactNode, type Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {View, type ViewInstance} from 'react-native';
 
 import {AppText} from '../primitives/AppText';

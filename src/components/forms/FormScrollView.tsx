@@ -3,6 +3,9 @@ import {type ScrollViewInstance, View, type ViewInstance} from 'react-native';
 
 import {ScreenScrollView} from '../layout/ScreenScrollView';
 
+// Keeps a label that two inputs share in view above the second one.
+const SCROLL_MARGIN = 96;
+
 export const ScrollToFieldContext = createContext<((field: ViewInstance) => void) | null>(null);
 
 /** The scrolling body of a form. A FormField inside it can scroll itself into view. */
@@ -12,7 +15,9 @@ export function FormScrollView({children}: {children: ReactNode}) {
 
   function scrollToField(field: ViewInstance) {
     if (contentRef.current) {
-      field.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({y}));
+      field.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({y: Math.max(0, y - SCROLL_MARGIN)}),
+      );
     }
   }
 

@@ -1,10 +1,10 @@
-import {type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {type Tone} from '../../theme/colors';
+import type {Tone} from '../../theme/colors';
 import {Card} from '../layout/Card';
 import {AppText} from '../primitives/AppText';
-import {type IconName} from '../primitives/icons';
+import type {IconName} from '../primitives/icons';
 import {IconTile} from '../primitives/IconTile';
 interface FormSectionProps {
   title: string;

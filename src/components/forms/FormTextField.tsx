@@ -6,7 +6,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import {type TextInputInstance} from 'react-native';
+import type {TextInputInstance} from 'react-native';
 
 import {Field, type FieldProps} from './Field';
 import {OutlinedInput, type OutlinedInputProps} from './OutlinedInput';

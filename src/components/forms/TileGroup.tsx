@@ -1,11 +1,11 @@
 import clsx from 'clsx';
 import {useWindowDimensions, View} from 'react-native';
 
-import {type Tone} from '../../theme/colors';
-import {type Option} from '../controls/SegmentedControl';
+import type {Tone} from '../../theme/colors';
+import type {Option} from '../controls/SegmentedControl';
 import {AppText} from '../primitives/AppText';
 import {Icon} from '../primitives/Icon';
-import {type IconName} from '../primitives/icons';
+import type {IconName} from '../primitives/icons';
 import {Touchable} from '../primitives/Touchable';
 const MIN_TILE_WIDTH = 88;
 

@@ -1,6 +1,6 @@
 import {type RefObject, use, useImperativeHandle, useRef} from 'react';
 import type {RefCallBack} from 'react-hook-form';
-import {type ViewInstance} from 'react-native';
+import type {ViewInstance} from 'react-native';
 
 import {ScrollToFieldContext} from './FormScrollView';
 

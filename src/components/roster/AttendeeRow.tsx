@@ -13,7 +13,7 @@ import {getAttendance, getAttendeeName} from './attendance';
 import {MemberBadges, type TeamFlags} from './MemberBadges';
 
 const AVATAR_SIZE = 44;
-// In points at the default text size. On a narrower screen, the name needs the picture's room.
+// In points at the default text size. On a narrower screen, an action replaces the picture.
 const MIN_WIDTH_WITH_PICTURE = 350;
 
 interface AttendeeRowProps {
@@ -31,7 +31,7 @@ interface AttendeeRowProps {
 export function AttendeeRow({attendee, detail, children, action, onPress}: AttendeeRowProps) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const hasPicture = width / fontScale >= MIN_WIDTH_WITH_PICTURE;
+  const hasPicture = action === undefined || width / fontScale >= MIN_WIDTH_WITH_PICTURE;
   const TextContainer = onPress ? Touchable : View;
   const {personCount, members, positionNote = '', status, checkedInAt} = attendee;
   const name = getAttendeeName(attendee);

@@ -93,12 +93,17 @@ export function RosterList<Entry extends SearchableEntry>({
       ListHeaderComponent={
         roster && (
           <View className="gap-3 pb-3">
-            <GradientCard startTone="accent" endTone="brand" className="p-3">
-              <RosterSummary session={roster.session}>
-                <AudienceBadge audience={roster.session.activity.audience} isSmall />
-              </RosterSummary>
-            </GradientCard>
-            {children}
+            {/* A search needs this room for its matches, above the keyboard. */}
+            {searchText === '' && (
+              <>
+                <GradientCard startTone="accent" endTone="brand" className="p-3">
+                  <RosterSummary session={roster.session}>
+                    <AudienceBadge audience={roster.session.activity.audience} isSmall />
+                  </RosterSummary>
+                </GradientCard>
+                {children}
+              </>
+            )}
             {hasEntries && (
               <>
                 <SearchField

@@ -44,6 +44,14 @@ it.each(['احمد', 'abcd-٢٣'])('finds a guest by %s', async searchText => {
   expect(screen.queryByText('Noura')).not.toBeOnTheScreen();
 });
 
+it('hides the summary during a search', async () => {
+  await renderRoster();
+
+  await userEvent.paste(screen.getByRole('searchbox'), 'nou');
+
+  expect(screen.queryByText('0 of 2 checked in')).not.toBeOnTheScreen();
+});
+
 it('filters out the guests who have arrived', async () => {
   await renderRoster({entries: [CHECKED_IN_ENTRY, OTHER_ENTRY]});
 

@@ -4,10 +4,10 @@ import {FormField} from '../../../components/forms/FormField';
 import {FormSection} from '../../../components/forms/FormSection';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {TileGroup} from '../../../components/forms/TileGroup';
-import {type IconName} from '../../../components/primitives/icons';
+import type {IconName} from '../../../components/primitives/icons';
 import {Audience} from '../../../services/generated/models';
-import {type Tone} from '../../../theme/colors';
-import {type ActivityFieldsProps} from '../activityForm';
+import type {Tone} from '../../../theme/colors';
+import type {ActivityFieldsProps} from '../activityForm';
 const APPEARANCE_BY_AUDIENCE: Record<Audience, {icon: IconName; tone: Tone}> = {
   all: {icon: 'people', tone: 'brand'},
   women: {icon: 'woman', tone: 'danger'},

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/feedback/Banner';
 import {useCurrentTime} from '../../../hooks/time/useCurrentTime';
 import {formatRelativeDateTime} from '../../../i18n/formatters';
-import {type RosterSession} from '../../../services/generated/models';
+import type {RosterSession} from '../../../services/generated/models';
 import {isCheckInOpen, isScannable} from '../../../utils/checkInWindow';
 const CLOCK_INTERVAL_MS = 10_000;
 

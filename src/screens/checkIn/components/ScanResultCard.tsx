@@ -8,7 +8,7 @@ import {Button} from '../../../components/controls/Button';
 import {AppText, type AppTextProps} from '../../../components/primitives/AppText';
 import {Badge} from '../../../components/primitives/Badge';
 import {Icon} from '../../../components/primitives/Icon';
-import {type IconName} from '../../../components/primitives/icons';
+import type {IconName} from '../../../components/primitives/icons';
 import {MemberBadges} from '../../../components/roster/MemberBadges';
 import type {TicketCheck} from '../../../hooks/checkIn/ticketCheck';
 import {formatRelativeDateTime} from '../../../i18n/formatters';

@@ -6,7 +6,7 @@ import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
-import {type ApiError} from '../../../services/apiError';
+import type {ApiError} from '../../../services/apiError';
 /** The scanner while its sessions or its roster are loading, or after they failed to load. */
 export function ScannerPlaceholder({
   error,

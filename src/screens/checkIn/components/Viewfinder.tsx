@@ -14,7 +14,7 @@ const CORNER_PATHS = [
   'M247 188V214A33 33 0 0 1 214 247H188',
   'M62 247H36A33 33 0 0 1 3 214V188',
 ];
-const MIN_FRAME_HEIGHT = 96;
+const MIN_FRAME_HEIGHT = 110;
 
 /** A frame in the colour of `outcome`. It shrinks, and then hides, to leave room for the result. */
 export function Viewfinder({outcome, isChecking}: {outcome?: ScanOutcome; isChecking: boolean}) {
@@ -23,13 +23,13 @@ export function Viewfinder({outcome, isChecking}: {outcome?: ScanOutcome; isChec
   const [hasRoom, setHasRoom] = useState(true);
 
   return (
-    <View className="grow items-center justify-center gap-6 py-4">
+    <View className="grow items-center justify-center gap-2">
       <View
         aria-hidden
         onLayout={event => setHasRoom(event.nativeEvent.layout.height >= MIN_FRAME_HEIGHT)}
-        className="max-h-[250px] w-full grow items-center justify-center">
+        className="max-h-[280px] w-full grow items-center justify-center">
         {hasRoom && (
-          <Svg viewBox="0 0 250 250" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Svg viewBox="-15 -15 280 280" width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <Path
               d={CORNER_PATHS.join('')}
               fill="none"

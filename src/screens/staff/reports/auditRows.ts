@@ -1,4 +1,4 @@
-import {type AuditEntryResponse} from '../../../services/generated/models';
+import type {AuditEntryResponse} from '../../../services/generated/models';
 import {getKuwaitDay} from '../../../utils/kuwaitTime';
 /** An entry, or the Kuwait day whose heading precedes that day's entries. */
 type AuditRow = AuditEntryResponse | string;

@@ -1,9 +1,9 @@
-import {type StaffSession} from '../../../services/generated/models';
+import type {StaffSession} from '../../../services/generated/models';
 import {getServerTime} from '../../../services/serverClock';
 import {getKuwaitDay, getKuwaitParts, shiftDay} from '../../../utils/kuwaitTime';
 import {formatDinars} from '../../../utils/money';
 import {buildTimeOfDay} from '../../../utils/timeOfDay';
-import {type SessionTemplate} from './hooks/useSessionTemplate';
+import type {SessionTemplate} from './hooks/useSessionTemplate';
 import {NO_REPEAT, type SessionFormValues} from './sessionSchema';
 import {buildTournamentValues, NEW_TOURNAMENT_VALUES} from './tournamentSchema';
 const FIRST_SESSION_VALUES = {time: '18:00', durationMin: '60', capacity: '', repeat: NO_REPEAT};

@@ -13,7 +13,7 @@ import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
 import {useSheet} from '../../../../components/sheets/useSheet';
 import {useIsOffline} from '../../../../hooks/connectivity/useIsOffline';
 import {getErrorMessage} from '../../../../i18n/errorMessages';
-import {type StaffActivity} from '../../../../services/generated/models';
+import type {StaffActivity} from '../../../../services/generated/models';
 import {
   getGetStaffActivityQueryKey,
   useListStaffSessions,

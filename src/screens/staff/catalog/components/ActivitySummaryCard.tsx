@@ -45,6 +45,7 @@ export function ActivitySummaryCard({activity}: {activity: StaffActivity}) {
             variant="muted"
             icon="edit"
             label={t('staff.activity.edit')}
+            accessibilityLabel={t('catalogEditor.activity.editTitle')}
             onPress={() => navigation.navigate('ActivityEditor', params)}
             className="grow"
           />

@@ -54,7 +54,7 @@ function EntryContent({entry}: {entry: AuditEntryResponse}) {
     <>
       <IconTile {...APPEARANCE_BY_ACTION[action]} size={40} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="caption" weight="SemiBold" color="accent">
+        <AppText variant="caption" weight="SemiBold" color="accent" className="pe-5">
           {byline}
         </AppText>
         <AppText weight="Medium">{formatAuditSentence(entry)}</AppText>
@@ -90,7 +90,7 @@ export function AuditEntryCard({entry}: {entry: AuditEntryResponse}) {
   ) : (
     <TouchableCard className="flex-row gap-3 p-4" onPress={() => linkTo(path)}>
       <EntryContent entry={entry} />
-      <View className="self-center">
+      <View className="absolute end-4 top-[18px]">
         <Icon name="forward" size={16} color="outline" />
       </View>
     </TouchableCard>

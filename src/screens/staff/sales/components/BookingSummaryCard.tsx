@@ -45,10 +45,7 @@ export function BookingSummaryCard({booking}: {booking: StaffBooking}) {
             {t(`staffSales.cancellationReasons.${cancellationReason}`)}
           </AppText>
         )}
-        <DetailRow
-          label={t('staff.session.timeSection')}
-          value={formatDateTime(session.startsAt)}
-        />
+        <DetailRow label={t('staff.session.title')} value={formatDateTime(session.startsAt)} />
         {booking.kind === 'session' ? (
           <DetailRow label={t('staffSales.booking.places')} value={String(booking.qty)} />
         ) : (

@@ -19,24 +19,26 @@ interface SaleCardProps {
 /** A booking or a payment in a list, headed by its customer. */
 export function SaleCard({customer, title, details, badge, amountFils, onPress}: SaleCardProps) {
   return (
-    <TouchableCard onPress={onPress} className="flex-row items-start gap-3 p-4">
-      <Avatar name={customer.name} size={44} tone="info" />
-      <View className="flex-1">
-        <AppText variant="subheading" numberOfLines={1}>
-          {customer.name}
-        </AppText>
-        <AppText numberOfLines={2}>{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {details}
-        </AppText>
-        <View className="flex-row flex-wrap items-center justify-between gap-2 pt-2">
-          {badge}
-          {amountFils > 0 && (
-            <AppText variant="label" color="accent">
-              {formatMoney(amountFils)}
-            </AppText>
-          )}
+    <TouchableCard onPress={onPress} className="gap-3 p-4">
+      <View className="flex-row items-start gap-3">
+        <Avatar name={customer.name} size={44} tone="info" />
+        <View className="flex-1">
+          <AppText variant="subheading" numberOfLines={1}>
+            {customer.name}
+          </AppText>
+          <AppText numberOfLines={2}>{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details}
+          </AppText>
         </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        {badge}
+        {amountFils > 0 && (
+          <AppText variant="label" color="accent" align="end" className="grow">
+            {formatMoney(amountFils)}
+          </AppText>
+        )}
       </View>
     </TouchableCard>
   );

@@ -1,10 +1,10 @@
-import {type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from '../../../../components/primitives/AppText';
-import {type IconName} from '../../../../components/primitives/icons';
+import type {IconName} from '../../../../components/primitives/icons';
 import {IconTile} from '../../../../components/primitives/IconTile';
-import {type Tone} from '../../../../theme/colors';
+import type {Tone} from '../../../../theme/colors';
 interface SaleHeadingProps {
   icon: IconName;
   tone: Tone;

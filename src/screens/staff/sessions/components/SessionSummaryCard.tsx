@@ -15,8 +15,8 @@ import {
   getLocalizedText,
   joinDetails,
 } from '../../../../i18n/formatters';
-import {type StaffSession} from '../../../../services/generated/models';
-import {type ColorName} from '../../../../theme/colors';
+import type {StaffSession} from '../../../../services/generated/models';
+import type {ColorName} from '../../../../theme/colors';
 import {PublicationBadge} from '../../components/PublicationBadge';
 import {usesCapacity} from '../sessionCounts';
 function Fact({label, value, color}: {label: string; value: string; color?: ColorName}) {

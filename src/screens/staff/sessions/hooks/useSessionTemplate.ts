@@ -1,6 +1,6 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
-import {type StaffActivity, type StaffSession} from '../../../../services/generated/models';
+import type {StaffActivity, StaffSession} from '../../../../services/generated/models';
 import {
   getGetStaffActivityQueryKey,
   getStaffActivity,

@@ -5,8 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {type ApiError} from '../../../../services/apiError';
-import {type DaySchedule, type StaffSession} from '../../../../services/generated/models';
+import type {ApiError} from '../../../../services/apiError';
+import type {DaySchedule, StaffSession} from '../../../../services/generated/models';
 import {useGetStaffSession} from '../../../../services/generated/staff';
 import {getHoldPollInterval} from '../holdPolling';
 function findScheduledSession(queryClient: QueryClient, sessionId: string) {

@@ -39,7 +39,7 @@ function DayButton({day, isSelected, isToday, onPress}: DayButtonProps) {
         isToday || isSelected ? 'border-action' : 'border-surface',
       )}>
       <AppText
-        variant="caption"
+        variant="axis"
         align="center"
         className="min-w-[30px]"
         color={isSelected ? 'onAction' : 'textSecondary'}
