@@ -4,6 +4,7 @@ import {disconnectNetwork, openApp} from './support/phone';
 import {createTeam, createTournament} from './support/registration';
 import {emulateSafeArea} from './support/screenshot';
 import {buildHeaders, createSession, createUser, readJson} from './support/server';
+import {openSheet} from './support/sheets';
 
 for (const viewport of [
   {width: 320, height: 640},
@@ -31,6 +32,17 @@ for (const viewport of [
 
       await expect(page.getByText('Offline.').last()).toBeVisible();
       await expect(getTicketQrCode(page)).toBeInViewport({ratio: 1});
+    });
+
+    test('a cancelled booking shows its refund', async ({api, page}) => {
+      const {id: userId, token} = await createUser(api);
+      const booking = await createTeam(api, userId, (await createTournament(api)).id);
+      await openApp(page, `/tickets/${booking.id}`, token);
+
+      await openSheet(page, 'Cancel booking');
+      await page.getByRole('button', {name: 'Yes, cancel it'}).click();
+
+      await expect(page.getByRole('status').filter({hasText: '40.000'})).toBeInViewport({ratio: 1});
     });
 
     test('a failed payment shows the countdown of its hold', async ({api, page}) => {

@@ -149,7 +149,10 @@ export function TicketScreen({navigation, route}: RootStackScreenProps<'Ticket'>
           )
         }
       />
-      <ScreenScrollView refreshControl={refreshControl}>{renderContent()}</ScreenScrollView>
+      {/* The key scrolls a cancelled booking to the top, where its refund is reported. */}
+      <ScreenScrollView key={booking?.cancellationReason} refreshControl={refreshControl}>
+        {renderContent()}
+      </ScreenScrollView>
     </Screen>
   );
 }
