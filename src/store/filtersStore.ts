@@ -10,10 +10,16 @@ export type ActivityFilters = Pick<
 interface FiltersState {
   searchText: string;
   filters: ActivityFilters;
+  /** A category that another screen selected. Its chip comes first, so that it is in view. */
+  leadingCategory: ActivityFilters['category'];
 }
 
 /** What Home lists. Other screens set it before they open Home. */
-export const useFiltersStore = create<FiltersState>(() => ({searchText: '', filters: {}}));
+export const useFiltersStore = create<FiltersState>(() => ({
+  searchText: '',
+  filters: {},
+  leadingCategory: undefined,
+}));
 
 export function setSearchText(searchText: string): void {
   useFiltersStore.setState({searchText});
@@ -25,7 +31,7 @@ export function updateFilters(changes: ActivityFilters): void {
 
 /** Replaces the search and every filter with `category`, or with nothing if it is undefined. */
 export function filterByCategory(category: ActivityFilters['category']): void {
-  useFiltersStore.setState({searchText: '', filters: {category}});
+  useFiltersStore.setState({searchText: '', filters: {category}, leadingCategory: category});
 }
 
 export function clearSearchAndFilters(): void {

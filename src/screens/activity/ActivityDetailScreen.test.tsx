@@ -171,3 +171,13 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it('opens similar activities with their category’s chip next to All', async () => {
+  const restriction = buildRefusal('age_restricted', {ageMin: 18});
+  await renderActivityDetail({category: 'classes', sessions: [buildSession({restriction})]});
+
+  await userEvent.press(screen.getByRole('button', {name: 'See similar activities'}));
+
+  const selectedChip = await screen.findByRole('radio', {name: 'Classes', checked: true});
+  expect(screen.getAllByRole('radio').indexOf(selectedChip)).toBe(1);
+});

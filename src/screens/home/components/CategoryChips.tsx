@@ -9,16 +9,20 @@ import {updateFilters, useFiltersStore} from '../../../store/filtersStore';
 export function CategoryChips() {
   const {t} = useTranslation();
   const selectedCategory = useFiltersStore(state => state.filters.category);
+  const leadingCategory = useFiltersStore(state => state.leadingCategory);
+  const otherCategories = Object.values(Category).filter(category => category !== leadingCategory);
+  const categories = leadingCategory ? [leadingCategory, ...otherCategories] : otherCategories;
 
   return (
-    <HorizontalRow role="radiogroup" aria-label={t('home.categories.title')}>
+    // The key scrolls a reordered row to its start.
+    <HorizontalRow key={leadingCategory} role="radiogroup" aria-label={t('home.categories.title')}>
       <Chip
         icon="grid"
         label={t('home.categories.all')}
         isSelected={!selectedCategory}
         onPress={() => updateFilters({category: undefined})}
       />
-      {Object.values(Category).map(category => (
+      {categories.map(category => (
         <Chip
           key={category}
           icon={APPEARANCE_BY_CATEGORY[category].icon}
