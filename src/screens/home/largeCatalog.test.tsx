@@ -79,5 +79,7 @@ it('renders only the affected card after a live event', async () => {
   });
   await screen.findByText('2 spots left');
 
-  expect([...renderedTexts].filter(text => text.endsWith('spots left'))).toEqual(['2 spots left']);
+  expect([...renderedTexts].filter(text => text.endsWith('spots\u00a0left'))).toEqual([
+    '2\u00a0spots\u00a0left',
+  ]);
 });
