@@ -8,7 +8,7 @@ from dev.demo.seed import seed_demo_data
 from dev.fakes import Fakes
 from dev.routers import fixtures, gateway_page, panel
 from yamaa.app import create_app
-from yamaa.core.server_time import SERVER_TIME_HEADER
+from yamaa.core.default_headers import SERVER_TIME_HEADER
 from yamaa.core.settings import Settings
 from yamaa.jobs import run_scheduler
 

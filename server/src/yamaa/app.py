@@ -25,9 +25,9 @@ from yamaa.check_ins.staff_router import router as check_ins_router
 from yamaa.checkout.router import router as checkout_router
 from yamaa.checkout.waitlist_router import router as waitlist_joining_router
 from yamaa.core import error_responses
+from yamaa.core.default_headers import DefaultHeadersMiddleware
 from yamaa.core.errors import ApiError
 from yamaa.core.request_log import RequestLogMiddleware
-from yamaa.core.server_time import ServerTimeMiddleware
 from yamaa.core.settings import Settings
 from yamaa.customer_service.bookings_router import router as staff_bookings_router
 from yamaa.customer_service.payments_router import router as staff_payments_router
@@ -139,6 +139,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.mount(MEDIA_PATH, MediaFiles(directory=settings.media_directory, check_dir=False))
     app.mount(COVERS_PATH, StaticFiles(directory=COVERS_DIRECTORY))
     app.add_middleware(GZipMiddleware, compresslevel=1)
-    app.add_middleware(ServerTimeMiddleware, get_time=adapters.clock.get_time)
+    app.add_middleware(DefaultHeadersMiddleware, get_time=adapters.clock.get_time)
     app.add_middleware(RequestLogMiddleware)
     return app

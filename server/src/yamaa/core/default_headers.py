@@ -7,7 +7,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 SERVER_TIME_HEADER = "Server-Time"
 
 
-class ServerTimeMiddleware:
+class DefaultHeadersMiddleware:
     """Adds the server's time to each response, so countdowns do not rely on the phone's clock."""
 
     def __init__(self, app: ASGIApp, get_time: Callable[[], datetime]) -> None:
