@@ -55,7 +55,7 @@ async def test_moved_session_is_reminded_at_new_time(staff_client, session, coll
     [reminder] = await collect_pushes("19:00")
 
     assert change_notice.subject == "New time"
-    assert reminder.text.startswith("Padel social night starts on Thu 14 Jan, 8:00 PM")
+    assert reminder.text.startswith("Padel social night starts on Thu 14 Jan, 8:00\u00a0PM")
 
 
 async def test_user_who_cancelled_is_not_reminded(

@@ -33,7 +33,7 @@ async def test_move_sends_new_time(staff_client, session, context, sender):
     await send_notifications(context)
 
     [message] = sender.messages
-    assert message.text.startswith("Padel social night is now on Thu 14 Jan, 8:00 PM")
+    assert message.text.startswith("Padel social night is now on Thu 14 Jan, 8:00\u00a0PM")
 
 
 async def test_move_reschedules_reminder(staff_client, session, get_row):

@@ -169,4 +169,4 @@ CREDITS_SENTENCE = Bilingual(
     "Credits returned to your package: {credits}.", "الرصيد المُعاد إلى باقتك: {credits}."
 )
 LIST_SEPARATOR = Bilingual(", ", "، ")
-DATE_TIME_PATTERN = Bilingual("EEE d MMM, h:mm a", "EEEE d MMMM، h:mm a")
+DATE_TIME_PATTERN = Bilingual("EEE d MMM, h:mm\u00a0a", "EEEE d MMMM، h:mm\u00a0a")
