@@ -21,6 +21,16 @@ async def test_response_has_server_time(guest_client, path):
     assert response.headers["Server-Time"] == "2027-01-11T09:00:00.000+00:00"
 
 
+async def test_cacheable_response_has_no_server_time(guest_client):
+    response = await guest_client.get("/search-index")
+
+    assert "Server-Time" not in response.headers
+
+
+async def test_personal_data_is_not_cacheable(client):
+    assert (await client.get("/me")).headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.parametrize(
     ("byte_count", "expected_status"), [(256 * KILOBYTE, 200), (256 * KILOBYTE + 1, 413)]
 )

@@ -46,7 +46,7 @@ async def test_image_is_served_as_immutable(guest_client, publish_image):
 async def test_missing_image_is_not_cached(guest_client):
     response = await guest_client.get("/media/missing-card.jpg")
 
-    assert (response.status_code, response.headers.get("Cache-Control")) == (404, None)
+    assert (response.status_code, response.headers.get("Cache-Control")) == (404, "no-store")
 
 
 async def test_same_content_has_same_key(tmp_path):
