@@ -90,3 +90,9 @@ async def test_only_4xx_is_permanent(status, is_permanent):
         await build_sender(lambda _: httpx.Response(status)).send_sms(PHONE, CODE)
 
     assert failure.value.is_permanent is is_permanent
+
+
+async def test_no_break_space_does_not_force_ucs2():
+    url = await capture_request_url("8:00\u00a0PM")
+
+    assert (url.params["text"], url.params.get("coding")) == ("8:00 PM", None)

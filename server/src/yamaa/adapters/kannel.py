@@ -32,6 +32,8 @@ class KannelSmsSender:
 
     async def send_sms(self, phone: str, text: str) -> None:
         url = f"{str(self._settings.url).rstrip('/')}/cgi-bin/sendsms"
+        # A no-break space would force UCS-2, which more than doubles the length of an SMS.
+        text = text.replace("\u00a0", " ")
         parameters = {
             "username": self._settings.username,
             "password": self._settings.password.get_secret_value(),
