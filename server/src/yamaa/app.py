@@ -39,8 +39,7 @@ from yamaa.favourites.router import router as favourites_router
 from yamaa.health.router import router as health_router
 from yamaa.inbox.router import router as inbox_router
 from yamaa.live.listener import open_hub
-from yamaa.live.router import message_docs_router
-from yamaa.live.router import router as live_router
+from yamaa.live.router import message_docs_router, serve_live_updates
 from yamaa.media.files import MEDIA_PATH, MediaFiles
 from yamaa.media.router import router as media_router
 from yamaa.packages.router import router as packages_router
@@ -73,7 +72,6 @@ ROUTERS = (
     inbox_router,
     progress_router,
     coach_router,
-    live_router,
     teams_router,
     profiles_router,
     deletion_router,
@@ -123,6 +121,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     for router in STAFF_ROUTERS:
         api.include_router(router, prefix="/staff", dependencies=[Depends(require_staff_user)])
     api.webhooks.include_router(message_docs_router, responses=api.router.responses)
+    # A plain Starlette route, because FastAPI keeps several KB of state for each open socket.
+    api.router.add_websocket_route("/live", serve_live_updates)
     return api
 
 

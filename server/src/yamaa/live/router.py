@@ -6,7 +6,7 @@ from pydantic import ValidationError
 from yamaa.auth.errors import UnauthenticatedError
 from yamaa.auth.tokens import verify_session_token
 from yamaa.core.background import run_in_background
-from yamaa.dependencies import AppContext, Context
+from yamaa.dependencies import AppContext, get_app_context
 from yamaa.live.hub import Hub
 from yamaa.live.schemas import (
     AuthenticateMessage,
@@ -22,7 +22,6 @@ from yamaa.models.auth import AuthSession
 MAX_MESSAGE_BYTES = 4096
 MAX_SUBSCRIPTION_COUNT = 200
 
-router = APIRouter()
 # OpenAPI cannot describe a WebSocket, so its messages are published in the webhooks section.
 message_docs_router = APIRouter()
 
@@ -32,8 +31,8 @@ def describe_live_messages(message: ClientMessage) -> ServerMessage | None:
     """The WebSocket at `/live` receives the request body's messages and sends the response's."""
 
 
-@router.websocket("/live")
-async def serve_live_updates(websocket: WebSocket, context: Context) -> None:
+async def serve_live_updates(websocket: WebSocket) -> None:
+    context = await get_app_context(websocket)
     hub: Hub = websocket.app.state.hub
     subscriber = Subscriber()
     await websocket.accept()
