@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from yamaa.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from yamaa.models import Base
-from yamaa.models.catalog import Area
+from yamaa.models.catalog import Area, CatalogRevision
 
 MAX_CLEAR_ATTEMPT_COUNT = 5
 
@@ -61,7 +61,7 @@ def drop_database(database_url: str) -> None:
 async def clear_database(db_session: AsyncSession) -> None:
     """Delete every row that the migrations did not insert."""
     for table in reversed(Base.metadata.sorted_tables):
-        if table is not Area.__table__:
+        if table not in (Area.__table__, CatalogRevision.__table__):
             await db_session.execute(table.delete())
 
 

@@ -1,4 +1,5 @@
 from yamaa.models import Base
+from yamaa.models.catalog import CatalogRevision
 
 
 async def dump_rows(context):
@@ -6,5 +7,6 @@ async def dump_rows(context):
         return {
             repr(tuple(row))
             for table in Base.metadata.sorted_tables
+            if table is not CatalogRevision.__table__
             for row in await db_session.execute(table.select())
         }

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from yamaa.auth.dependencies import OptionalUser
 from yamaa.catalog import coaches, listing, queries
+from yamaa.catalog.response_cache import ResponseCache
 from yamaa.catalog.schemas import (
     ActivityCount,
     ActivityCountQuery,
@@ -16,13 +17,11 @@ from yamaa.catalog.schemas import (
     CoachSummary,
     SearchIndex,
 )
-from yamaa.core.response_cache import ResponseCache
 from yamaa.dependencies import Context, CurrentTime, DatabaseSession
-from yamaa.models.catalog import Activity, Coach
 
 router = APIRouter(tags=["catalog"])
-search_index_cache = ResponseCache(queries.build_search_index, Activity, Coach)
-coach_list_cache = ResponseCache(coaches.list_coaches, Coach)
+search_index_cache = ResponseCache(queries.build_search_index)
+coach_list_cache = ResponseCache(coaches.list_coaches)
 
 
 @router.get("/activities")

@@ -94,6 +94,14 @@ class Area(Base):
     lng: Mapped[float]
 
 
+class CatalogRevision(Base):
+    """One row, whose id a trigger replaces when a write to activities or coaches commits."""
+
+    __tablename__ = "catalog_revision"
+
+    id: Mapped[PrimaryKey]
+
+
 class Coach(Base):
     __tablename__ = "coaches"
 

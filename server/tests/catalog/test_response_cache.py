@@ -25,7 +25,7 @@ async def revalidate_index(client, response):
 
 
 @pytest.mark.parametrize("path", ["/search-index", "/coaches"])
-async def test_repeated_request_reads_only_checksums(guest_client, count_queries, path):
+async def test_repeated_request_reads_only_revision(guest_client, count_queries, path):
     assert await count_queries(guest_client, path) == 1
 
 

@@ -1,42 +1,34 @@
-"""Caches a public JSON response that lists whole tables, in the process and in the client."""
+"""Caches a JSON response that lists all activities or coaches, in the process and the client."""
 
 import gzip
 import hashlib
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import Request, Response
 from pydantic_core import to_json
-from sqlalchemy import ScalarSelect, func, literal_column, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import DeclarativeBase
 
-# xmin is the transaction that last wrote a row, so any insert, update or delete changes this.
-TABLE_CHECKSUM = func.md5(literal_column("string_agg(xidsend(xmin), '')"))
+from yamaa.models.catalog import CatalogRevision
+
+SELECT_REVISION_ID = select(CatalogRevision.id)
 
 
 @dataclass(frozen=True)
 class CachedBody:
-    table_checksums: tuple[str | None, ...]
+    revision_id: UUID
     etag: str
     gzip_content: bytes
 
 
-def select_table_checksum(model: type[DeclarativeBase]) -> ScalarSelect[str | None]:
-    return select(TABLE_CHECKSUM).select_from(model).scalar_subquery()
-
-
 class ResponseCache:
-    """Keeps the result of load_content until a row of one of models changes."""
+    """Keeps the result of load_content until an activity or a coach changes."""
 
-    def __init__(
-        self,
-        load_content: Callable[[AsyncSession], Awaitable[object]],
-        *models: type[DeclarativeBase],
-    ) -> None:
+    def __init__(self, load_content: Callable[[AsyncSession], Awaitable[object]]) -> None:
         self._load_content = load_content
-        self._select_checksums = select(*map(select_table_checksum, models))
         self._body: CachedBody | None = None
 
     async def build_response(self, request: Request, db_session: AsyncSession) -> Response:
@@ -51,9 +43,9 @@ class ResponseCache:
 
     async def _get_current_body(self, db_session: AsyncSession) -> CachedBody:
         # Read before the content, so that a write between the two invalidates the new body.
-        table_checksums = tuple((await db_session.execute(self._select_checksums)).one())
-        if self._body is None or self._body.table_checksums != table_checksums:
+        revision_id = (await db_session.scalars(SELECT_REVISION_ID)).one()
+        if self._body is None or self._body.revision_id != revision_id:
             content = to_json(await self._load_content(db_session))
             etag = f'W/"{hashlib.sha256(content).hexdigest()}"'
-            self._body = CachedBody(table_checksums, etag, gzip.compress(content))
+            self._body = CachedBody(revision_id, etag, gzip.compress(content))
         return self._body
