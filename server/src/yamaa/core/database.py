@@ -23,8 +23,9 @@ POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 3
 CONNECTION_PARAMETERS = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-    # JIT compilation takes longer than the catalogue statements that trigger it.
-    "options": "-c timezone=UTC -c jit=off",
+    # JIT compilation takes longer than the catalogue statements that trigger it. The default
+    # page cost suits spinning disks, and makes a week's report read every booking ever made.
+    "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
     # Without these, a query to a host that has left the network waits for many minutes.
     "keepalives_idle": 2,
     "keepalives_interval": 1,
