@@ -13,6 +13,9 @@ test.describe('with demo data', () => {
   test('home, search and offline', async ({apiUrl, page, saveScreenshot, t}) => {
     await saveScreenshot('home/discover');
 
+    await page.getByText(t('home.allActivities')).scrollIntoViewIfNeeded();
+    await saveScreenshot('home/coaches');
+
     await page.getByRole('searchbox').fill('kite surfing');
     await expect(page.getByText(t('home.noMatches.title'))).toBeVisible();
     await saveScreenshot('home/no-matches');
@@ -48,6 +51,15 @@ test.describe('with demo data', () => {
     await expect(page.getByRole('dialog')).toBeHidden();
     await saveScreenshot('home/results');
   });
+});
+
+test('filters with 100 results', async ({api, page, saveScreenshot, t}) => {
+  await Promise.all(Array.from({length: 100}, () => createSession(api)));
+  await openApp(page, '/', (await createUser(api)).token);
+
+  await page.getByRole('button', {name: t('home.filters.title')}).click();
+  await expect(page.getByText(t('home.filters.showAtLeast', {minimum: 100}))).toBeInViewport();
+  await saveScreenshot('home/filters-many-results');
 });
 
 test('long title', async ({api, page, saveScreenshot, t}) => {
