@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {ActivityRow} from '../../../../components/activity/ActivityRow';
 import {Card, Divider} from '../../../../components/layout/Card';
-import {AppText} from '../../../../components/primitives/AppText';
+import {LabelledValue} from '../../../../components/layout/LabelledValue';
 import {Icon} from '../../../../components/primitives/Icon';
 import {Touchable} from '../../../../components/primitives/Touchable';
 import {
@@ -16,22 +16,8 @@ import {
   joinDetails,
 } from '../../../../i18n/formatters';
 import type {StaffSession} from '../../../../services/generated/models';
-import type {ColorName} from '../../../../theme/colors';
 import {PublicationBadge} from '../../components/PublicationBadge';
 import {usesCapacity} from '../sessionCounts';
-function Fact({label, value, color}: {label: string; value: string; color?: ColorName}) {
-  return (
-    <View accessible className="w-1/2">
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="label" color={color}>
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
 /** A session's activity, which it opens, above its time, capacity and price. */
 export function SessionSummaryCard({session}: {session: StaffSession}) {
   const {t} = useTranslation();
@@ -58,18 +44,21 @@ export function SessionSummaryCard({session}: {session: StaffSession}) {
       </Touchable>
       <Divider />
       <View className="flex-row flex-wrap gap-y-3 px-1 pb-1">
-        <Fact label={t('staff.session.date')} value={formatDate(startsAt)} />
-        <Fact label={t('staff.session.time')} value={formatTimeRange(startsAt, endsAt)} />
+        <LabelledValue label={t('staff.session.date')} value={formatDate(startsAt)} />
+        <LabelledValue label={t('staff.session.time')} value={formatTimeRange(startsAt, endsAt)} />
         {usesCapacity(session) ? (
-          <Fact
+          <LabelledValue
             label={t('staff.session.capacity')}
             value={t('units.places', {count: session.capacity})}
           />
         ) : (
-          <Fact label={t('staff.tournament.maxTeams')} value={String(tournament?.maxTeams)} />
+          <LabelledValue
+            label={t('staff.tournament.maxTeams')}
+            value={String(tournament?.maxTeams)}
+          />
         )}
         {tournament ? (
-          <Fact
+          <LabelledValue
             label={t('staff.tournament.teamSize')}
             value={t('staff.tournament.teamSizeRange', {
               teamMin: tournament.teamMin,
@@ -77,10 +66,10 @@ export function SessionSummaryCard({session}: {session: StaffSession}) {
             })}
           />
         ) : (
-          <Fact
+          <LabelledValue
             label={t('staff.session.price')}
             value={formatPrice(session.priceFils)}
-            color="accent"
+            valueColor="accent"
           />
         )}
       </View>
