@@ -3,9 +3,8 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
-from tests.support.locks import race_for_session_lock
+from tests.support.locks import race_for_session_lock, wait_for_lock_waiters
 from tests.support.requests import count_statuses, post_booking
 from yamaa.bookings.holds import release_user_hold
 from yamaa.bookings.jobs import expire_holds
@@ -90,16 +89,6 @@ async def test_concurrent_checkouts_respect_place_limit(client, create_session, 
     assert len(await list_rows(Booking)) == 2
 
 
-async def wait_until_blocking(db_session):
-    is_blocking = text(
-        "SELECT count(*) FROM pg_locks WHERE NOT granted "
-        "AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    async with asyncio.timeout(10):
-        while not await db_session.scalar(is_blocking):
-            pass
-
-
 async def test_hold_that_ends_during_lock_wait_is_not_replaced(
     client, user, create_session, create_hold, context, clock, get_row
 ):
@@ -109,7 +98,7 @@ async def test_hold_that_ends_during_lock_wait_is_not_replaced(
     async with context.create_db_session.begin() as db_session:
         await release_user_hold(db_session, user, UUID(hold["id"]), clock.get_time())
         checkout = asyncio.create_task(post_booking(client, session, qty=3))
-        await wait_until_blocking(db_session)
+        await wait_for_lock_waiters(context, 1)
 
     assert (await checkout).status_code == 201
     assert (await get_row(ActivitySession)).held_count == 3
