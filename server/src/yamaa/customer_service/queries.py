@@ -40,7 +40,9 @@ SELECT_BOOKING_SUMMARIES = select(Booking).options(
     .joinedload(ActivitySession.activity)
     .load_only(Activity.title_en, Activity.title_ar, raiseload=True),
 )
-SELECT_STAFF_PAYMENTS = SELECT_RECEIPTS.options(joinedload(Payment.user))
+SELECT_STAFF_PAYMENTS = SELECT_RECEIPTS.options(joinedload(Payment.user)).order_by(
+    Payment.created_at.desc(), Payment.id.desc()
+)
 SELECT_STAFF_PAYMENTS_BY_ID = SELECT_STAFF_PAYMENTS.where(build_any_condition(Payment.id, "ids"))
 
 ACTIONS_BY_ATTENTION_REASON: dict[AttentionReason | None, list[PaymentAction]] = {
@@ -107,11 +109,11 @@ async def list_payments(
     if query.needs_attention:
         attention = build_attention_subquery(current_time)
         statement = statement.where(Payment.id.in_(select(attention.c.id)))
-    payments, next_cursor = await fetch_newest_first(db_session, statement, query)
+    page, next_cursor = await fetch_newest_first(db_session, statement, query)
     # Loads the relationships for this page only, and not for every match of the search.
-    parameters = {"ids": [payment.id for payment in payments]}
-    await db_session.execute(SELECT_STAFF_PAYMENTS_BY_ID, parameters)
-    items = await build_staff_payments(db_session, payments, current_time)
+    parameters = {"ids": [payment.id for payment in page]}
+    payments = await db_session.scalars(SELECT_STAFF_PAYMENTS_BY_ID, parameters)
+    items = await build_staff_payments(db_session, payments.all(), current_time)
     return StaffPaymentPage(items=items, next_cursor=next_cursor)
 
 
@@ -137,9 +139,7 @@ async def get_staff_booking(
             booking, current_time, is_by_user=False
         )
     payments = await db_session.scalars(
-        SELECT_STAFF_PAYMENTS.where(Payment.booking_id == booking_id).order_by(
-            Payment.created_at.desc(), Payment.id.desc()
-        )
+        SELECT_STAFF_PAYMENTS.where(Payment.booking_id == booking_id)
     )
     response.payments = await build_staff_payments(db_session, payments.all(), current_time)
     return response
